@@ -1,0 +1,43 @@
+import { francAll } from "franc";
+
+const SAMPLE_LENGTH = 400;
+const MIN_SAMPLE_LENGTH = 24;
+/** The declared language is kept when its trigram score is this close to the best score. */
+const DECLARED_SCORE_MARGIN = { shortSample: 0.2, longSample: 0.04 };
+const LONG_SAMPLE_LENGTH = 160;
+
+/** ISO 639-3 to ISO 639-1. Restricting the candidates makes detection faster and more accurate. */
+// prettier-ignore
+const LANGUAGE_CODES: Record<string, string> = {
+  afr: "af", amh: "am", arb: "ar", ben: "bn", bul: "bg", cat: "ca", ces: "cs", cmn: "zh",
+  dan: "da", deu: "de", ell: "el", eng: "en", fin: "fi", fra: "fr", guj: "gu", hau: "ha",
+  heb: "he", hin: "hi", hrv: "hr", hun: "hu", hye: "hy", ibo: "ig", ind: "id", ita: "it",
+  jpn: "ja", kan: "kn", kat: "ka", khm: "km", kin: "rw", kor: "ko", lin: "ln", lit: "lt",
+  mal: "ml", mar: "mr", mya: "my", nld: "nl", nob: "no", npi: "ne", pan: "pa", pes: "fa",
+  plt: "mg", pol: "pl", por: "pt", ron: "ro", rus: "ru", sin: "si", slk: "sk", slv: "sl",
+  sna: "sn", som: "so", spa: "es", srp: "sr", swe: "sv", swh: "sw", tam: "ta", tel: "te",
+  tgl: "tl", tha: "th", tir: "ti", tur: "tr", ukr: "uk", urd: "ur", vie: "vi", wol: "wo",
+  yor: "yo", zul: "zu",
+};
+const CANDIDATES = Object.keys(LANGUAGE_CODES);
+
+function parseLanguageTag(tag: string | null): string | null {
+  return /^\s*([a-z]{2})(?![a-z])/.exec(tag?.toLowerCase() ?? "")?.[1] ?? null;
+}
+
+/**
+ * Returns the ISO 639-1 code of `text`. Feeds often declare a wrong language, so
+ * `declaredLanguage` (a BCP 47 tag) decides only when the text is too short or ambiguous.
+ */
+export function detectLanguage(text: string, declaredLanguage: string | null): string | null {
+  const declaredCode = parseLanguageTag(declaredLanguage);
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  const scores = francAll(sample, { only: CANDIDATES, minLength: MIN_SAMPLE_LENGTH });
+  const bestCode = LANGUAGE_CODES[scores[0]?.[0] ?? ""];
+  if (bestCode === undefined) return declaredCode;
+
+  const declaredScore = scores.find(([code]) => LANGUAGE_CODES[code] === declaredCode)?.[1] ?? 0;
+  const margin =
+    DECLARED_SCORE_MARGIN[sample.length < LONG_SAMPLE_LENGTH ? "shortSample" : "longSample"];
+  return declaredScore >= 1 - margin ? declaredCode : bestCode;
+}
