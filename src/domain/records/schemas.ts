@@ -41,8 +41,8 @@ export const syncedRecordSchemas = {
   }),
   /** Id: `${paperId}:${sourceId}`. */
   paperSource: z.object({ paperId: recordIdSchema, sourceId: recordIdSchema }),
-  /** Id: the paper id. */
-  paperProgress: z.object({ finishedAt: timestampSchema }),
+  /** Id: the paper id. Describes the last edition that was finished on any device. */
+  paperProgress: z.object({ builtAt: timestampSchema, finishedAt: timestampSchema }),
   /** Id: the item id. A null `readAt` records "mark unread". */
   readState: z.object({ readAt: timestampSchema.nullable() }),
   highlight: z.object({

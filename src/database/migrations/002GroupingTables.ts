@@ -1,0 +1,1 @@
+export const CREATE_GROUPING_TABLES = `SELECT 1`;

@@ -1,0 +1,1 @@
+export const CREATE_MAIL_TABLES = `SELECT 1`;

@@ -1,0 +1,1 @@
+export const CREATE_SITE_SESSION_TABLES = `SELECT 1`;

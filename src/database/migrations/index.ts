@@ -1,0 +1,12 @@
+import { CREATE_CORE_TABLES } from "./001CoreTables";
+import { CREATE_GROUPING_TABLES } from "./002GroupingTables";
+import { CREATE_MAIL_TABLES } from "./003MailTables";
+import { CREATE_SITE_SESSION_TABLES } from "./004SiteSessionTables";
+
+/** The index plus one is the schema version. Append only: a released migration never changes. */
+export const MIGRATIONS = [
+  CREATE_CORE_TABLES,
+  CREATE_GROUPING_TABLES,
+  CREATE_MAIL_TABLES,
+  CREATE_SITE_SESSION_TABLES,
+];

@@ -1,0 +1,24 @@
+import type { Database } from "@/database/database";
+import { FREE_ENTITLEMENT, type Entitlement } from "@/domain/entitlements/policy";
+
+import { getDeviceValue, setDeviceValue } from "./deviceValues";
+
+/** The two grants are stored apart, so that a pull never removes what `Billing` granted. */
+const ORIGINS = ["billing", "sync"] as const;
+
+export async function getEntitlement(database: Database): Promise<Entitlement> {
+  for (const origin of ORIGINS) {
+    const entitlement = await getDeviceValue<Entitlement>(database, `entitlement.${origin}`);
+    if (entitlement?.unlocked) return entitlement;
+  }
+  return FREE_ENTITLEMENT;
+}
+
+export async function setEntitlement(
+  database: Database,
+  origin: (typeof ORIGINS)[number],
+  entitlement: Entitlement,
+): Promise<void> {
+  await setDeviceValue(database, `entitlement.${origin}`, entitlement);
+  database.notifyChange("entitlement");
+}

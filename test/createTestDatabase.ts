@@ -1,0 +1,7 @@
+import { createDatabase, type Database } from "@/database/database";
+
+import { openTestConnection } from "./openTestConnection";
+
+export function createTestDatabase(): Database {
+  return createDatabase(async () => openTestConnection());
+}
