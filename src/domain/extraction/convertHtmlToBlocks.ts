@@ -1,0 +1,35 @@
+import { decodeHTML } from "entities";
+
+import type { Block } from "@/domain/content/blocks";
+
+import { buildBlocks } from "./buildBlocks";
+import { convertPlainText } from "./convertPlainText";
+import { getBlockLinkDensity, matchesNotice } from "./filterBlocks";
+import { parseHtml } from "./parseHtml";
+import { FEED_TRAILER_PATTERN, PROMPT_PATTERN } from "./phrases";
+import { removeClutter } from "./removeClutter";
+
+const MAX_TRAILER_LENGTH = 500;
+const MARKUP_PATTERN = /<(?:\/?[a-z][\w:-]*[\s/>]|!)/i;
+
+function isFeedFurniture(block: Block): boolean {
+  return (
+    matchesNotice(block, FEED_TRAILER_PATTERN, MAX_TRAILER_LENGTH) ||
+    (matchesNotice(block, PROMPT_PATTERN) && getBlockLinkDensity(block) > 0.5)
+  );
+}
+
+function convertMarkup(html: string, baseUrl: string): Block[] {
+  const document = parseHtml(html);
+  if (!document) return [];
+  removeClutter(document.root);
+  return buildBlocks([document.root], { baseUrl });
+}
+
+/** Converts a feed body or a social post, all of which is content, to blocks. */
+export function convertHtmlToBlocks(html: string, baseUrl: string): Block[] {
+  const blocks = MARKUP_PATTERN.test(html)
+    ? convertMarkup(html, baseUrl)
+    : convertPlainText(decodeHTML(html));
+  return blocks.filter((block) => !isFeedFurniture(block));
+}

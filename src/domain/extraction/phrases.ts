@@ -1,0 +1,105 @@
+/** Wording that publishers use around articles, in the major languages. */
+
+/** Joins comma-separated pattern fragments, which may span lines, into one alternation. */
+function joinAlternatives(fragments: string): string {
+  return `(?:${fragments.trim().split(/,\s+/).join("|")})`;
+}
+
+const AD_LABELS = joinAlternatives(`ads?, advert, advertisements?, advertising, advertorial,
+  sponsored(?: content| links?| post| stories)?, paid (?:content|post|partnership), promoted(?: content)?,
+  partner content, (?:story|article) continues (?:below|after)[a-z ]*, continue reading below,
+  scroll to continue[a-z ]*, anzeige, werbung, gesponsert, publicité, contenu sponsorisé,
+  la suite après (?:la|cette) publicité, publicidad, (?:contenido |conteúdo )?patrocinado, publicidade,
+  continua (?:após a|depois da) publicidade, pubblicità, advertentie, reklama?, annonse?, mainos,
+  реклама, iklan, tangazo, (?:محتوى )?[إا]علاني?, विज्ञापन, 广告, 廣告, 広告, 광고`);
+
+/** A whole line that labels an advertisement. */
+export const AD_LABEL_PATTERN = new RegExp(
+  `^[-–—([ ]*${AD_LABELS}(?:[-–—:.| ]+(?:the )?${AD_LABELS})?[-–—:.)\\] ]*$`,
+  "i",
+);
+
+const CROSS_REFERENCES =
+  joinAlternatives(`related(?: articles?| stories| story| posts?| news| content| coverage| reading)?,
+  read (?:more|also|next), also read, see also, see more, more(?: on this| stories| news| from [^:]{1,30})?,
+  don['’]t miss, must read, recommended(?: for you| stories| reading)?, you (?:may|might) (?:also )?like,
+  most (?:read|popular), trending(?: now)?, up next, tags?, topics, filed under,
+  (?:lesen sie |lies )auch, auch (?:interessant|lesenswert), mehr zum thema, zum thema, siehe auch,
+  ähnliche (?:artikel|beiträge), das könnte (?:sie|dich|dir) auch [a-z]+, schlagw[oö]rter?,
+  (?:[aà] )?(?:lire|voir) (?:aussi|également), sur le même sujet, (?:lee|lea|leer|ver) (?:también|más),
+  (?:también )?te puede interesar, (?:leia|veja) (?:também|mais), leggi anche, lees (?:ook|meer),
+  (?:czytaj|zobacz) (?:też|także|również), l[äæe]s (?:också|også|mer), читайте также, baca juga,
+  soma pia, [اإ]قرأ أيض[اً]+, (?:ये|यह) भी पढ़ें, 相关(?:阅读|新闻|文章), 延伸閱讀, 関連記事, 관련 ?기사`);
+
+/** A line that introduces links to other articles, alone or followed by a separator. */
+export const CROSS_REFERENCE_PATTERN = new RegExp(
+  `^[[(【>»►▶→ ]*${CROSS_REFERENCES} ?(?:[:：|»>】]|[-–—] |[.…]*$)`,
+  "i",
+);
+
+/** The start of a line that asks the reader to share, follow or subscribe, or a legal notice. */
+export const PROMPT_PATTERN = new RegExp(
+  `^${joinAlternatives(`share(?: this| on| via| article|:|$), like this:, tweet$, follow us, like us on,
+    (?:click|tap) here, sign up (?:for|to|here|now), subscribe (?:to|now|here|today), join our,
+    download (?:our|the) .{0,30}app, leave a (?:comment|reply), comments?$, loading\\W*$,
+    (?:please )?enable javascript, your browser does not, ©, copyright (?:©|\\d), all rights reserved,
+    teilen(?: mit)?:?$, folgen sie uns, abonnieren sie, partager(?: sur|:|$), suivez-nous, abonnez-vous,
+    compartir(?: en|:|$), síguenos, suscríbete, compartilh[ae]r?(?::|$), condividi(?::|$)`)}`,
+  "i",
+);
+
+/** The line that publishing systems append to each feed entry. */
+export const FEED_TRAILER_PATTERN = new RegExp(
+  `^${joinAlternatives(`(?:the|this) (?:post|article) .+ (?:appeared first|first appeared) on,
+    der (?:beitrag|artikel) .+ erschien zuerst, (?:l['’]|cet )article .+ est apparu en premier,
+    la entrada .+ (?:se publicó|aparece) primero, o (?:post|conteúdo) .+ aparece(?:u)? primeiro,
+    l['’]articolo .+ proviene da, het bericht .+ verscheen eerst, artykuł .+ pochodzi z serwisu,
+    сообщение .+ появил[аои]сь сначала, ظهرت المقالة .+ أولاً على`)}`,
+  "i",
+);
+
+/** The words of a link from a teaser to the whole article. */
+export const READ_MORE_PATTERN = new RegExp(
+  `(?:^|[.!?…。\\])"”»] ?|[[(])${joinAlternatives(`read (?:more|on|the (?:full|rest|whole|entire)), (?:continue|keep) reading,
+    (?:view |see )?full (?:story|article), weiterlesen, mehr (?:lesen|erfahren), lire (?:la suite|plus|l['’]article),
+    en savoir plus, (?:leer|lee) más, (?:seguir|sigue|continuar) leyendo, (?:leia|ler|saiba) mais,
+    continue lendo, leggi (?:tutto|di più), continua a leggere, lees (?:meer|verder), czytaj (?:dalej|więcej),
+    l[äæe]s mere?, läs mer, читать (?:далее|дальше|полностью), подробнее, devamını oku, (?:baca )?selengkapnya,
+    soma zaidi, [اإ]قرأ المزيد, और पढ़ें, 阅读(?:全文|更多), 閱讀全文, 続きを読む, 더 ?보기`)}`,
+  "i",
+);
+
+export const PAYWALL_PATTERN = new RegExp(
+  joinAlternatives(`(?:subscribe|sign in|log in|register)[a-z ]{0,20} to (?:continue|keep|read|unlock),
+    to (?:continue|keep) reading.{0,30}(?:subscri|sign in|log in|register), already (?:a subscriber|subscribed),
+    (?:only|exclusively|reserved) (?:for|to) (?:paid |paying |our )?(?:subscribers|members),
+    is for (?:paid |paying )?(?:subscribers|members), reached your .{0,30}limit, unlock this (?:article|story),
+    réservée? aux abonnés, déjà abonné, il vous reste \\d+.{0,20}à (?:lire|découvrir),
+    (?:bereits|schon) (?:abonnent|ein .{0,12}abo), weiterlesen mit, um weiterzulesen, nur für abonnenten,
+    (?:exclusivo|solo) para (?:suscriptores|assinantes), ya (?:eres|es|soy) suscriptor, para seguir leyendo,
+    já (?:é|sou) assinante, riservato agli abbonati, sei già abbonato, al abonnee, redan prenumerant,
+    allerede abonnent, только для подписчиков, للمشتركين فقط, 有料会員限定, 会員限定記事, 订阅后继续阅读`),
+  "i",
+);
+
+export const CONSENT_TOPIC_PATTERN =
+  /cookie|consent|legitimate interest|einwillig|zustimm|traceurs|consenso|toestemming|файлы куки|ملفات تعريف الارتباط/i;
+
+export const CONSENT_ACTION_PATTERN = new RegExp(
+  `^${joinAlternatives(`(?:i )?(?:accept|agree), allow all, reject, (?:alle[sn]? )?(?:akzeptieren|ablehnen),
+    zustimmen, einverstanden, (?:tout |j['’])(?:accepte|refuse), aceptar, acepto, aceitar, accetta,
+    (?:alles )?accepteren, akkoord, akceptuj, godkänn, принять, قبول, أوافق, 同意`)}`,
+  "i",
+);
+
+/** The footer and the web-version link of bulk mail. */
+export const MAIL_FURNITURE_PATTERN = new RegExp(
+  joinAlternatives(`unsubscribe, (?:view|read|open) .{0,25}(?:in (?:your |a |the )?(?:web )?(?:browser|app)|online$),
+    you(?:['’]re| are)? receiv(?:ed|ing) this, (?:e-?mail|message) was sent to, forwarded this e-?mail,
+    (?:manage|update) (?:your )?(?:e-?mail )?(?:preferences|subscriptions?), our mailing address,
+    all rights reserved, ^(?:copyright )?©, abbestellen, abmelden, im browser (?:an|lesen|öffnen),
+    sie erhalten diese, désabonne, désinscri, dans (?:votre|le|un) navigateur, vous recevez ce,
+    darse de baja, darte de baja, cancelar (?:la |tu |a )?(?:suscripción|inscrição), (?:en (?:el|tu)|no) navegador,
+    disiscriviti, annulla l['’]iscrizione, uitschrijven, afmelden, отписаться, إلغاء الاشتراك, 配信停止, 退订`),
+  "i",
+);
