@@ -112,10 +112,11 @@ void describe("widget", () => {
     assert.deepEqual(entitlements[APP_GROUPS_KEY], APP_GROUPS);
   });
 
-  void it("has an Android receiver", async () => {
+  void it("has an Android receiver and its font", async () => {
     const receiverNames = (await readApplication()).receiver?.map(({ $ }) => $["android:name"]);
     assert.deepEqual(receiverNames, [".widget.PaperWidget"]);
     assertIncludes("android/app/src/main/res/xml/widgetprovider_paperwidget.xml", "home_screen");
+    assertIncludes("android/app/src/main/assets/fonts/Literata_700Bold.ttf", "glyf");
   });
 });
 
