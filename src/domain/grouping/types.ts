@@ -1,3 +1,5 @@
+import type { ItemKind } from "@/domain/items/types";
+
 /**
  * A sparse vector. Each element packs a feature id (upper 24 bits) and its quantised weight
  * (lower 8 bits). Elements are sorted by feature id.
@@ -9,3 +11,27 @@ export interface TextEmbedding {
   opening: SparseVector;
   body: SparseVector;
 }
+
+export interface ShingleSketch {
+  /** The smallest shingle hashes, in ascending order. */
+  hashes: Uint32Array;
+  /** The number of distinct shingles in the whole text. */
+  shingleCount: number;
+}
+
+export interface GroupingItem {
+  id: string;
+  /** Null for an item that needs a story. */
+  storyId: string | null;
+  kind: ItemKind;
+  newsroomKey: string;
+  publishedAt: number;
+  language: string | null;
+  hasFullText: boolean;
+  sketch: ShingleSketch;
+  /** Null for an item that joins only by shingles. */
+  embedding: TextEmbedding | null;
+}
+
+/** Awaited between units of work, so that the caller can hand the thread to the interface. */
+export type YieldControl = () => Promise<void>;

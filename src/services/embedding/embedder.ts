@@ -7,3 +7,6 @@ export interface Embedder {
   /** `language` is an ISO 639-1 code, or null when unknown. */
   embedText(text: string, language: string | null): Promise<TextEmbedding>;
 }
+
+/** The runtime loaded the model but failed to run it. */
+export class EmbeddingError extends Error {}

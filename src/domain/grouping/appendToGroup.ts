@@ -1,0 +1,6 @@
+/** Appends `value` to the array that `groups` holds for `key`, creating the array if needed. */
+export function appendToGroup<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void {
+  const group = groups.get(key);
+  if (group) group.push(value);
+  else groups.set(key, [value]);
+}

@@ -1,0 +1,1 @@
+export { loadEmbedder as loadTestEmbedder } from "@/services/embedding/loadEmbedder";
