@@ -1,0 +1,3 @@
+import type { Article } from "../types";
+
+export const LE_LITTORAL_ARTICLES: Article[] = [];

@@ -1,0 +1,3 @@
+import type { Article } from "../types";
+
+export const THE_LEDGER_ARTICLES: Article[] = [];
