@@ -4,7 +4,7 @@ import type { Block } from "@/domain/content/blocks";
 
 import { buildBlocks } from "./buildBlocks";
 import { convertPlainText } from "./convertPlainText";
-import { getBlockLinkDensity, matchesNotice } from "./filterBlocks";
+import { getBlockLinkDensity, matchesNotice } from "./blockFilters";
 import { parseHtml } from "./parseHtml";
 import { FEED_TRAILER_PATTERN, PROMPT_PATTERN } from "./phrases";
 import { removeClutter } from "./removeClutter";

@@ -33,7 +33,7 @@ const CLASS_PATTERNS: [ElementRole, RegExp][] = [
       also_read see_also more_(?:stories|news|articles|from) share[a-z]* sharing social newsletters?
       subscribe subscription sign_up login cookies? consent gdpr modal popup cta tags tag_list
       author_(?:bio|box|info|description) about_author bio disclaimer disclosure copyright
-      print feedback rating toc skip donate donation banner`),
+      tooltip print feedback rating toc skip donate donation banner`),
   ],
   ["caption", compileWords("[a-z]*caption credits? cutline legende bildunterschrift")],
   [

@@ -1,14 +1,20 @@
 import { getPlainText, type Block } from "@/domain/content/blocks";
+import { resolveUrl } from "@/domain/urls";
 
 import { buildBlocks } from "./buildBlocks";
-import { filterArticleBlocks } from "./filterBlocks";
+import { isConsentText, isPaywalled } from "./detectWalls";
+import { cleanArticleBlocks } from "./cleanArticleBlocks";
+import { findByline, findPublicationTime } from "./findByline";
 import { findHeadline } from "./findHeadline";
+import { findLead } from "./findLead";
 import { findMainContent } from "./findMainContent";
-import { getText } from "./htmlTree";
+import { getText, type HtmlDocument, type HtmlElement } from "./htmlTree";
 import { measureText, parseHtml } from "./parseHtml";
+import { ERROR_TITLE_PATTERN } from "./phrases";
 import { readMetadata, type PageMetadata } from "./readMetadata";
 import { readStructuredData } from "./readStructuredData";
 import { removeClutter } from "./removeClutter";
+import { removeStoryLinks } from "./removeStoryLinks";
 
 export interface ExtractionResult extends PageMetadata {
   state: "ok" | "failed" | "blocked";
@@ -17,6 +23,8 @@ export interface ExtractionResult extends PageMetadata {
 }
 
 const MIN_ARTICLE_LENGTH = 140;
+/** Below this length, text from a banner, a footer or an error page is not taken for an article. */
+const MIN_DOUBTFUL_ARTICLE_LENGTH = 700;
 const NO_METADATA: PageMetadata = {
   title: null,
   byline: null,
@@ -26,20 +34,52 @@ const NO_METADATA: PageMetadata = {
   publishedAt: null,
 };
 
+function getBaseUrl({ elements }: HtmlDocument, url: string): string {
+  const reference = elements.find(({ name }) => name === "base")?.attributes.href;
+  return (reference && resolveUrl(reference, url)) || url;
+}
+
+function addVisibleMetadata(
+  metadata: PageMetadata,
+  document: HtmlDocument,
+  headline: HtmlElement,
+): PageMetadata {
+  return {
+    ...metadata,
+    title: getText(headline),
+    byline: metadata.byline ?? findByline(document, headline),
+    publishedAt: metadata.publishedAt ?? findPublicationTime(document, headline),
+  };
+}
+
 /** Extracts the article from a page, whether or not the server has stripped it. */
 export function extractArticle(html: string, url: string): ExtractionResult {
   const document = parseHtml(html);
   if (!document) return { ...NO_METADATA, state: "failed", blocks: [] };
-  const metadata = readMetadata(document, readStructuredData(document.jsonLdTexts), url);
-  const headline = findHeadline(document, metadata.title);
-  if (headline) {
-    headline.isRemoved = true;
-    metadata.title = getText(headline);
+  const baseUrl = getBaseUrl(document, url);
+  const data = readStructuredData(document.jsonLdTexts);
+  const declaredMetadata = readMetadata(document, data, baseUrl);
+  const headline = findHeadline(document, declaredMetadata.title);
+  const metadata = headline
+    ? addVisibleMetadata(declaredMetadata, document, headline)
+    : declaredMetadata;
+
+  const { containers, isBoilerplate } = findMainContent(document, headline);
+  const [firstContainer = document.root] = containers;
+  const lead = headline ? findLead(document, headline, firstContainer, metadata.description) : [];
+  if (headline) headline.isRemoved = true;
+  for (const element of [...lead, ...containers]) removeClutter(element);
+  for (const container of containers) removeStoryLinks(container, baseUrl);
+  const blocks = cleanArticleBlocks(buildBlocks([...lead, ...containers], { baseUrl }), metadata);
+
+  const text = getPlainText(blocks);
+  // A dated page outside any banner is a story about consent, not a request for it.
+  const isConsentWall = (isBoilerplate || metadata.publishedAt === null) && isConsentText(text);
+  if (isConsentWall || isPaywalled(document, data, containers.at(-1) ?? firstContainer, text)) {
+    return { ...metadata, state: "blocked", blocks: [] };
   }
-  const content = findMainContent(document, headline);
-  removeClutter(content);
-  const blocks = filterArticleBlocks(buildBlocks([content], { baseUrl: url }));
-  if (measureText(getPlainText(blocks)) < MIN_ARTICLE_LENGTH) {
+  const isDoubtful = isBoilerplate || ERROR_TITLE_PATTERN.test(metadata.title ?? "");
+  if (measureText(text) < (isDoubtful ? MIN_DOUBTFUL_ARTICLE_LENGTH : MIN_ARTICLE_LENGTH)) {
     return { ...metadata, state: "failed", blocks: [] };
   }
   return { ...metadata, state: "ok", blocks };

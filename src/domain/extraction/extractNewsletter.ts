@@ -2,7 +2,7 @@ import type { Block } from "@/domain/content/blocks";
 
 import { buildBlocks } from "./buildBlocks";
 import { convertPlainText } from "./convertPlainText";
-import { matchesNotice } from "./filterBlocks";
+import { matchesNotice } from "./blockFilters";
 import { parseHtml } from "./parseHtml";
 import { MAIL_FURNITURE_PATTERN } from "./phrases";
 import { removeClutter } from "./removeClutter";

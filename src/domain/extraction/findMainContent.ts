@@ -8,60 +8,115 @@ import {
 } from "./htmlTree";
 
 const MIN_PROSE_LENGTH = 30;
+/** A wrapper with less text than this is scored as a paragraph of its parent. */
+const MAX_PARAGRAPH_WRAPPER_LENGTH = 600;
+const PARAGRAPH_ELEMENTS = new Set(["p", "ul", "ol", "blockquote", "dl", "tbody", "tr"]);
+/** The share of a container's score that its parent inherits, which favours the tightest one. */
 const NESTING_DECAY = 0.65;
 const BOILERPLATE_WEIGHT = 0.3;
 const COMMENTS_WEIGHT = 0.05;
 const BODY_ROLE_WEIGHT = 1.25;
-const TEXT_GROUPS = new Set(["ul", "ol", "blockquote", "dl", "tbody", "tr"]);
+const BEFORE_HEADLINE_WEIGHT = 0.4;
+/** The length of text between the headline and a container that halves the container's rank. */
+const HALF_RANK_DISTANCE = 5000;
+const MAX_CONTINUATION_DISTANCE = 1500;
 
-export function getProseLength(element: HtmlElement): number {
-  if (!element.isBlock || isHeading(element)) return 0;
-  const plainLength = element.ownTextLength - element.ownLinkTextLength;
-  return plainLength >= MIN_PROSE_LENGTH && plainLength > element.ownLinkTextLength
-    ? plainLength
-    : 0;
+export interface MainContent {
+  /** The containers of the body in document order. There are several if the page splits it. */
+  containers: HtmlElement[];
+  /** True when the best text that the page has is marked as a banner, footer, comment or the like. */
+  isBoilerplate: boolean;
 }
 
-export function findMainContent(document: HtmlDocument, headline: HtmlElement | null): HtmlElement {
-  let best = document.root;
-  let bestScore = 0;
+function getProseLength(element: HtmlElement): number {
+  const plainLength = element.ownTextLength - element.ownLinkTextLength;
+  const isProse = plainLength >= MIN_PROSE_LENGTH && plainLength > element.ownLinkTextLength;
+  return isProse && !isHeading(element) ? plainLength : 0;
+}
+
+function getPositionWeight(element: HtmlElement, headline: HtmlElement | null): number {
+  if (!headline) return 1;
+  if (element.lastIndex < headline.index) return BEFORE_HEADLINE_WEIGHT;
+  return 1 / (1 + Math.max(0, element.textOffset - headline.textOffset) / HALF_RANK_DISTANCE);
+}
+
+interface Candidate {
+  element: HtmlElement;
+  rank: number;
+  weight: number;
+}
+
+function listCandidates(root: HtmlElement, headline: HtmlElement | null): Candidate[] {
+  const candidates: Candidate[] = [];
 
   function scoreElement(element: HtmlElement, outerWeight: number): number {
     const role = getRole(element);
-    const isBoilerplate =
-      (isBoilerplateRole(role) || role === "caption") &&
-      !(headline && containsElement(element, headline));
+    // Layout wrappers have names such as "content-with-sidebar", but they also hold the headline.
+    const isExcluded = isBoilerplateRole(role) && !(headline && containsElement(element, headline));
     const roleWeight = role === "comments" ? COMMENTS_WEIGHT : BOILERPLATE_WEIGHT;
-    const weight = isBoilerplate ? Math.min(outerWeight, roleWeight) : outerWeight;
+    const weight = isExcluded ? Math.min(outerWeight, roleWeight) : outerWeight;
     let score = getProseLength(element);
     for (const child of element.children) {
       if (typeof child === "string" || !child.isBlock || child.textLength < MIN_PROSE_LENGTH)
         continue;
-      const childScore = scoreElement(child, weight);
-      const isFlat =
-        childScore <= getLongestParagraph(child) ||
-        child.textLength === element.textLength ||
-        TEXT_GROUPS.has(child.name);
-      score += isFlat ? childScore : childScore * NESTING_DECAY;
+      const isParagraph =
+        PARAGRAPH_ELEMENTS.has(child.name) || child.textLength < MAX_PARAGRAPH_WRAPPER_LENGTH;
+      const isOnlyChild = child.textLength === element.textLength;
+      score += scoreElement(child, weight) * (isParagraph || isOnlyChild ? 1 : NESTING_DECAY);
     }
-    let rank = score * weight * (1 - getLinkDensity(element));
-    if (role === "body") rank *= BODY_ROLE_WEIGHT;
-    if (headline) {
-      const gap = element.textOffset - headline.textOffset;
-      if (element.lastIndex < headline.index) rank *= 0.4;
-      else if (gap > 0) rank /= 1 + gap / 8000;
+    if (score > 0 && element.name !== "p") {
+      const rank =
+        score *
+        weight *
+        (1 - getLinkDensity(element)) *
+        (role === "body" ? BODY_ROLE_WEIGHT : 1) *
+        getPositionWeight(element, headline);
+      candidates.push({ element, rank, weight });
     }
-    if (rank > bestScore && element.name !== "p") {
-      best = element;
-      bestScore = rank;
-    }
-    return isBoilerplate ? 0 : score;
+    return isExcluded || role === "caption" ? 0 : score;
   }
 
-  function getLongestParagraph(element: HtmlElement): number {
-    return element.name === "p" ? Infinity : element.textLength < 600 ? 600 : 0;
-  }
+  scoreElement(root, 1);
+  return candidates;
+}
 
-  scoreElement(document.root, 1);
-  return best;
+function getTextEnd(element: HtmlElement): number {
+  return element.textOffset + element.textLength;
+}
+
+/** Adds the nearby containers that are built like the best one, as when advertisements split it. */
+function addContinuations(
+  best: Candidate,
+  candidates: Candidate[],
+  headline: HtmlElement | null,
+): HtmlElement[] {
+  const { name, attributes, parent } = best.element;
+  if (!attributes.class) return [best.element];
+  const groups: HtmlElement[][] = [];
+  for (const { element, weight } of candidates) {
+    if (element.name !== name || element.attributes.class !== attributes.class) continue;
+    const isPeer =
+      weight >= best.weight &&
+      element.parent?.attributes.class === parent?.attributes.class &&
+      element.name !== "article" &&
+      element.index > (headline?.index ?? 0) &&
+      getLinkDensity(element) < 0.3;
+    if (!isPeer && element !== best.element) continue;
+    const previous = groups.at(-1)?.at(-1);
+    const distance = previous ? element.textOffset - getTextEnd(previous) : Infinity;
+    if (distance >= 0 && distance <= MAX_CONTINUATION_DISTANCE) groups.at(-1)?.push(element);
+    else groups.push([element]);
+  }
+  return groups.find((group) => group.includes(best.element)) ?? [best.element];
+}
+
+/** Finds the element that most tightly holds the most prose near the headline. */
+export function findMainContent({ root }: HtmlDocument, headline: HtmlElement | null): MainContent {
+  const candidates = listCandidates(root, headline);
+  let best: Candidate = { element: root, rank: 0, weight: 1 };
+  for (const candidate of candidates) if (candidate.rank > best.rank) best = candidate;
+  return {
+    containers: addContinuations(best, candidates, headline),
+    isBoilerplate: best.weight < 1,
+  };
 }

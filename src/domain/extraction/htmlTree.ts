@@ -32,6 +32,8 @@ export interface HtmlDocument {
   jsonLdTexts: string[];
 }
 
+const MAX_SMALL_DESCENDANT_COUNT = 60;
+
 export function containsElement(ancestor: HtmlElement, element: HtmlElement): boolean {
   return ancestor.index <= element.index && element.index <= ancestor.lastIndex;
 }
@@ -76,4 +78,9 @@ export function collapseWhitespace(text: string): string {
 
 export function getText(element: HtmlElement): string {
   return collapseWhitespace(getRawText(element));
+}
+
+/** Guards searches that run on every level of a subtree, which would otherwise be quadratic. */
+export function isSmall(element: HtmlElement): boolean {
+  return element.lastIndex - element.index <= MAX_SMALL_DESCENDANT_COUNT;
 }

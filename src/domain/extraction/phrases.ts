@@ -43,7 +43,7 @@ export const PROMPT_PATTERN = new RegExp(
     (?:click|tap) here, sign up (?:for|to|here|now), subscribe (?:to|now|here|today), join our,
     download (?:our|the) .{0,30}app, leave a (?:comment|reply), comments?$, loading\\W*$,
     (?:please )?enable javascript, your browser does not, ©, copyright (?:©|\\d), all rights reserved,
-    teilen(?: mit)?:?$, folgen sie uns, abonnieren sie, partager(?: sur|:|$), suivez-nous, abonnez-vous,
+    you(?:['’]re| are) receiving this, view this e-?mail, teilen(?: mit)?:?$, folgen sie uns, abonnieren sie, partager(?: sur|:|$), suivez-nous, abonnez-vous,
     compartir(?: en|:|$), síguenos, suscríbete, compartilh[ae]r?(?::|$), condividi(?::|$)`)}`,
   "i",
 );
@@ -82,13 +82,37 @@ export const PAYWALL_PATTERN = new RegExp(
   "i",
 );
 
-export const CONSENT_TOPIC_PATTERN =
-  /cookie|consent|legitimate interest|einwillig|zustimm|traceurs|consenso|toestemming|файлы куки|ملفات تعريف الارتباط/i;
+/** The vocabulary of consent notices, one concept per pattern. The first is always present. */
+export const CONSENT_TERM_PATTERNS = [
+  /cookie|tracking|traceurs|куки|ملفات تعريف الارتباط/i,
+  /consent|consens|accept|acept|aceit|accett|einwillig|zustimm|toestemming|zgod|samty|соглас|موافق/i,
+  /privacy|personal data|datenschutz|personenbezogen|confidentialité|données|privacidad|prywatno|конфиденц|خصوصي/i,
+  /partner|partenaire|socios|parceiros|third.part|drittanbieter|партн[её]р|شركا/i,
+  /advertis|personali[sz]|werbung|publici[td]|pubblicit|advertenti|reklam|реклам|إعلان/i,
+  /(?:your|ihrem|votre|tu|su|seu|tuo) (?:device|browser|choice|gerät|appareil|navigateur|dispositivo)|legitimate interest/i,
+] as const;
 
-export const CONSENT_ACTION_PATTERN = new RegExp(
-  `^${joinAlternatives(`(?:i )?(?:accept|agree), allow all, reject, (?:alle[sn]? )?(?:akzeptieren|ablehnen),
-    zustimmen, einverstanden, (?:tout |j['’])(?:accepte|refuse), aceptar, acepto, aceitar, accetta,
-    (?:alles )?accepteren, akkoord, akceptuj, godkänn, принять, قبول, أوافق, 同意`)}`,
+/** The title of an error page or a bot check that is served with status 200. */
+export const ERROR_TITLE_PATTERN = new RegExp(
+  `^${joinAlternatives(`(?:error |erreur |fehler )?[45]0\\d(?:$| ?[-–—:|]| error| not| forbidden),
+    (?:page )?not found, access denied, just a moment, attention required, are you a (?:robot|human),
+    (?:service|temporarily) unavailable, seite nicht gefunden, page (?:introuvable|non trouvée),
+    página (?:no|não) encontrada, pagina non trovata, страница не найдена`)}`,
+  "i",
+);
+
+export const BYLINE_PREFIX_PATTERN =
+  /^(?:(?:written|posted|words|story|écrit|escrito|publié) )?(?:by|von|par|por|door|av|af|di|oleh|authors?|autor(?:in)?|text|автор|بقلم)[:\s]+/i;
+
+export const PHOTO_CREDIT_PATTERN =
+  /^\(?(?:(?:photo|image|picture)s?(?: credits?| source)?|fotos?|bild(?:quelle)?|crédit photo|imagen|фото) ?[:©]/i;
+
+/** Words of the paragraphs with which a site closes every article to promote itself. */
+export const SOLICITATION_PATTERN = new RegExp(
+  joinAlternatives(`newsletter, subscribe, sign up, follow .{0,40} on (?:twitter|x\\b|facebook|instagram),
+    in your inbox, get in touch, (?:whatsapp|telegram).{0,3}(?:channel|kanal), canal d[eo] (?:whatsapp|telegram),
+    google news, in the comments, abonnier, abonnez, inscrivez-vous, suscr[ií]b, iscriviti,
+    подписывайтесь, all rights reserved, affiliate links?, earn (?:a |an affiliate )?commission`),
   "i",
 );
 

@@ -1,6 +1,7 @@
 import { parseDate } from "@/domain/feeds/parseDate";
 import { resolveUrl } from "@/domain/urls";
 
+import { cleanByline } from "./findByline";
 import { collapseWhitespace, type HtmlDocument } from "./htmlTree";
 import type { StructuredData } from "./readStructuredData";
 
@@ -40,10 +41,7 @@ export function readMetadata(
   const authorNames = [...new Set(data.authorNames)].join(", ");
   return {
     title: meta.get("og:title") ?? data.headline ?? (collapseWhitespace(document.title) || null),
-    byline:
-      [authorNames, meta.get("author"), meta.get("article:author")].find(
-        (name) => name && !/^https?:|^@|^\d+$/.test(name),
-      ) ?? null,
+    byline: cleanByline(authorNames) ?? cleanByline(meta.get("author") ?? ""),
     siteName: meta.get("og:site_name") ?? data.publisherName,
     description: meta.get("og:description") ?? meta.get("description") ?? null,
     leadImageUrl: imageReference ? resolveUrl(imageReference, baseUrl) : null,

@@ -1,5 +1,5 @@
 import { getRole, isBoilerplateRole } from "./elementRoles";
-import { findDescendant, getLinkDensity, getText, type HtmlElement } from "./htmlTree";
+import { findDescendant, getLinkDensity, getText, isSmall, type HtmlElement } from "./htmlTree";
 import { AD_LABEL_PATTERN } from "./phrases";
 
 const MAX_LABEL_LENGTH = 60;
@@ -29,6 +29,7 @@ function isAdLabel(element: HtmlElement): boolean {
     element.textLength > 0 &&
     element.textLength <= MAX_LABEL_LENGTH &&
     element.ownTextLength === element.textLength &&
+    isSmall(element) &&
     (element.isBlock || element.parent?.ownTextLength === element.textLength) &&
     AD_LABEL_PATTERN.test(getText(element))
   );
@@ -48,6 +49,7 @@ function isClutter(element: HtmlElement, root: HtmlElement): boolean {
   }
   return (
     element.ownTextLength > 0 &&
+    isSmall(element) &&
     getLinkDensity(element) > 0.6 &&
     findDescendant(element, isSponsoredLink) !== null
   );

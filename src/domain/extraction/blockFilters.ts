@@ -1,8 +1,7 @@
-import { getRichTextString, getTextRuns, type Block } from "@/domain/content/blocks";
-
-import { AD_LABEL_PATTERN, CROSS_REFERENCE_PATTERN, PROMPT_PATTERN } from "./phrases";
+import { getRichTextString, getTextRuns, type Block, type RichText } from "@/domain/content/blocks";
 
 const MAX_NOTICE_LENGTH = 250;
+const MAX_BOLD_HEADING_LENGTH = 80;
 
 export function getBlockText(block: Block): string {
   return getTextRuns(block).map(getRichTextString).join("\n");
@@ -38,14 +37,19 @@ export function removeTrailingBlocks(
   return blocks.slice(0, end);
 }
 
-/** Removes cross-references, prompts and link lists from an article's blocks. */
-export function filterArticleBlocks(blocks: Block[]): Block[] {
-  const keptBlocks = blocks.filter(
-    (block) =>
-      !matchesNotice(block, AD_LABEL_PATTERN) &&
-      !matchesNotice(block, CROSS_REFERENCE_PATTERN) &&
-      !matchesNotice(block, PROMPT_PATTERN) &&
-      getBlockLinkDensity(block) < 0.8,
-  );
-  return removeTrailingBlocks(keptBlocks, (block) => block.type === "heading");
+function isBoldLine(content: RichText): boolean {
+  if (!content.every((span) => span.isBold)) return false;
+  const text = getRichTextString(content);
+  return text.length <= MAX_BOLD_HEADING_LENGTH && !/[.。]$|\n/.test(text);
+}
+
+/** Turns a short, wholly bold line above a paragraph into the subheading that it stands for. */
+export function promoteBoldHeadings(blocks: Block[]): Block[] {
+  return blocks.map((block, index) => {
+    if (block.type !== "paragraph" || !isBoldLine(block.content)) return block;
+    const next = blocks[index + 1];
+    if (!next || next.type === "heading") return block;
+    if (next.type === "paragraph" && isBoldLine(next.content)) return block;
+    return { type: "heading", level: 3, content: block.content.map(({ isBold, ...span }) => span) };
+  });
 }
