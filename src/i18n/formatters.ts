@@ -1,0 +1,74 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import type { TFunction } from "i18next";
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+
+type Time = number | Date;
+
+/** Uses only the parts of Intl that Hermes has: DateTimeFormat and NumberFormat. */
+export function createFormatters(locale: string, t: TFunction) {
+  const createDateFormatter = (options: Intl.DateTimeFormatOptions) => {
+    let dateFormat: Intl.DateTimeFormat | undefined;
+    return (time: Time) => (dateFormat ??= new Intl.DateTimeFormat(locale, options)).format(time);
+  };
+  const createDayFormatter = (options: Intl.DateTimeFormatOptions) => {
+    const formatWithoutYear = createDateFormatter(options);
+    const formatWithYear = createDateFormatter({ ...options, year: "numeric" });
+    return (time: Time, now = Date.now()) =>
+      new Date(time).getFullYear() === new Date(now).getFullYear()
+        ? formatWithoutYear(time)
+        : formatWithYear(time);
+  };
+  const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+  const formatNumber = (value: number) => numberFormat.format(value);
+  const formatShortDate = createDayFormatter({ day: "numeric", month: "long" });
+
+  return {
+    /** "Sunday 10 January", with the year when it is not the current one. */
+    formatDateline: createDayFormatter({ weekday: "long", day: "numeric", month: "long" }),
+    /** "10 January", with the year when it is not the current one. */
+    formatShortDate,
+    /** "January 2027". */
+    formatMonth: createDateFormatter({ month: "long", year: "numeric" }),
+    /** "Sun". */
+    formatWeekday: createDateFormatter({ weekday: "short" }),
+    formatTime: createDateFormatter({ hour: "numeric", minute: "2-digit" }),
+    formatNumber,
+
+    /** "Today", "Yesterday" or the short date. */
+    formatDay(time: Time, now = Date.now()): string {
+      const dayCount = differenceInCalendarDays(now, time);
+      if (dayCount === 0) return t("common.time.today");
+      return dayCount === 1 ? t("common.time.yesterday") : formatShortDate(time, now);
+    },
+
+    /** "12 min ago", "2 h ago", "3 days ago", and the short date after a week. */
+    formatRelativeTime(time: Time, now = Date.now()): string {
+      const ageMs = now - Number(time);
+      const countUnits = (unitMs: number) => ({ count: Math.floor(ageMs / unitMs) });
+      if (ageMs < MINUTE_MS) return t("common.time.now");
+      if (ageMs < HOUR_MS) return t("common.time.minutesAgo", countUnits(MINUTE_MS));
+      if (ageMs < DAY_MS) return t("common.time.hoursAgo", countUnits(HOUR_MS));
+      if (ageMs < 7 * DAY_MS) return t("common.time.daysAgo", countUnits(DAY_MS));
+      return formatShortDate(time, now);
+    },
+
+    formatByteSize(byteCount: number): string {
+      const divideBy = (unit: number) => ({ value: formatNumber(byteCount / unit) });
+      if (byteCount >= 1e9) return t("common.size.gigabytes", divideBy(1e9));
+      if (byteCount >= 1e6) return t("common.size.megabytes", divideBy(1e6));
+      return t("common.size.kilobytes", { value: formatNumber(Math.ceil(byteCount / 1e3)) });
+    },
+
+    /** "Morning, Work". */
+    formatList: (items: string[]) => items.join(t("common.listSeparator")),
+
+    /** "6 min read · 2 h ago". Empty parts are left out. */
+    formatMetadata: (parts: (string | null | undefined | false)[]) =>
+      parts.filter(Boolean).join(" · "),
+  };
+}
+
+export type Formatters = ReturnType<typeof createFormatters>;

@@ -1,0 +1,15 @@
+import type { Theme } from "./createTheme";
+
+const styleElement = document.head.appendChild(document.createElement("style"));
+
+/** Colours what the browser draws: its chrome, scroll bars, selection and focus ring. */
+export function applySystemTheme({ scheme, colors }: Theme): void {
+  styleElement.textContent = `
+    :root { color-scheme: ${scheme}; scrollbar-color: ${colors.rule} transparent; }
+    html, body { background-color: ${colors.surface}; -webkit-font-smoothing: antialiased; }
+    ::selection { background-color: ${colors.accent}40; }
+    :focus-visible { outline: 2px solid ${colors.accent}; outline-offset: 1px; }
+    :is(input, textarea, [tabindex="-1"]):focus-visible { outline: none; }
+  `;
+  document.querySelector('meta[name="theme-color"]')?.setAttribute("content", colors.surface);
+}

@@ -1,0 +1,10 @@
+export { createStyles } from "./createStyles";
+export { createTheme, type Theme } from "./createTheme";
+export { loadInitialFonts, loadTypeface, usePreviewFontFamily } from "./fontLoading";
+export { ThemeProvider, useTheme } from "./ThemeProvider";
+export * from "./tokens/colors";
+export * from "./tokens/layout";
+export type { TextVariant } from "./tokens/typography";
+export { getTypeface, TYPEFACES } from "./typefaces/typefaces";
+export type { FontWeight, Typeface } from "./typefaces/types";
+export { useBreakpoint } from "./useBreakpoint";

@@ -1,0 +1,9 @@
+declare module "*.otf" {
+  const assetModule: number;
+  export default assetModule;
+}
+
+declare module "*.woff2" {
+  const assetModule: number;
+  export default assetModule;
+}
