@@ -1,0 +1,123 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { createStyles } from "@/theme";
+
+import { Icon, type IconComponent } from "../primitives/Icon";
+import { type SwitchProps, SwitchTrack } from "../primitives/Switch";
+import { Text, type Tone } from "../primitives/Text";
+import { Touchable, type TouchableProps } from "../primitives/Touchable";
+
+interface ListRowProps extends Omit<TouchableProps, "children" | "feedback" | "style"> {
+  title: string;
+  subtitle?: string;
+  subtitleTone?: Tone;
+  /** Drawn on a tile. */
+  icon?: IconComponent;
+  /** Drawn in place of the tile. */
+  leading?: ReactNode;
+  /** The current value of a setting. */
+  value?: string;
+  /** A decoration inside the pressable area, in place of the chevron; null draws neither. */
+  accessory?: ReactNode;
+  /** Controls beside the pressable area, so that no button is nested in another. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+  hasDivider?: boolean;
+}
+
+export function ListRow(props: ListRowProps) {
+  const { title, subtitle, subtitleTone = "secondary", icon, leading, ...otherProps } = props;
+  const { value, accessory, trailing, isDestructive, hasDivider = true, ...rest } = otherProps;
+  const styles = useStyles();
+  const tone = isDestructive ? "danger" : "ink";
+  const hasChevron = rest.onPress && accessory === undefined && !trailing && !isDestructive;
+
+  const content = (
+    <>
+      {leading}
+      {icon && (
+        <View style={styles.tile}>
+          <Icon icon={icon} size={19} tone={tone} />
+        </View>
+      )}
+      <View style={styles.text}>
+        <Text variant="label" tone={tone} numberOfLines={3}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="metadata" tone={subtitleTone}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text tone="secondary" numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {accessory}
+      {hasChevron && <Icon icon={ChevronRight} size={18} tone="secondary" isDirectional />}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, hasDivider && styles.divider]}>
+      {rest.onPress ? (
+        <Touchable {...rest} feedback="highlight" style={[styles.content, styles.pressable]}>
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible testID={rest.testID} style={styles.content}>
+          {content}
+        </View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+type SwitchRowProps = Omit<SwitchProps, "label"> &
+  Pick<ListRowProps, "title" | "subtitle" | "icon" | "leading" | "hasDivider">;
+
+/** A row that is one switch, pressable across its width. */
+export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps) {
+  return (
+    <ListRow
+      {...rowProps}
+      role="switch"
+      aria-checked={value}
+      onPress={() => onValueChange(!value)}
+      accessory={<SwitchTrack value={value} />}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, radius }) => ({
+  row: { flexDirection: "row", alignItems: "center", columnGap: spacing.sm },
+  divider: { borderBottomWidth: 1, borderColor: colors.rule },
+  content: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  pressable: {
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.tile,
+  },
+  tile: {
+    width: 38,
+    height: 38,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.tile,
+    backgroundColor: colors.fill,
+  },
+  text: { flex: 1, gap: 2 },
+  value: { maxWidth: "40%" },
+}));
