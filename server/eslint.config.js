@@ -1,0 +1,36 @@
+import eslint from "@eslint/js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import typescriptEslint from "typescript-eslint";
+
+export default defineConfig([
+  globalIgnores(["dist"]),
+  eslint.configs.recommended,
+  typescriptEslint.configs.strict,
+  {
+    files: ["**/*.ts"],
+    ignores: ["**/*.test.ts"],
+    extends: [typescriptEslint.configs.strictTypeChecked],
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
+    rules: {
+      "@typescript-eslint/no-extraneous-class": ["error", { allowWithDecorator: true }],
+      "@typescript-eslint/no-confusing-void-expression": ["error", { ignoreArrowShorthand: true }],
+      "@typescript-eslint/restrict-template-expressions": ["error", { allowNumber: true }],
+    },
+  },
+  {
+    files: ["src/**/*.ts"],
+    ignores: ["**/*.test.ts"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            { group: ["**/dev/**", "**/test/**"], message: "src/ must not import dev/ or test/." },
+          ],
+        },
+      ],
+    },
+  },
+]);

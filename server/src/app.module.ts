@@ -1,0 +1,15 @@
+import { type DynamicModule, Module } from "@nestjs/common";
+import { type ApplicationOptions, CoreModule } from "./core.module.js";
+import { HealthModule } from "./health/health.module.js";
+import { InstallationsModule } from "./installations/installations.module.js";
+import { MailModule } from "./mail/mail.module.js";
+
+@Module({ imports: [HealthModule, InstallationsModule] })
+export class AppModule {
+  static forRoot(options: ApplicationOptions): DynamicModule {
+    return {
+      module: AppModule,
+      imports: [CoreModule.forRoot(options), MailModule.forRoot(options.decorateMailGateway)],
+    };
+  }
+}

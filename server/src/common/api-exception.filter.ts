@@ -1,0 +1,55 @@
+import {
+  type ArgumentsHost,
+  Catch,
+  type ExceptionFilter,
+  HttpException,
+  HttpStatus,
+  Logger,
+} from "@nestjs/common";
+import type { Response } from "express";
+import { ApiException } from "./api-exception.js";
+import { describeError } from "./errors.js";
+
+export const MAX_REQUEST_BYTES = 2 * 1024 * 1024;
+
+/** Gives every failure the same response shape, and keeps request data out of the log. */
+@Catch()
+export class ApiExceptionFilter implements ExceptionFilter {
+  private readonly logger = new Logger(ApiExceptionFilter.name);
+
+  catch(error: unknown, host: ArgumentsHost): void {
+    const exception = this.toApiException(error);
+    const response = host.switchToHttp().getResponse<Response>();
+    if (response.headersSent) {
+      response.destroy();
+      return;
+    }
+    if (exception.retryAfterSeconds !== null) {
+      response.setHeader("Retry-After", exception.retryAfterSeconds);
+    }
+    response
+      .status(exception.getStatus())
+      .json({ code: exception.code, message: exception.message });
+  }
+
+  private toApiException(error: unknown): ApiException {
+    if (error instanceof ApiException) return error;
+    const status = getStatus(error);
+    if (status === HttpStatus.PAYLOAD_TOO_LARGE) {
+      return new ApiException(status, "requestTooLarge", "The request body exceeds 2 MB.");
+    }
+    if (error instanceof Error && status < HttpStatus.INTERNAL_SERVER_ERROR) {
+      const code = status === HttpStatus.NOT_FOUND ? "notFound" : "invalidRequest";
+      return new ApiException(status, code, error.message);
+    }
+    this.logger.error(describeError(error));
+    return new ApiException(status, "internalError", "The request failed and can be retried.");
+  }
+}
+
+function getStatus(error: unknown): HttpStatus {
+  if (error instanceof HttpException) return error.getStatus();
+  // Express middleware throws http-errors objects.
+  if (error instanceof Error && "expose" in error && "status" in error) return Number(error.status);
+  return HttpStatus.INTERNAL_SERVER_ERROR;
+}

@@ -1,0 +1,18 @@
+import { type DynamicModule, Module } from "@nestjs/common";
+import { NetworkPolicy } from "../network/network-policy.js";
+import { ImapGateway } from "./imap-gateway.js";
+import { MailGateway, type MailGatewayDecorator } from "./mail-gateway.js";
+import { MailController } from "./mail.controller.js";
+import { MailService } from "./mail.service.js";
+
+@Module({ controllers: [MailController], providers: [MailService] })
+export class MailModule {
+  static forRoot(decorateGateway: MailGatewayDecorator = (gateway) => gateway): DynamicModule {
+    const gatewayProvider = {
+      provide: MailGateway,
+      inject: [NetworkPolicy],
+      useFactory: (networkPolicy: NetworkPolicy) => decorateGateway(new ImapGateway(networkPolicy)),
+    };
+    return { module: MailModule, providers: [gatewayProvider] };
+  }
+}
