@@ -1,0 +1,28 @@
+import type { Database } from "@/database/database";
+
+export interface CachedImage {
+  key: string;
+  url: string;
+  naturalWidth: number;
+  naturalHeight: number;
+  byteCount: number;
+}
+
+/** Returns every stored size of the image at `url`. */
+export function getCachedImages(database: Database, url: string): Promise<CachedImage[]> {
+  return database.select<CachedImage>(
+    `SELECT key, url, natural_width AS naturalWidth, natural_height AS naturalHeight,
+            byte_count AS byteCount
+     FROM cached_images WHERE url = ?`,
+    [url],
+  );
+}
+
+export async function saveCachedImage(database: Database, image: CachedImage): Promise<void> {
+  await database.run(
+    `REPLACE INTO cached_images (key, url, natural_width, natural_height, byte_count, stored_at)
+     VALUES (?, ?, ?, ?, ?, ?)`,
+    [image.key, image.url, image.naturalWidth, image.naturalHeight, image.byteCount, Date.now()],
+  );
+  database.notifyChange("images");
+}

@@ -1,0 +1,78 @@
+import type { Database } from "@/database/database";
+import {
+  getCachedImages,
+  saveCachedImage,
+  type CachedImage,
+} from "@/database/repositories/cachedImages";
+import { createStableId } from "@/domain/hashing";
+import type { Api } from "@/services/api/createApi";
+import { createDeduplicator } from "@/services/scheduling";
+
+import type { ImageFiles } from "./imageFiles";
+
+const IMAGE_WIDTHS = { thumbnail: 480, full: 1280 };
+
+export type ImageSize = keyof typeof IMAGE_WIDTHS;
+
+export interface ImageRequest {
+  url: string;
+  size: ImageSize;
+  /** Set for the article body, which needs a URI that a web view can load. */
+  isEmbedded?: boolean;
+  /** Set when the reader asked for this image, which overrides the download setting. */
+  isExplicit?: boolean;
+}
+
+export interface LoadedImage {
+  uri: string;
+  naturalWidth: number;
+  naturalHeight: number;
+}
+
+interface ImageServiceDependencies {
+  database: Database;
+  fetchImage: Api["fetchImage"];
+  files: ImageFiles;
+  canDownloadImages: () => boolean;
+}
+
+export type ImageService = ReturnType<typeof createImageService>;
+
+function getImageKey(url: string, size: ImageSize): string {
+  return createStableId(url, size);
+}
+
+export function createImageService(dependencies: ImageServiceDependencies) {
+  const { database, fetchImage, files, canDownloadImages } = dependencies;
+  const downloads = createDeduplicator<CachedImage>();
+
+  function downloadImage({ url, size }: ImageRequest): Promise<CachedImage> {
+    const key = getImageKey(url, size);
+    return downloads.runOnce(key, async () => {
+      const { bytes, naturalWidth, naturalHeight } = await fetchImage(url, IMAGE_WIDTHS[size]);
+      const image = { key, url, naturalWidth, naturalHeight, byteCount: bytes.byteLength };
+      await files.write(key, bytes);
+      await saveCachedImage(database, image);
+      return image;
+    });
+  }
+
+  async function openImage(image: CachedImage, request: ImageRequest): Promise<LoadedImage | null> {
+    const { key, naturalWidth, naturalHeight } = image;
+    const uri = await (request.isEmbedded ? files.getEmbeddableUri(key) : files.getUri(key));
+    return uri === null ? null : { uri, naturalWidth, naturalHeight };
+  }
+
+  return {
+    /** Returns the image from the cache or the server, or null when the setting forbids a download. */
+    async loadImage(request: ImageRequest): Promise<LoadedImage | null> {
+      const usableKeys = [getImageKey(request.url, request.size), getImageKey(request.url, "full")];
+      for (const image of await getCachedImages(database, request.url)) {
+        const loadedImage = usableKeys.includes(image.key) && (await openImage(image, request));
+        if (loadedImage) return loadedImage;
+      }
+      if (!request.isExplicit && !canDownloadImages()) return null;
+      return openImage(await downloadImage(request), request);
+    },
+  };
+}

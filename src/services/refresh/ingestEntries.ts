@@ -1,0 +1,72 @@
+import type { Database } from "@/database/database";
+import { getItems, linkItemsToSource, saveItem } from "@/database/repositories/items";
+import { getSeenItemIds, saveFetchSuccess } from "@/database/repositories/sourceStates";
+import type { Validators } from "@/domain/fetching";
+import { createItemContent } from "@/domain/items/itemContent";
+import { mergeSeenItemIds, selectAdmittedEntries } from "@/domain/sources/admission";
+import type { SourceEntry } from "@/domain/sources/types";
+import { createYielder } from "@/services/scheduling";
+
+const yieldIfBusy = createYielder();
+
+interface SourceIdentity {
+  id: string;
+  title: string;
+}
+
+/** Stores the entries that are not stored yet, and links all of them to `source`. */
+export async function ingestEntries(
+  database: Database,
+  source: SourceIdentity,
+  entries: SourceEntry[],
+): Promise<void> {
+  if (entries.length === 0) return;
+  const storedItems = await getItems(
+    database,
+    entries.map((entry) => entry.id),
+  );
+  const storedIds = new Set(storedItems.map((item) => item.id));
+  await linkItemsToSource(database, [...storedIds], source.id);
+  for (const entry of entries.filter(({ id }) => !storedIds.has(id))) {
+    await database.transaction(async (transaction) => {
+      await yieldIfBusy();
+      await saveItem(transaction, createItemContent(entry, source.title, Date.now()));
+      await linkItemsToSource(transaction, [entry.id], source.id);
+    });
+  }
+}
+
+/** Replaces the text of stored threads that have grown or were edited. */
+async function updateThreads(database: Database, entries: SourceEntry[]): Promise<void> {
+  const threads = new Map(
+    entries.filter((entry) => entry.kind === "post").map((entry) => [entry.id, entry]),
+  );
+  if (threads.size === 0) return;
+  for (const item of await getItems(database, [...threads.keys()])) {
+    const entry = threads.get(item.id);
+    const content = entry && createItemContent(entry, item.sourceName, item.firstSeenAt);
+    // A shorter text is a thread whose later posts fell outside the fetched page.
+    if (content && content.wordCount > item.wordCount) await saveItem(database, content);
+  }
+}
+
+export interface FetchedContent {
+  entries: SourceEntry[];
+  validators: Validators | null;
+  permanentUrl: string | null;
+}
+
+/** Stores a source's content. The validators come last, so an interrupted run is repeated. */
+export async function ingestSourceContent(
+  database: Database,
+  source: SourceIdentity,
+  { entries, validators, permanentUrl }: FetchedContent,
+): Promise<void> {
+  const seenItemIds = await getSeenItemIds(database, source.id);
+  await updateThreads(database, entries);
+  await ingestEntries(database, source, selectAdmittedEntries(entries, seenItemIds, Date.now()));
+  await saveFetchSuccess(database, source.id, {
+    validators,
+    content: { seenItemIds: mergeSeenItemIds(entries, seenItemIds), permanentUrl },
+  });
+}
