@@ -1,0 +1,65 @@
+import { createStableId } from "@/domain/hashing";
+import type { SourceEntry } from "@/domain/sources/types";
+import { cleanUrl, createItemId, getDisplayHost, getNewsroomKey, getUrlKey } from "@/domain/urls";
+
+import type { Feed, FeedItem } from "./types";
+
+/** Hosts that serve or redirect other publishers' feeds and links. */
+const FEED_PROXY_PATTERN = /^feedproxy\.google\.com$|(?:^|\.)(?:feedburner|feedblitz)\.com$/;
+
+export interface FeedLocation {
+  sourceId: string;
+  feedUrl: string;
+}
+
+/** Converts feed items to entries with ids that are equal on every device and every fetch. */
+export function createEntries(feed: Feed, { sourceId, feedUrl }: FeedLocation): SourceEntry[] {
+  const homeUrl = feed.siteUrl ?? feedUrl;
+  const sharedKeys = findSharedLinkKeys(feed, feedUrl);
+  const usedIds = new Set<string>();
+
+  function createId(item: FeedItem): string {
+    const linkKey = item.url === null ? null : getUrlKey(item.url);
+    if (item.url !== null && !sharedKeys.has(linkKey)) return createItemId(item.url);
+    const scope = linkKey ?? sourceId;
+    const guidKey = item.guid === null ? linkKey : getUrlKey(item.guid);
+    if (guidKey !== null && guidKey !== linkKey) {
+      const guidId = createStableId("guid", scope, guidKey);
+      if (!usedIds.has(guidId)) return guidId;
+    }
+    const text = item.summaryHtml || (item.bodyHtml ?? "");
+    return createStableId("content", scope, item.title, text);
+  }
+
+  return feed.items.map((item) => {
+    const id = createId(item);
+    usedIds.add(id);
+    const isPublisherLink = item.url !== null && !FEED_PROXY_PATTERN.test(getDisplayHost(item.url));
+    const { summaryHtml, bodyHtml, baseUrl } = item;
+    return {
+      id,
+      kind: "article",
+      url: item.url === null ? null : cleanUrl(item.url),
+      title: item.title,
+      author: item.author,
+      publishedAt: item.publishedAt,
+      declaredLanguage: item.language,
+      imageUrl: item.imageUrl,
+      newsroomKey: getNewsroomKey((isPublisherLink && item.url) || homeUrl),
+      contentWarning: null,
+      content: { type: "html", summaryHtml, bodyHtml, baseUrl },
+    };
+  });
+}
+
+/** Returns the keys of links that identify no single entry: repeated links and the feed's own. */
+function findSharedLinkKeys(feed: Feed, feedUrl: string): Set<string | null> {
+  const sharedKeys = new Set<string | null>([feedUrl, feed.siteUrl ?? feedUrl].map(getUrlKey));
+  const seenKeys = new Set<string>();
+  for (const { url } of feed.items) {
+    if (url === null) continue;
+    const key = getUrlKey(url);
+    (seenKeys.has(key) ? sharedKeys : seenKeys).add(key);
+  }
+  return sharedKeys;
+}

@@ -1,0 +1,66 @@
+import { escapeText } from "entities/escape";
+import { Parser } from "htmlparser2";
+
+const INLINE_TAG_PATTERN = /^(?:a|abbr|b|cite|code|em|font|i|mark|s|small|span|strong|su[bp]|u)$/;
+const WEB_ADDRESS_PATTERN = /https?:\/\/[^\s<>"]*[^\s<>".,;:!?)]/g;
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s{2,}|[^\S ]/g, " ").trim();
+}
+
+/** Returns the visible text of an HTML fragment on one line. */
+export function convertHtmlToText(html: string): string {
+  if (!html.includes("<") && !html.includes("&")) return collapseWhitespace(html);
+  let text = "";
+  let isHidden = false;
+  const separateBlocks = (name: string) => {
+    if (!INLINE_TAG_PATTERN.test(name)) text += " ";
+  };
+  new Parser({
+    onopentagname(name) {
+      isHidden = name === "script" || name === "style";
+      separateBlocks(name);
+    },
+    onclosetag(name) {
+      isHidden = false;
+      separateBlocks(name);
+    },
+    ontext(chunk) {
+      if (!isHidden) text += chunk;
+    },
+  }).end(html);
+  return collapseWhitespace(text);
+}
+
+/** Converts plain text to HTML paragraphs, with line breaks and links. */
+export function convertTextToHtml(text: string): string {
+  if (text.trim() === "") return "";
+  return escapeText(text.trim())
+    .replace(WEB_ADDRESS_PATTERN, '<a href="$&">$&</a>')
+    .split(/\r?\n\s*\n/)
+    .map((paragraph) => `<p>${paragraph.replace(/\r?\n/g, "<br>")}</p>`)
+    .join("");
+}
+
+/** Shortens `text` to at most `maxLength` code units, at a word boundary where there is one. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  const prefix = text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, "");
+  const spaceIndex = prefix.lastIndexOf(" ");
+  return `${spaceIndex > maxLength / 2 ? prefix.slice(0, spaceIndex) : prefix}…`;
+}
+
+const MAX_DERIVED_TITLE_LENGTH = 120;
+
+/** Derives a title from the opening words of an untitled entry. */
+export function deriveTitle(text: string): string {
+  const line = collapseWhitespace(text.slice(0, MAX_DERIVED_TITLE_LENGTH * 4));
+  if (line.length <= MAX_DERIVED_TITLE_LENGTH) return line;
+  const sentences = /^.{40,}[.!?؟。።](?= )/.exec(line.slice(0, MAX_DERIVED_TITLE_LENGTH));
+  return sentences?.[0] ?? truncateText(line, MAX_DERIVED_TITLE_LENGTH);
+}
+
+/** Returns the primary subtag of a language tag such as "en-US", or null when it is malformed. */
+export function parseLanguageTag(tag: string | null | undefined): string | null {
+  return /^\s*([a-z]{2})(?:[-_]|\s*$)/i.exec(tag ?? "")?.[1]?.toLowerCase() ?? null;
+}
