@@ -1,0 +1,4 @@
+/** The web build has no built-in browser. */
+export function HiddenWebViewHost() {
+  return null;
+}

@@ -1,0 +1,2 @@
+/** A browser runs neither background tasks nor widgets. */
+export function registerBackgroundWork(): void {}
