@@ -1,0 +1,110 @@
+import Bookmark from "lucide-react-native/icons/bookmark";
+import CirclePlay from "lucide-react-native/icons/circle-play";
+import FileText from "lucide-react-native/icons/file-text";
+import Globe from "lucide-react-native/icons/globe";
+import Highlighter from "lucide-react-native/icons/highlighter";
+import Newspaper from "lucide-react-native/icons/newspaper";
+import Rss from "lucide-react-native/icons/rss";
+import Search from "lucide-react-native/icons/search";
+import Settings from "lucide-react-native/icons/settings";
+import { useTranslation } from "react-i18next";
+import { Platform, ScrollView, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import { SectionHeader, Text } from "@/components";
+import { HIGHLIGHTS_SHELF_ID, READ_LATER_SHELF_ID, SAVED_SHELF_ID } from "@/domain/library";
+import { navigationRef, openTab } from "@/features/navigation/navigationRef";
+import type { CurrentRoute } from "@/features/navigation/routes";
+import { createStyles, SIDEBAR_WIDTH } from "@/theme";
+
+import { SidebarRow } from "./SidebarRow";
+
+const READ_LATER_ROWS = [
+  { kind: "article", icon: FileText, labelKey: "navigation.articles" },
+  { kind: "webpage", icon: Globe, labelKey: "navigation.webPages" },
+  { kind: "video", icon: CirclePlay, labelKey: "navigation.videos" },
+] as const;
+const SHELF_ROWS = [
+  { shelfId: SAVED_SHELF_ID, icon: Bookmark, labelKey: "navigation.saved" },
+  { shelfId: HIGHLIGHTS_SHELF_ID, icon: Highlighter, labelKey: "navigation.highlights" },
+] as const;
+
+/** Rendered beside the stack, so it navigates through `navigationRef`. */
+export function Sidebar({ route }: { route: CurrentRoute | undefined }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const library =
+    route?.name === "Library"
+      ? { shelfId: route.params?.shelfId ?? SAVED_SHELF_ID, kind: route.params?.kind ?? "article" }
+      : undefined;
+
+  return (
+    <SafeAreaView role="navigation" aria-label={t("navigation.main")} style={styles.sidebar}>
+      <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
+        <Text variant="masthead" numberOfLines={1} style={styles.wordmark}>
+          {t("common.appName")}
+        </Text>
+        <SidebarRow
+          icon={Search}
+          label={t("navigation.search")}
+          detail={Platform.OS === "web" ? "/" : undefined}
+          isSelected={route?.name === "Search"}
+          onPress={() => openTab("Search")}
+        />
+
+        <SectionHeader title={t("navigation.papers")} style={styles.sectionHeader} />
+        <SidebarRow
+          icon={Newspaper}
+          label={t("navigation.paper")}
+          isSelected={route?.name === "Paper"}
+          onPress={() => openTab("Paper")}
+        />
+
+        <SectionHeader title={t("navigation.readLater")} style={styles.sectionHeader} />
+        {READ_LATER_ROWS.map(({ kind, icon, labelKey }) => (
+          <SidebarRow
+            key={kind}
+            icon={icon}
+            label={t(labelKey)}
+            isSelected={library?.shelfId === READ_LATER_SHELF_ID && library.kind === kind}
+            onPress={() => openTab("Library", { shelfId: READ_LATER_SHELF_ID, kind })}
+          />
+        ))}
+
+        <SectionHeader title={t("navigation.library")} style={styles.sectionHeader} />
+        {SHELF_ROWS.map(({ shelfId, icon, labelKey }) => (
+          <SidebarRow
+            key={shelfId}
+            icon={icon}
+            label={t(labelKey)}
+            isSelected={library?.shelfId === shelfId}
+            onPress={() => openTab("Library", { shelfId })}
+          />
+        ))}
+
+        <View style={styles.spacer} />
+        <SidebarRow
+          icon={Rss}
+          label={t("navigation.sources")}
+          isSelected={route?.name === "Sources"}
+          onPress={() => navigationRef.navigate("Sources", undefined, { pop: true })}
+        />
+        <SidebarRow
+          icon={Settings}
+          label={t("navigation.settings")}
+          isSelected={route?.name === "Settings"}
+          onPress={() => navigationRef.navigate("Settings", undefined, { pop: true })}
+        />
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  sidebar: { borderEndWidth: 1, borderColor: colors.rule },
+  scroller: { width: SIDEBAR_WIDTH - 1 },
+  content: { flexGrow: 1, padding: spacing.md },
+  wordmark: { fontSize: 23, paddingHorizontal: 10, paddingTop: 9, paddingBottom: spacing.md },
+  sectionHeader: { paddingHorizontal: 10 },
+  spacer: { flexGrow: 1, minHeight: spacing.xl },
+}));

@@ -1,0 +1,98 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import Library from "lucide-react-native/icons/library";
+import Newspaper from "lucide-react-native/icons/newspaper";
+import Search from "lucide-react-native/icons/search";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { ErrorBoundary, Icon, Text, Touchable } from "@/components";
+import { LibraryScreen } from "@/features/library/LibraryScreen";
+import type { TabParamList } from "@/features/navigation/routes";
+import { PaperScreen } from "@/features/paper/PaperScreen";
+import { SearchScreen } from "@/features/search/SearchScreen";
+import { createStyles, useBreakpoint } from "@/theme";
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TABS = {
+  Paper: { icon: Newspaper, labelKey: "navigation.paper" },
+  Library: { icon: Library, labelKey: "navigation.library" },
+  Search: { icon: Search, labelKey: "navigation.search" },
+} as const;
+
+export function TabNavigator() {
+  const { isWide } = useBreakpoint();
+  return (
+    <Tab.Navigator
+      tabBar={(props) => !isWide && <TabBar {...props} />}
+      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen name="Paper" component={PaperScreen} />
+      <Tab.Screen name="Library" component={LibraryScreen} />
+      <Tab.Screen name="Search" component={SearchScreen} />
+    </Tab.Navigator>
+  );
+}
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View
+      role="tablist"
+      aria-label={t("navigation.main")}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
+      {state.routes.map((route, index) => {
+        const { icon, labelKey } = TABS[route.name as keyof TabParamList];
+        const isSelected = index === state.index;
+        const tone = isSelected ? "accent" : "secondary";
+
+        function selectTab() {
+          // useScrollToTop listens for this event.
+          const event = navigation.emit({
+            type: "tabPress",
+            target: route.key,
+            canPreventDefault: true,
+          });
+          if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+        }
+
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={selectTab}
+            style={styles.tab}
+          >
+            <Icon icon={icon} size={24} tone={tone} />
+            <Text variant="kicker" tone={tone} maxFontSizeMultiplier={1.3} style={styles.label}>
+              {t(labelKey)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius }) => ({
+  bar: {
+    flexDirection: "row",
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.surface,
+  },
+  tab: {
+    flex: 1,
+    minHeight: 56,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 2,
+    borderRadius: radius.field,
+    outlineOffset: -4,
+  },
+  label: { fontSize: 11 },
+}));

@@ -1,0 +1,8 @@
+import { useTranslation } from "react-i18next";
+
+import { Screen } from "@/components";
+
+export function AddSourcesScreen() {
+  const { t } = useTranslation();
+  return <Screen title={t("navigation.sources")} />;
+}
