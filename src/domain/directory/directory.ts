@@ -56,10 +56,10 @@ export function searchDirectory(
   const entries = DIRECTORY.filter((entry) =>
     FILTER_FIELDS.every((field) => !filter[field] || filter[field] === entry[field]),
   );
-  const query = foldText(filter.query ?? "").trim();
+  const query = foldText(filter.query ?? "");
   if (query === "") return entries;
 
-  const words = query.split(/[\s'’]+/);
+  const words = query.split(" ");
   const matches = entries.filter(({ title, siteUrl, topic, countryCode }) => {
     const countryName = countryCode === null ? "" : getCountryName(countryCode);
     const text = foldText(`${title} ${getDisplayHost(siteUrl)} ${topic} ${countryName}`);

@@ -1,6 +1,9 @@
 import { escapeText } from "entities/escape";
 import { Parser } from "htmlparser2";
 
+import { truncateText } from "@/domain/text/truncateText";
+
+const MAX_DERIVED_TITLE_LENGTH = 120;
 const INLINE_TAG_PATTERN = /^(?:a|abbr|b|cite|code|em|font|i|mark|s|small|span|strong|su[bp]|u)$/;
 const WEB_ADDRESS_PATTERN = /https?:\/\/[^\s<>"]*[^\s<>".,;:!?)]/g;
 
@@ -41,16 +44,6 @@ export function convertTextToHtml(text: string): string {
     .map((paragraph) => `<p>${paragraph.replace(/\r?\n/g, "<br>")}</p>`)
     .join("");
 }
-
-/** Shortens `text` to at most `maxLength` code units, at a word boundary where there is one. */
-export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  const prefix = text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, "");
-  const spaceIndex = prefix.lastIndexOf(" ");
-  return `${spaceIndex > maxLength / 2 ? prefix.slice(0, spaceIndex) : prefix}…`;
-}
-
-const MAX_DERIVED_TITLE_LENGTH = 120;
 
 /** Derives a title from the opening words of an untitled entry. */
 export function deriveTitle(text: string): string {

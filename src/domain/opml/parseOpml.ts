@@ -1,10 +1,11 @@
 import { TextDecoder } from "@exodus/bytes/encoding.js";
 import { getEncoding } from "encoding-sniffer/sniffer";
 
-import { collapseWhitespace, truncateText } from "@/domain/feeds/feedText";
+import { collapseWhitespace } from "@/domain/feeds/feedText";
 import { parseXml, XmlDepthError, type XmlElement } from "@/domain/feeds/parseXml";
 import { limitUrl } from "@/domain/providers/limitContent";
 import { MAX_NAME_LENGTH } from "@/domain/records/schemas";
+import { truncateText } from "@/domain/text/truncateText";
 import { getUrlKey, normalizeAddress, resolveUrl } from "@/domain/urls";
 
 export const MAX_OPML_BYTES = 5 * 1024 * 1024;

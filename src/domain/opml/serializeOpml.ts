@@ -1,5 +1,7 @@
 import { escapeUTF8 } from "entities/escape";
 
+import { appendToGroup } from "@/domain/grouping/appendToGroup";
+
 import type { OpmlFeed } from "./parseOpml";
 
 const NAMESPACE = "urn:endpaper:opml";
@@ -31,11 +33,7 @@ function formatFeed(feed: OpmlFeed): string {
 /** Writes OPML 2.0 with one outline per `groupName`. The text must be saved as UTF-8. */
 export function serializeOpml(title: string, feeds: OpmlFeed[]): string {
   const linesByGroupName = new Map<string | null, string[]>();
-  for (const feed of feeds) {
-    const lines = linesByGroupName.get(feed.groupName) ?? [];
-    lines.push(formatFeed(feed));
-    linesByGroupName.set(feed.groupName, lines);
-  }
+  for (const feed of feeds) appendToGroup(linesByGroupName, feed.groupName, formatFeed(feed));
   const bodyLines = [...linesByGroupName].flatMap(([groupName, lines]) =>
     groupName === null
       ? lines

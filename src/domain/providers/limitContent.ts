@@ -1,6 +1,6 @@
-import { truncateText } from "@/domain/feeds/feedText";
 import { MAX_NAME_LENGTH, MAX_TITLE_LENGTH, MAX_URL_LENGTH } from "@/domain/records/schemas";
 import type { SourceContent } from "@/domain/sources/types";
+import { truncateText } from "@/domain/text/truncateText";
 import { getDisplayHost } from "@/domain/urls";
 
 export function limitUrl(url: string | null): string | null {

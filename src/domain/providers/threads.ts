@@ -1,5 +1,6 @@
 import { type Block, getImageUrls, getPlainText } from "@/domain/content/blocks";
 import { deriveTitle } from "@/domain/feeds/feedText";
+import { appendToGroup } from "@/domain/grouping/appendToGroup";
 import type { SourceEntry } from "@/domain/sources/types";
 import { createItemId, getUrlKey } from "@/domain/urls";
 
@@ -39,7 +40,7 @@ export function buildThreads(posts: Post[]): Thread[] {
   );
   const postsByParentId = new Map<string | null, Post[]>();
   for (const post of newestFirst) {
-    postsByParentId.set(post.parentId, [...(postsByParentId.get(post.parentId) ?? []), post]);
+    appendToGroup(postsByParentId, post.parentId, post);
   }
   const listReplies = (post: Post): Post[] =>
     [...(postsByParentId.get(post.id) ?? [])]

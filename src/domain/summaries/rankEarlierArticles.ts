@@ -1,0 +1,69 @@
+import { createTermExtractor, type ExtractTerms } from "./terms";
+
+const MAX_RESULT_COUNT = 3;
+/** News states its subject early, and the limit keeps long and short reports comparable. */
+const MAX_TEXT_LENGTH = 2_500;
+const MIN_SIMILARITY = 0.25;
+/** Above this similarity two candidates are copies, and only the better one is shown. */
+const COPY_SIMILARITY = 0.8;
+const MIN_SHARED_TERM_COUNT = 5;
+const TITLE_WEIGHT = 2;
+const NAME_WEIGHT = 2;
+
+export interface DatedArticle {
+  title: string;
+  text: string;
+  language: string | null;
+  publishedAt: number;
+}
+
+/** Term weights with a Euclidean norm of 1. */
+type TermVector = Map<string, number>;
+
+function createVector({ title, text }: DatedArticle, extractTerms: ExtractTerms): TermVector {
+  const counts = new Map<string, number>();
+  const addCount = (key: string, count: number) => counts.set(key, (counts.get(key) ?? 0) + count);
+  for (const { key } of extractTerms(title)) addCount(key, TITLE_WEIGHT);
+  for (const { key, kind } of extractTerms(text.slice(0, MAX_TEXT_LENGTH))) {
+    addCount(key, kind === "name" ? NAME_WEIGHT : 1);
+  }
+  const weights = [...counts].map(([key, count]) => [key, 1 + Math.log(count)] as const);
+  const norm = Math.hypot(...weights.map(([, weight]) => weight));
+  return new Map(weights.map(([key, weight]) => [key, weight / norm]));
+}
+
+/** Returns the cosine, or 0 when too few terms are shared for it to be meaningful. */
+function measureSimilarity(first: TermVector, second: TermVector): number {
+  const products = [...first].flatMap(([key, weight]) =>
+    second.has(key) ? [weight * (second.get(key) ?? 0)] : [],
+  );
+  if (products.length < MIN_SHARED_TERM_COUNT) return 0;
+  return products.reduce((sum, product) => sum + product, 0);
+}
+
+/** Returns up to three `candidates` that precede `current` and share its subject, the best first. */
+export function rankEarlierArticles<Candidate extends DatedArticle>(
+  current: DatedArticle,
+  candidates: Candidate[],
+): Candidate[] {
+  const extractTerms = createTermExtractor(current.language);
+  const currentVector = createVector(current, extractTerms);
+  const matches = candidates
+    .filter((candidate) => candidate.publishedAt < current.publishedAt)
+    .map((candidate) => {
+      const vector = createVector(candidate, extractTerms);
+      return { candidate, vector, similarity: measureSimilarity(currentVector, vector) };
+    })
+    .filter(({ similarity }) => similarity >= MIN_SIMILARITY && similarity < COPY_SIMILARITY)
+    .sort((first, second) => second.similarity - first.similarity);
+
+  const chosen: typeof matches = [];
+  for (const match of matches) {
+    if (chosen.length === MAX_RESULT_COUNT) break;
+    const isCopy = chosen.some(
+      ({ vector }) => measureSimilarity(vector, match.vector) >= COPY_SIMILARITY,
+    );
+    if (!isCopy) chosen.push(match);
+  }
+  return chosen.map((match) => match.candidate);
+}
