@@ -1,41 +1,16 @@
 import { getRichTextString, type Block, type RichText } from "@/domain/content/blocks";
 
-import { getRole } from "./elementRoles";
-import {
-  findDescendant,
-  getChildElements,
-  getRawText,
-  isHeading,
-  type HtmlElement,
-} from "./htmlTree";
+import { isCaptioned } from "./captions";
+import { getChildElements, getRawText, isHeading, type HtmlElement } from "./htmlTree";
 import { createFigure, type ImageContext } from "./images";
 import { applyFormat, joinRichTexts, RichTextBuilder, type TextFormat } from "./richText";
 import { readDataTable } from "./tables";
 import { createVideo } from "./videos";
 
-const MAX_CAPTION_LENGTH = 600;
 const MAX_HEADING_LENGTH = 200;
 /** A list whose items average more text than this is a sequence of sections, as in a live blog. */
 const MAX_AVERAGE_ITEM_LENGTH = 700;
 const NO_FORMAT: TextFormat = {};
-
-function isCaption(element: HtmlElement): boolean {
-  return (
-    element.textLength > 0 &&
-    element.textLength <= MAX_CAPTION_LENGTH &&
-    element.imageCount === 0 &&
-    getRole(element) === "caption"
-  );
-}
-
-function isImageFigure(element: HtmlElement): boolean {
-  return (
-    element.name === "figure" &&
-    element.imageCount > 0 &&
-    element.textLength <= MAX_CAPTION_LENGTH &&
-    !findDescendant(element, ({ name }) => ["blockquote", "table", "figure"].includes(name))
-  );
-}
 
 function isTextList(element: HtmlElement): boolean {
   if (element.name !== "ul" && element.name !== "ol") return false;
@@ -64,7 +39,7 @@ class BlockBuilder {
     if (element.name === "iframe") return this.addBlock(createVideo(element, this.context.baseUrl));
     if (this.collectedRuns) return this.visitChildren(element, format);
     if (element.name === "pre") return this.addCode(element);
-    if (isCaption(element) || isImageFigure(element)) return this.addCaptioned(element);
+    if (isCaptioned(element)) return this.addCaptioned(element);
     const rows = element.name === "table" ? readDataTable(element) : null;
     if (rows) return this.addTable(rows);
     const isContainer =

@@ -8,6 +8,7 @@ export type ElementRole =
   | "furniture"
   | "byline"
   | "caption"
+  | "media"
   | "standfirst"
   | "body"
   | "unknown";
@@ -33,7 +34,7 @@ const CLASS_PATTERNS: [ElementRole, RegExp][] = [
       also_read see_also more_(?:stories|news|articles|from) share[a-z]* sharing social newsletters?
       subscribe subscription sign_up login cookies? consent gdpr modal popup cta tags tag_list
       author_(?:bio|box|info|description) about_author bio disclaimer disclosure copyright
-      tooltip print feedback rating toc skip donate donation banner`),
+      prev previous next_(?:article|post|story) tooltip popover print feedback rating toc skip donate donation banner`),
   ],
   ["caption", compileWords("[a-z]*caption credits? cutline legende bildunterschrift")],
   [
@@ -51,6 +52,10 @@ const CLASS_PATTERNS: [ElementRole, RegExp][] = [
       "(?:article|entry|post|story|news|blog)_(?:body|content|text) body_text rich_text",
     ),
   ],
+  [
+    "media",
+    compileWords("images? img photos? foto picture figure media video gallery slider slideshow"),
+  ],
 ];
 const HIDDEN_CLASS_PATTERN =
   /(?:^|\s)(?:hidden|hide|d-none|sr-only|visually-?hidden|screen-reader-text|preheader)(?=\s|$)/i;
@@ -66,6 +71,13 @@ const FURNITURE_ELEMENTS = new Set("nav aside footer button dialog menu label fo
 const FURNITURE_ARIA_ROLES = new Set(
   "navigation complementary contentinfo banner dialog alertdialog menu search tooltip".split(" "),
 );
+const BOILERPLATE_ROLES = new Set<ElementRole>([
+  "hidden",
+  "comments",
+  "advertisement",
+  "furniture",
+  "byline",
+]);
 const MAX_CACHE_SIZE = 5000;
 const roleByClassNames = new Map<string, ElementRole>();
 
@@ -111,5 +123,5 @@ export function getRole(element: HtmlElement): ElementRole {
 }
 
 export function isBoilerplateRole(role: ElementRole): boolean {
-  return role !== "unknown" && role !== "body" && role !== "standfirst" && role !== "caption";
+  return BOILERPLATE_ROLES.has(role);
 }

@@ -14,7 +14,8 @@ import { ERROR_TITLE_PATTERN } from "./phrases";
 import { readMetadata, type PageMetadata } from "./readMetadata";
 import { readStructuredData } from "./readStructuredData";
 import { removeClutter } from "./removeClutter";
-import { removeStoryLinks } from "./removeStoryLinks";
+import { removePromotions } from "./removePromotions";
+import { removeWidgetLabels } from "./removeWidgetLabels";
 
 export interface ExtractionResult extends PageMetadata {
   state: "ok" | "failed" | "blocked";
@@ -59,7 +60,7 @@ export function extractArticle(html: string, url: string): ExtractionResult {
   const baseUrl = getBaseUrl(document, url);
   const data = readStructuredData(document.jsonLdTexts);
   const declaredMetadata = readMetadata(document, data, baseUrl);
-  const headline = findHeadline(document, declaredMetadata.title);
+  const headline = findHeadline(document, declaredMetadata);
   const metadata = headline
     ? addVisibleMetadata(declaredMetadata, document, headline)
     : declaredMetadata;
@@ -69,8 +70,15 @@ export function extractArticle(html: string, url: string): ExtractionResult {
   const lead = headline ? findLead(document, headline, firstContainer, metadata.description) : [];
   if (headline) headline.isRemoved = true;
   for (const element of [...lead, ...containers]) removeClutter(element);
-  for (const container of containers) removeStoryLinks(container, baseUrl);
-  const blocks = cleanArticleBlocks(buildBlocks([...lead, ...containers], { baseUrl }), metadata);
+  for (const container of containers) {
+    removePromotions(container, baseUrl);
+    removeWidgetLabels(container);
+  }
+  const blocks = cleanArticleBlocks(
+    buildBlocks([...lead, ...containers], { baseUrl }),
+    metadata.title,
+    baseUrl,
+  );
 
   const text = getPlainText(blocks);
   // A dated page outside any banner is a story about consent, not a request for it.

@@ -15,7 +15,8 @@ const MAX_ELEMENT_LENGTH = 200;
 const MAX_BYLINE_LENGTH = 100;
 const AUTHOR_PATTERN = /byline|auth?or(?!i)|auteur/i;
 /** Dates, handles and job descriptions follow the names after one of these. */
-const NAMES_END_PATTERN = /\n|[|•·@]| [-–—/] |\b(?:published|updated|posted|on|am|le) |\S*\d/i;
+const NAMES_END_PATTERN =
+  /\n|[|•·@]| [-–—/] |\b(?:published|updated|posted|on|am)(?: |$)|(?:^| )\S{0,20}\d/i;
 
 function listNearHeadline({ elements }: HtmlDocument, headline: HtmlElement): HtmlElement[] {
   return elements.filter(({ textOffset }) => {

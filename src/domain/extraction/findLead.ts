@@ -1,3 +1,4 @@
+import { isCaptioned } from "./captions";
 import { getRole, isBoilerplateRole } from "./elementRoles";
 import { createSimilarityScorer } from "./findHeadline";
 import {
@@ -17,7 +18,10 @@ const MIN_LEAD_IMAGE_WIDTH = 400;
 
 function isLeadImage(element: HtmlElement): boolean {
   if (element.name === "img") return Number(element.attributes.width) >= MIN_LEAD_IMAGE_WIDTH;
-  return element.name === "figure" && element.imageCount > 0 && element.imageCount <= 2;
+  return (
+    element.imageCount > 0 &&
+    (isCaptioned(element) || (element.name === "figure" && element.imageCount <= 2))
+  );
 }
 
 /** Finds the standfirst and the photograph that stand between the headline and the body. */
@@ -48,11 +52,11 @@ export function findLead(
     const element = elements[index] as HtmlElement;
     if (containsElement(element, body)) continue;
     const role = getRole(element);
-    const isSkipped = isBoilerplateRole(role) || role === "caption";
+    const isSkipped = isBoilerplateRole(role);
     if (!isSkipped && !hasImage && isLeadImage(element)) {
       hasImage = true;
       lead.push(element);
-    } else if (!isSkipped && element.name !== "figure") {
+    } else if (!isSkipped && element.name !== "figure" && !isCaptioned(element)) {
       if (!isStandfirst(element)) continue;
       lead.push(element);
     }

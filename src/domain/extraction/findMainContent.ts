@@ -1,3 +1,4 @@
+import { isCaptioned } from "./captions";
 import { getRole, isBoilerplateRole } from "./elementRoles";
 import {
   containsElement,
@@ -17,6 +18,8 @@ const BOILERPLATE_WEIGHT = 0.3;
 const COMMENTS_WEIGHT = 0.05;
 const BODY_ROLE_WEIGHT = 1.25;
 const BEFORE_HEADLINE_WEIGHT = 0.4;
+const OUTSIDE_STORY_WEIGHT = 0.3;
+const MIN_STORY_LENGTH = 700;
 /** The length of text between the headline and a container that halves the container's rank. */
 const HALF_RANK_DISTANCE = 5000;
 const MAX_CONTINUATION_DISTANCE = 1500;
@@ -46,8 +49,16 @@ interface Candidate {
   weight: number;
 }
 
+/** Returns the `article` element around the headline, if it holds more than a page header. */
+function findStory(headline: HtmlElement | null): HtmlElement | null {
+  let story = headline;
+  while (story && story.name !== "article") story = story.parent;
+  return story && story.textLength - story.linkTextLength >= MIN_STORY_LENGTH ? story : null;
+}
+
 function listCandidates(root: HtmlElement, headline: HtmlElement | null): Candidate[] {
   const candidates: Candidate[] = [];
+  const story = findStory(headline);
 
   function scoreElement(element: HtmlElement, outerWeight: number): number {
     const role = getRole(element);
@@ -70,10 +81,11 @@ function listCandidates(root: HtmlElement, headline: HtmlElement | null): Candid
         weight *
         (1 - getLinkDensity(element)) *
         (role === "body" ? BODY_ROLE_WEIGHT : 1) *
+        (story && !containsElement(story, element) ? OUTSIDE_STORY_WEIGHT : 1) *
         getPositionWeight(element, headline);
       candidates.push({ element, rank, weight });
     }
-    return isExcluded || role === "caption" ? 0 : score;
+    return isExcluded || isCaptioned(element) ? 0 : score;
   }
 
   scoreElement(root, 1);

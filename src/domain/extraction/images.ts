@@ -13,6 +13,8 @@ const DECORATIVE_FILE_PATTERN =
   /\/(?:[^/?]*[-_])?(?:placeholder|spacer|blank|pixel|transparent|1x1|loading|spinner|lazy|avatar|icon)(?:[-_][^/?]{0,12})?\.(?:gif|png|svg|jpe?g|webp)(?:\?|$)|\/(?:emojis?|icons?|avatars?|smilies)\//i;
 const TRACKER_PATTERN = /\/(?:track(?:ing)?|open|pixel|beacon|~r|~ff)(?:[/?]|\.(?:gif|php|aspx))/i;
 const DECORATIVE_CLASS_PATTERN = /logo|avatar|emoji|smiley|(?:^|[\s_-])icon/i;
+const LOGO_ALT_PATTERN = /^(?:\S+ ){0,2}(?:logo|icon)$|^logo\b.{0,20}$/i;
+const MIN_PHOTO_WIDTH = 300;
 const MAX_URL_LENGTH = 2048;
 
 export interface ImageContext {
@@ -81,9 +83,12 @@ export function createFigure(image: HtmlElement, context: ImageContext): FigureB
   if ((shownWidth ?? Infinity) < MIN_WIDTH || (shownHeight ?? Infinity) < MIN_HEIGHT) return null;
   const alt = collapseWhitespace(attributes.alt ?? "");
   if (DECORATIVE_CLASS_PATTERN.test(attributes.class ?? "")) return null;
+  const isSmallImage = (shownWidth ?? 0) < MIN_PHOTO_WIDTH;
+  if (isSmallImage && LOGO_ALT_PATTERN.test(alt)) return null;
   const url =
     (context.inlineImages && findInlineImageUrl(attributes.src ?? "", context.inlineImages)) ??
     findImageUrl(image, context.baseUrl);
-  if (!url) return null;
+  // A vector image without a declared size is an icon.
+  if (!url || (!width && /\.svg(?:\?|$)/i.test(url))) return null;
   return { type: "figure", url, alt, caption: [], ...(width && height ? { width, height } : {}) };
 }

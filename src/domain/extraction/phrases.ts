@@ -7,7 +7,7 @@ function joinAlternatives(fragments: string): string {
 
 const AD_LABELS = joinAlternatives(`ads?, advert, advertisements?, advertising, advertorial,
   sponsored(?: content| links?| post| stories)?, paid (?:content|post|partnership), promoted(?: content)?,
-  partner content, (?:story|article) continues (?:below|after)[a-z ]*, continue reading below,
+  partner content, (?:story|article) continues (?:below|after)[a-z ]*, continue reading below, (?:story|article) continues,
   scroll to continue[a-z ]*, anzeige, werbung, gesponsert, publicité, contenu sponsorisé,
   la suite après (?:la|cette) publicité, publicidad, (?:contenido |conteúdo )?patrocinado, publicidade,
   continua (?:após a|depois da) publicidade, pubblicità, advertentie, reklama?, annonse?, mainos,
@@ -36,6 +36,18 @@ export const CROSS_REFERENCE_PATTERN = new RegExp(
   `^[[(【>»►▶→ ]*${CROSS_REFERENCES} ?(?:[:：|»>】]|[-–—] |[.…]*$)`,
   "i",
 );
+
+/** A heading after which a page lists other articles or comments. */
+export const APPENDIX_HEADING_PATTERN = new RegExp(
+  `^${joinAlternatives(`related [a-z]+, you (?:may|might) (?:also )?like, (?:\\d+ )?comments, leave a (?:comment|reply),
+    about the authors?, share this, ähnliche [a-zä]+, das könnte .+, kommentare, articles (?:similaires|liés),
+    commentaires, (?:noticias|artículos|notícias|artigos) relacionad[ao]s, coment[aá]rios, articoli correlati`)}:?$`,
+  "i",
+);
+
+/** The words of a link to a shop. */
+export const PURCHASE_PATTERN =
+  /^(?:buy|shop|order|(?:view|see|get|check) (?:the )?(?:deal|offer|price|it (?:at|on)))\b|jetzt kaufen|zum angebot|acheter|voir l['’]offre|comprar|acquista/i;
 
 /** The start of a line that asks the reader to share, follow or subscribe, or a legal notice. */
 export const PROMPT_PATTERN = new RegExp(
@@ -116,14 +128,21 @@ export const SOLICITATION_PATTERN = new RegExp(
   "i",
 );
 
-/** The footer and the web-version link of bulk mail. */
-export const MAIL_FURNITURE_PATTERN = new RegExp(
-  joinAlternatives(`unsubscribe, (?:view|read|open) .{0,25}(?:in (?:your |a |the )?(?:web )?(?:browser|app)|online$),
-    you(?:['’]re| are)? receiv(?:ed|ing) this, (?:e-?mail|message) was sent to, forwarded this e-?mail,
-    (?:manage|update) (?:your )?(?:e-?mail )?(?:preferences|subscriptions?), our mailing address,
-    all rights reserved, ^(?:copyright )?©, abbestellen, abmelden, im browser (?:an|lesen|öffnen),
-    sie erhalten diese, désabonne, désinscri, dans (?:votre|le|un) navigateur, vous recevez ce,
-    darse de baja, darte de baja, cancelar (?:la |tu |a )?(?:suscripción|inscrição), (?:en (?:el|tu)|no) navegador,
-    disiscriviti, annulla l['’]iscrizione, uitschrijven, afmelden, отписаться, إلغاء الاشتراك, 配信停止, 退订`),
+/** The link to the web version, and similar lines, above a newsletter. */
+export const MAIL_HEADER_PATTERN = new RegExp(
+  joinAlternatives(`(?:view|read|open) (?:this |it |the )?(?:e-?mail |newsletter |message |post |issue )?(?:in (?:your |a |the )?(?:web )?(?:browser|app)|online\\W*$|on the web),
+    (?:trouble|problems?) (?:viewing|reading) this, not displaying (?:correctly|properly), ^web version\\W*$,
+    forwarded this (?:e-?mail|newsletter), this (?:e-?mail|newsletter) forwarded, im browser (?:an|lesen|öffnen),
+    (?:voir|lire|afficher|ouvrir|consulte).{0,40}(?:navigateur|version en ligne), (?:ver|abrir|leer).{0,40} navegador,
+    visualizza.{0,30} browser, bekijk.{0,30} (?:browser|online)`),
+  "i",
+);
+
+export const MAIL_FOOTER_PATTERN = new RegExp(
+  joinAlternatives(`unsubscribe, opt.out\\W*$, you(?:['’]re| are| have)? receiv(?:ed|ing) this, (?:e-?mail|message) was sent to,
+    (?:manage|update) (?:your )?(?:e-?mail )?(?:preferences|subscriptions?|profile), our mailing address,
+    all rights reserved, ^(?:copyright )?©, abbestellen, abmelden, sie erhalten diese, désabonne, désinscri,
+    vous recevez ce, dar[st]e de baja, cancelar (?:la |tu |a )?(?:suscripción|inscrição), disiscriviti,
+    annulla l['’]iscrizione, uitschrijven, afmelden, отписаться, إلغاء الاشتراك, 配信停止, 退订`),
   "i",
 );

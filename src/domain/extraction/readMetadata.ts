@@ -1,5 +1,5 @@
 import { parseDate } from "@/domain/feeds/parseDate";
-import { resolveUrl } from "@/domain/urls";
+import { getDisplayHost, resolveUrl } from "@/domain/urls";
 
 import { cleanByline } from "./findByline";
 import { collapseWhitespace, type HtmlDocument } from "./htmlTree";
@@ -14,6 +14,8 @@ export interface PageMetadata {
   publishedAt: number | null;
 }
 
+const TITLE_SUFFIX_PATTERN = / ([-–—|·»]) ([^–—|·»]{1,40})$/;
+
 function readMetaTags({ elements }: HtmlDocument): Map<string, string> {
   const contentByName = new Map<string, string>();
   for (const { name, attributes } of elements) {
@@ -23,6 +25,23 @@ function readMetaTags({ elements }: HtmlDocument): Map<string, string> {
     if (key && content && !contentByName.has(key)) contentByName.set(key, content);
   }
   return contentByName;
+}
+
+function isSiteName(text: string, siteName: string | null, url: string): boolean {
+  const name = text.toLowerCase();
+  const host = getDisplayHost(url);
+  return (
+    name === siteName?.toLowerCase() || [host, ...host.split(".")].includes(name.replace(/ /g, ""))
+  );
+}
+
+function removeSiteName(title: string, siteName: string | null, url: string): string {
+  const suffix = TITLE_SUFFIX_PATTERN.exec(title);
+  if (!suffix) return title;
+  const [, separator, name = ""] = suffix;
+  return separator === "|" || isSiteName(name, siteName, url)
+    ? title.slice(0, suffix.index)
+    : title;
 }
 
 /** Reads what the page declares about itself in its title, meta tags and JSON-LD. */
@@ -38,11 +57,15 @@ export function readMetadata(
     meta.get("article:published_time") ??
     meta.get("datepublished") ??
     meta.get("date");
-  const authorNames = [...new Set(data.authorNames)].join(", ");
+  const siteName = meta.get("og:site_name") ?? data.publisherName;
+  const title = meta.get("og:title") ?? data.headline ?? collapseWhitespace(document.title);
+  const bylines = [[...new Set(data.authorNames)].join(", "), meta.get("author") ?? ""].map(
+    cleanByline,
+  );
   return {
-    title: meta.get("og:title") ?? data.headline ?? (collapseWhitespace(document.title) || null),
-    byline: cleanByline(authorNames) ?? cleanByline(meta.get("author") ?? ""),
-    siteName: meta.get("og:site_name") ?? data.publisherName,
+    title: removeSiteName(title, siteName, baseUrl) || null,
+    byline: bylines.find((byline) => byline && !isSiteName(byline, siteName, baseUrl)) ?? null,
+    siteName,
     description: meta.get("og:description") ?? meta.get("description") ?? null,
     leadImageUrl: imageReference ? resolveUrl(imageReference, baseUrl) : null,
     publishedAt: dateText ? parseDate(dateText) : null,

@@ -1,7 +1,7 @@
 import type { RichText, TextSpan } from "@/domain/content/blocks";
-import { resolveUrl } from "@/domain/urls";
 
 import type { HtmlElement } from "./htmlTree";
+import { resolveLink } from "./links";
 
 export type TextFormat = Omit<TextSpan, "text">;
 
@@ -21,13 +21,6 @@ const FORMAT_BY_ELEMENT = new Map<string, TextFormat>([
 /** Soft hyphens, zero-width spaces and control characters would break search and grouping. */
 const INVISIBLE_CHARACTER_PATTERN = /[\u0000-\u0008\u000b\u000e-\u001f\u00ad\u034f\u200b\ufeff]/g;
 const VISIBLE_CHARACTER_PATTERN = /[^\s\u200c-\u200f\u2060\u2800]/;
-
-function resolveLink(reference: string, baseUrl: string): string | null {
-  const trimmedReference = reference.trim();
-  if (trimmedReference.startsWith("#")) return null;
-  if (/^mailto:\S+$/i.test(trimmedReference)) return `mailto:${trimmedReference.slice(7)}`;
-  return resolveUrl(trimmedReference, baseUrl);
-}
 
 /** Returns the format of the text inside `element`, given the format around it. */
 export function applyFormat(format: TextFormat, element: HtmlElement, baseUrl: string): TextFormat {
