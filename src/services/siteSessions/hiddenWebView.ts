@@ -8,6 +8,7 @@ import {
   type CaptureResult,
   createCaptureRequest,
   PAGE_TIMEOUT,
+  upgradeToHttps,
   type WebViewMessage,
 } from "./pageCapture";
 
@@ -63,7 +64,7 @@ function runJob<Result>(
 export async function loadPageWithSession(url: string): Promise<CaptureResult> {
   const id = randomUUID();
   const { script, parseMessage } = createCaptureRequest(id, url, RENDER_DELAY);
-  const result = await runJob({ id, source: { uri: url }, script }, parseMessage);
+  const result = await runJob({ id, source: { uri: upgradeToHttps(url) }, script }, parseMessage);
   return result ?? { status: "error", code: "loadFailed" };
 }
 

@@ -66,6 +66,11 @@ export function isSameSite(url: string, siteUrl: string): boolean {
   return httpUrl !== null && getNewsroomKey(httpUrl) === getNewsroomKey(siteUrl);
 }
 
+/** Feeds often link over HTTP, which a release build cannot load. An explicit port is left alone. */
+export function upgradeToHttps(url: string): string {
+  return url.replace(/^http:(?=\/\/[^/?#:]+(?:[/?#]|$))/i, "https:");
+}
+
 /**
  * Prepares the capture of a page of `articleUrl`'s site, `delay` milliseconds after injection.
  * Any script in any frame can post a message, so each one is checked for its origin and size.

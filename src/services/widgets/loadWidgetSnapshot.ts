@@ -34,7 +34,7 @@ function describePaper(preview: PaperPreview, hasSources: boolean, t: TFunction)
       headline: t("widgets.noSources"),
       detail: "",
       status: t("widgets.addSources"),
-      url: `${APP_URL}sources/add`,
+      url: `${APP_URL}add`,
     };
   }
   const isEmpty = stories.length === 0;

@@ -1,0 +1,4 @@
+/** The web build receives a shared page only as the `url` parameter of its route. */
+export function useSharedText(): string {
+  return "";
+}
