@@ -9,7 +9,7 @@ export function createSamplePaper(port: number): ReadyMadePaper {
     id: "sample",
     name: "Sample paper",
     language: "en",
-    region: "world",
+    region: null,
     sources: [
       ...NEWSROOM_CATALOG.map(({ name, title }) => ({ title, feedUrl: getUrl(name, "/feed") })),
       { title: "Slow Workshop", feedUrl: getUrl("peertube", "/c/workshop") },

@@ -3,6 +3,7 @@ import path from "node:path";
 
 import { EXPO_CLI_PATH } from "../scripts/web/paths";
 import { writeRuntimeFiles } from "../scripts/web/writeRuntimeFiles";
+import { SUBSCRIBER_LOGIN } from "./newsrooms/subscriberLogin";
 import { checkPrerequisites } from "./stack/checkPrerequisites";
 import { DATABASE_URL } from "./stack/database";
 import { DEV_PORTS, getBundleEnvironment, readPorts } from "./stack/ports";
@@ -19,6 +20,8 @@ runSupervised(async (supervisor) => {
   Web app           http://localhost:${ports.web}
   Server            http://localhost:${ports.server}
   Sample newsrooms  http://localhost:${ports.samples}
+  Sample mailbox    server mail.localhost, any username, password sample-password
+  Sample paywall    ${SUBSCRIBER_LOGIN.email}, password ${SUBSCRIBER_LOGIN.password}
 `);
 
   const expoArguments = ["start", __dirname, "--port", String(ports.web), ...process.argv.slice(2)];

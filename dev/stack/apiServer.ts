@@ -10,7 +10,7 @@ const POLL_INTERVAL_MS = 250;
 
 /** Starts the server's dev entry on `port`, with `environment` added to its variables. */
 export function spawnApiServer(port: number, environment: Record<string, string>): ChildProcess {
-  return spawn(process.execPath, ["--import", "tsx", "dev/main.ts"], {
+  return spawn(process.execPath, ["--import", "@swc-node/register/esm-register", "dev/main.ts"], {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, ...environment, PORT: String(port) },
     // Standard input belongs to Expo's interactive terminal.

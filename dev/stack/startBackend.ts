@@ -12,6 +12,8 @@ export async function startBackend(
   const sampleServer = await startSampleServer(ports.samples);
   supervisor.addCleanup(() => sampleServer.close());
 
-  supervisor.addProcess(spawnApiServer(ports.server, serverEnvironment));
+  supervisor.addProcess(
+    spawnApiServer(ports.server, { ...serverEnvironment, SAMPLE_PORT: String(ports.samples) }),
+  );
   await waitForApiServer(ports.server);
 }
