@@ -48,3 +48,10 @@ export function findProviderByAddress(address: string): MailProvider | null {
 export function findProviderByHost(host: string): MailProvider | null {
   return MAIL_PROVIDERS.find((provider) => provider.host === host) ?? null;
 }
+
+/** iCloud expects either the full address or the part before "@", depending on the account. */
+export function getUsernameCandidates(login: { host: string; username: string }): string[] {
+  const { host, username } = login;
+  const isAmbiguous = findProviderByHost(host)?.id === "icloud" && username.includes("@");
+  return isAmbiguous ? [username, username.slice(0, username.indexOf("@"))] : [username];
+}

@@ -1,0 +1,117 @@
+import type { Database } from "@/database/database";
+import { updateMailAccount } from "@/database/repositories/mailAccount";
+import {
+  deleteMailMessage,
+  getUnfiledNewsletters,
+  saveMailMessages,
+  setMailMessageState,
+} from "@/database/repositories/mailMessages";
+import { getDueMoves, saveMoveError } from "@/database/repositories/mailMoveQueue";
+import type { Block } from "@/domain/content/blocks";
+import { extractNewsletter } from "@/domain/extraction/extractNewsletter";
+import { createStableId } from "@/domain/hashing";
+import { classifyMessage } from "@/domain/mail/classifyMessage";
+import {
+  getNewsroomKey,
+  MAIL_SCAN_WINDOW,
+  MAILBOX_SOURCE_ID,
+  type MailAccount,
+  type MailMessage,
+} from "@/domain/mail/mailbox";
+import type { SourceEntry } from "@/domain/sources/types";
+import { ingestEntries } from "@/services/refresh/ingestEntries";
+
+import type { MailClient, MessageBody } from "./mailClient";
+
+/** The server accepts at most 20 messages a request. */
+const BATCH_SIZE = 20;
+
+/** Stores the headers that arrived after the account's cursor, each page with its new cursor. */
+export async function listNewMessages(
+  database: Database,
+  client: MailClient,
+  account: MailAccount,
+): Promise<void> {
+  const startTime = Date.now();
+  const since = Math.min(account.lastSyncAt ?? startTime, startTime) - MAIL_SCAN_WINDOW;
+  let { cursor } = account;
+  for (let hasMore = true; hasMore;) {
+    const page = await client.listHeaders(cursor, since);
+    ({ cursor, hasMore } = page);
+    const messages = page.headers
+      .filter((header) => header.senderAddress !== "")
+      .map((header) => ({
+        ...header,
+        itemId: createStableId("mail", header.fingerprint),
+        category: classifyMessage(header),
+      }));
+    await database.transaction(async (transaction) => {
+      await saveMailMessages(transaction, messages);
+      await updateMailAccount(transaction, { cursor });
+    });
+  }
+  await updateMailAccount(database, { lastSyncAt: startTime });
+}
+
+function createEntry(message: MailMessage, blocks: Block[]): SourceEntry {
+  return {
+    id: message.itemId,
+    kind: "newsletter",
+    url: null,
+    title: message.subject || message.senderName || message.senderAddress,
+    author: null,
+    publishedAt: message.receivedAt,
+    declaredLanguage: null,
+    imageUrl: null,
+    newsroomKey: getNewsroomKey(message.senderAddress),
+    contentWarning: null,
+    content: { type: "blocks", blocks },
+  };
+}
+
+function extractBlocks(body: MessageBody): Block[] {
+  if (body.status !== "ok") return [];
+  const inlineImages = Object.fromEntries(
+    body.inlineImages.map((image) => [image.contentId, image.dataUrl]),
+  );
+  return extractNewsletter({ html: body.html, text: body.text, inlineImages });
+}
+
+async function fileMessage(database: Database, message: MailMessage, body: MessageBody) {
+  if (body.status === "gone") return deleteMailMessage(database, message.itemId);
+  const blocks = extractBlocks(body);
+  if (blocks.length === 0) return setMailMessageState(database, message.itemId, "skipped");
+  const source = { id: MAILBOX_SOURCE_ID, title: message.senderName || message.senderAddress };
+  await ingestEntries(database, source, [createEntry(message, blocks)]);
+  return setMailMessageState(database, message.itemId, "filed");
+}
+
+/** Fetches the bodies of the listed newsletters, and of no other message, and stores them as items. */
+export async function fileNewsletters(database: Database, client: MailClient): Promise<void> {
+  for (;;) {
+    const messages = await getUnfiledNewsletters(database, BATCH_SIZE);
+    if (messages.length === 0) return;
+    const bodies = await client.fetchBodies(messages);
+    for (const [index, message] of messages.entries()) {
+      const body = bodies[index];
+      if (body) await fileMessage(database, message, body);
+    }
+  }
+}
+
+/** Moves the queued messages that are due. A message that fails stays queued with its error. */
+export async function moveDueMessages(database: Database, client: MailClient): Promise<void> {
+  const dueMessages = await getDueMoves(database, Date.now());
+  for (let start = 0; start < dueMessages.length; start += BATCH_SIZE) {
+    const messages = dueMessages.slice(start, start + BATCH_SIZE);
+    const outcomes = await client.moveToTrash(messages);
+    for (const [index, { itemId }] of messages.entries()) {
+      const outcome = outcomes[index] ?? "refused";
+      if (outcome === "moved" || outcome === "gone") {
+        await setMailMessageState(database, itemId, "removed");
+      } else {
+        await saveMoveError(database, [itemId], outcome);
+      }
+    }
+  }
+}

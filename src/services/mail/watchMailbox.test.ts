@@ -1,0 +1,112 @@
+import { createMailServices } from "@test/createMailServices";
+
+import { cancelMoves, getFailedMoves } from "@/database/repositories/mailMoveQueue";
+import { setSenderOverride } from "@/database/repositories/mailSenders";
+import { setStoriesRead } from "@/database/repositories/readStates";
+import { deleteSource } from "@/database/repositories/sources";
+import { MAILBOX_SOURCE_ID } from "@/domain/mail/mailbox";
+import { SECOND } from "@/domain/time";
+
+import { MOVE_DELAY, watchMailbox } from "./watchMailbox";
+
+afterEach(() => jest.useRealTimers());
+
+/** Connects a mailbox and marks its newsletter read, which queues the move. */
+async function readNewsletter() {
+  const services = await createMailServices("connected");
+  jest.useFakeTimers();
+  const onQueued = jest.fn();
+  const stopWatching = watchMailbox(services, {
+    onQueued,
+    onError: (error) => {
+      throw error;
+    },
+  });
+  const itemIds = (await services.getItems()).map((item) => item.id);
+  await setStoriesRead(services.database, itemIds, true);
+  await jest.advanceTimersByTimeAsync(0);
+  return { ...services, itemIds, onQueued, stopWatching };
+}
+
+const advancePastDelay = () => jest.advanceTimersByTimeAsync(MOVE_DELAY + SECOND);
+
+test("a read newsletter moves to the trash alone", async () => {
+  const { mailbox } = await readNewsletter();
+  await advancePastDelay();
+  expect(mailbox.trash.map((message) => message.subject)).toEqual(["The river ferry returns"]);
+});
+
+test("the listener is told once about a queued item", async () => {
+  const { onQueued, itemIds } = await readNewsletter();
+  await advancePastDelay();
+  expect(onQueued.mock.calls).toEqual([[itemIds]]);
+});
+
+test("a sync during the undo period moves nothing", async () => {
+  const { mail, mailbox } = await readNewsletter();
+  await mail.syncMailbox();
+  expect(mailbox.trash).toEqual([]);
+});
+
+test.each([
+  ["undoing", ({ database, itemIds }) => cancelMoves(database, itemIds)],
+  ["marking it unread", ({ database, itemIds }) => setStoriesRead(database, itemIds, false)],
+  [
+    "turning its sender off",
+    ({ database }) => setSenderOverride(database, "letter@tideline.example", false),
+  ],
+  ["losing its body", ({ database }) => database.run("DELETE FROM item_bodies")],
+])("%s keeps the newsletter in the inbox", async (_description, applyChange) => {
+  const context = await readNewsletter();
+  await applyChange(context);
+  await advancePastDelay();
+  await context.mail.syncMailbox();
+  await advancePastDelay();
+  expect(context.mailbox.trash).toEqual([]);
+});
+
+test("a move that was queued when the app closed runs at the next sync", async () => {
+  const { mail, mailbox, stopWatching } = await readNewsletter();
+  stopWatching();
+  await advancePastDelay();
+  await mail.syncMailbox();
+  expect(mailbox.trash).toHaveLength(1);
+});
+
+test.each([
+  [{ moveFailure: "noTrash" }, "noTrash"],
+  [{ failureCode: "timeout" }, "timeout"],
+])("a move that fails with %j is reported and retried", async (failure, errorCode) => {
+  const { mail, mailbox, database } = await readNewsletter();
+  Object.assign(mailbox, failure);
+  await advancePastDelay();
+  expect(await getFailedMoves(database)).toMatchObject([{ errorCode }]);
+
+  Object.assign(mailbox, { moveFailure: null, failureCode: null });
+  await mail.syncMailbox();
+  expect(mailbox.trash).toHaveLength(1);
+  expect(await getFailedMoves(database)).toEqual([]);
+});
+
+test("a message that is already gone counts as moved", async () => {
+  const { mailbox, database } = await readNewsletter();
+  mailbox.inbox.shift();
+  await advancePastDelay();
+  expect(await database.select("SELECT 1 FROM mail_messages WHERE state = 'queued'")).toEqual([]);
+});
+
+test("a newsletter that the reader restores from the trash is not moved again", async () => {
+  const { mail, mailbox } = await readNewsletter();
+  await advancePastDelay();
+  mailbox.deliverMessage({ ...mailbox.trash.pop(), uid: 4 });
+  await mail.syncMailbox();
+  await advancePastDelay();
+  expect(mailbox.trash).toEqual([]);
+});
+
+test("deleting the source erases the password", async () => {
+  const { mail, database } = await readNewsletter();
+  await deleteSource(database, MAILBOX_SOURCE_ID);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(await mail.hasPassword()).toBe(false);
+});
