@@ -7,7 +7,9 @@ import { InstallationsModule } from "./installations/installations.module.js";
 import { MailModule } from "./mail/mail.module.js";
 import { SyncModule } from "./sync/sync.module.js";
 
-@Module({ imports: [HealthModule, InstallationsModule] })
+@Module({
+  imports: [HealthModule, InstallationsModule, SyncModule, EntitlementsModule, FetchProxyModule],
+})
 export class AppModule {
   static forRoot(options: ApplicationOptions): DynamicModule {
     return {

@@ -3,6 +3,7 @@ import { HttpStatus, StandardSchemaValidationPipe } from "@nestjs/common";
 import { NestFactory } from "@nestjs/core";
 import type { NestExpressApplication } from "@nestjs/platform-express";
 import compression from "compression";
+import type { RequestHandler } from "express";
 import { AppModule } from "./app.module.js";
 import { ApiExceptionFilter, MAX_REQUEST_BYTES } from "./common/api-exception.filter.js";
 import { ApiException } from "./common/api-exception.js";
@@ -13,6 +14,12 @@ import { IMAGE_SIZE_HEADERS } from "./fetch-proxy/fetch.schemas.js";
 
 const PREFLIGHT_MAX_AGE_SECONDS = 86_400;
 const MAX_REPORTED_ISSUE_COUNT = 5;
+
+/** Responses are private to a bearer token, so no HTTP cache may keep them. */
+const preventCaching: RequestHandler = (_request, response, next) => {
+  response.setHeader("Cache-Control", "no-store");
+  next();
+};
 
 export async function createApplication(
   options: ApplicationOptions,
@@ -32,6 +39,7 @@ export async function createApplication(
     exposedHeaders: ["Retry-After", ...Object.values(IMAGE_SIZE_HEADERS)],
   });
   application.use(compression());
+  application.use(preventCaching);
   application.useBodyParser("json", { limit: MAX_REQUEST_BYTES });
   application.useGlobalFilters(new ApiExceptionFilter());
   application.useGlobalPipes(
