@@ -195,8 +195,13 @@ void describe("localization", () => {
   void it("declares five locales and right-to-left layout on both platforms", async () => {
     const infoPlist = readPlist("Endpaper/Info.plist");
     assert.deepEqual(infoPlist.CFBundleLocalizations, ["en", "fr", "pt", "sw", "ar"]);
-    assert.equal(infoPlist.ExpoLocalization_supportsRTL, true);
     assert.equal((await readApplication()).$["android:supportsRtl"], "true");
     assertIncludes("android/app/src/main/res/xml/locales_config.xml", 'android:name="ar"');
+  });
+
+  // With `supportsRTL`, expo-localization resets I18nManager to the system's direction at each start.
+  void it("leaves the direction to the language that is chosen in the application", () => {
+    assert.equal(readPlist("Endpaper/Info.plist").ExpoLocalization_supportsRTL, undefined);
+    assert.doesNotMatch(readText("android/app/src/main/res/values/strings.xml"), /supportsRTL/);
   });
 });
