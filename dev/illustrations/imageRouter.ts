@@ -6,10 +6,10 @@ import { WIDTH } from "./shapes";
 
 const jpegsByUrl = new Map<string, Buffer>();
 
-/** Serves /images/<scene>-<variant>.jpg on every host, scaled down by an optional `width`. */
+/** Serves /images/<scene>[-<variant>].jpg on every host, scaled down by an optional `width`. */
 export const imageRouter = Router()
-  .get("/images/:scene-:variant.jpg", async (request, response, next) => {
-    const { scene, variant } = request.params;
+  .get("/images/:scene{-:variant}.jpg", async (request, response, next) => {
+    const { scene, variant = "0" } = request.params;
     if (!isSceneName(scene) || !/^\d+$/.test(variant)) return next();
     const jpeg =
       jpegsByUrl.get(request.url) ??

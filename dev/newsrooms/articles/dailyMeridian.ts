@@ -49,6 +49,14 @@ The rate has now been unchanged for five meetings, after rising from 2 per cent 
 
 Most economists expect a first cut in May, provided that the spring wage settlements are moderate. The crown rose slightly against the dollar after the decision.
 
+## A divided committee
+
+The two dissenters argued that interest rates take eighteen months to have their full effect, and that by waiting for proof the bank risks pushing inflation below its target. Unemployment has edged up to 5.6 per cent, and vacancies have fallen in every month since April.
+
+The majority was more worried by services, where prices are still rising by nearly 6 per cent a year. Rents, insurance and restaurant bills have shown little sign of slowing, and a survey by the bank found that households expect inflation to stay above 4 per cent.
+
+Ms Nwosu, who was criticised for raising the rate too slowly when prices first took off, said that cutting and then having to reverse would be the worst outcome for borrowers. She declined to say what figure would satisfy her, but added that she would know it when she saw it three times.
+
 The finance ministry said it respected the bank’s independence. The federation of small businesses was less restrained, saying that its members had been promised relief for a year and that loans remained out of reach for many of them.
 
 The committee next meets on 11 March, when it will publish new inflation forecasts.`,
@@ -156,5 +164,25 @@ No single measure did it. Treated nets came first, then rapid blood tests, and a
 The mosquitoes are still there, and a single infected traveller could bring the parasite back. The health workers will stay on the payroll, and clinics at the two river crossings will go on testing anyone with a temperature.
 
 Ward Four will be repainted and reopened as a maternity unit, which the hospital has needed for years. Sister Agnes, who is 64, had intended to retire when it closed. She has instead enrolled in a midwifery refresher course, saying that she would like to see the room full for a better reason.`,
+  },
+  {
+    slug: "plain-language-law",
+    title: "Government letters must now be understood on the first reading",
+    summary: "A new law lets citizens send back any official notice that makes no sense.",
+    author: "Politics desk",
+    ageMinutes: 915,
+    body: `From this month, anyone who receives an incomprehensible letter from a public body may return it, and the deadline that it contains is suspended until a clearer one arrives. The Plain Language Act passed without a single vote against, after its sponsor read aloud a pension notice and invited the minister to say whether it was good news.
+
+The minister guessed that it was. The recipient had in fact been asked to repay 900 crowns.
+
+Every standard letter must now say in its first two sentences what has been decided and what the reader has to do. New forms will be tested on twelve members of the public, and rewritten unless ten can explain them afterwards.
+
+The tax office, which tried the rules early, cut its commonest reminder from 640 words to 110. Calls to its helpline fell by 38 per cent and payments arrived nine days sooner. Its wording had not been reviewed since 1987, and included a paragraph that no current employee could account for.
+
+Government lawyers had warned that simple words would be less exact. The ombudsman, Theodora Vance, who will rule on disputed letters, said that she had found the opposite. “When we ask an office what a sentence means, quite often they discover that they have not decided,” she said.
+
+Some 14,000 templates must be revised within three years, starting with those about benefits, housing and court dates. Banks and insurers are not covered, although a second bill is being drafted.
+
+The act itself is four pages long. An official guide to it, issued last week, runs to 212 and has already been returned.`,
   },
 ];

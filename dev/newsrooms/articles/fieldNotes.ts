@@ -145,6 +145,10 @@ The result matters because learning something too difficult to invent in one lif
 
 Wild bumblebees are unlikely to build up traditions, since the colony dies each autumn and the young queens start again from nothing. Honeybees and stingless bees, whose nests last for years, are more promising, and the team will test them next.
 
+Training the teachers was the slow part. Each needed about two days, and a student had to sit beside the arena throughout, refilling the sugar with a pipette. Bees that went unrewarded for too long would give up and sulk in a corner, and had to be coaxed back with an easier box.
+
+Sceptics point out that an observer may not understand anything. She may simply be drawn to wherever another bee has been, and stumble through the steps in the right order. Dr Adjei accepts this, but says that it is also a fair description of how he learned to use the departmental photocopier.
+
 The star demonstrator, number 47, opened the box 611 times. She was released into the institute’s lavender, where she was later seen pushing a petal for no reason.`,
   },
   {

@@ -90,6 +90,12 @@ The call is the first test of berth nine, which took three years of dredging. Un
 
 Dockers expect to lift 3,100 containers off the ship and load 2,400 before she sails on tomorrow evening’s tide. The outbound boxes hold mostly timber, cashews and ceramic tiles.
 
+The order of loading is worked out by a planner, Dimitri Achebe, who has not seen daylight since the ship was announced. Heavy boxes must go low, refrigerated ones near a socket, and nothing may be buried under cargo bound for a later port. He describes it as a sliding puzzle with 14,000 pieces, played on something that floats.
+
+The ship’s crew of 23 will see little of the town. The seafarers’ mission has sent a minibus to take them, six at a time, to a barber and a supermarket. The cook, who has been aboard for seven months, asked to be driven to a park and left there for an hour.
+
+Inshore fishermen, who opposed the dredging, are still waiting for the survey that was promised of their crab grounds. The harbour master said that divers would begin next month, and that compensation would be paid if silt had drifted beyond the agreed line.
+
 The shipping line has promised a fortnightly call if the turnaround takes less than forty hours. By noon the crane crews were slightly ahead of schedule.
 
 Residents of Capstan Street, whose view of the sea has been replaced by a wall of blue steel, were philosophical. “It is like living opposite a block of flats,” said one, “except that it leaves.”`,
@@ -159,5 +165,28 @@ Soft toys are not sold. They sit on a shelf facing the door, and their photograp
 Umbrellas go in bundles of ten. Regular bidders include a theatre, two schools and a man who makes kites. Last year’s sale raised 5,300 crowns for the seafarers’ retirement home.
 
 Viewing begins at nine and bidding at eleven. Buyers are asked to check that they have all their belongings with them when they leave.`,
+  },
+  {
+    slug: "opera-in-the-dry-dock",
+    title: "An opera in a dry dock, with a chorus of welders",
+    summary: "The acoustics are magnificent, and the audience is advised to bring a coat.",
+    author: "Arts desk",
+    ageMinutes: 710,
+    image: {
+      scene: "factory",
+      variant: 3,
+      caption: "The old plate shop serves as the dressing room.",
+    },
+    body: `You descend 58 steps to your seat, past a line of dried seaweed that marks where the water would be. Number Two Dock has not held a hull since the yard closed, and nobody knew until a soprano sneezed in it that its stepped granite walls give an echo of almost four seconds.
+
+*The Riveter’s Daughter*, by the young composer Imre Castellan, was written for that echo. Singers begin a phrase and harmonise with it as it comes back. In the second act a duet is performed by one woman.
+
+The story is slight. A girl takes her dead brother’s place in a riveting gang, is found out, and is too good to dismiss. But Liesl Marangwe sings the part with such plain force that the plot hardly matters, and she does so forty feet up a scaffold, in boots.
+
+The chorus is made up of 44 former shipyard workers, none of whom could read music a year ago. They are sometimes flat and never less than gripping. The percussion section plays their old tools, and when the hammers come in together at the launch, you feel it in the bench.
+
+Not everything works. The tenor is lost whenever the wind gets up, the interval is too short for the stairs, and a long scene about a pay dispute is as absorbing as a pay dispute. A gull joined the final aria on the first night and was, to be fair, in the right key.
+
+At the end the lamps go out one by one, and the last chord is left to circle the walls by itself. Nine hundred people sat in the cold and waited until it had quite finished. It runs for six more nights, and you should go.`,
   },
 ];

@@ -64,6 +64,26 @@ She has 94 sacks, against 61 last year. Her difficulty is keeping them. In a nor
 
 The growers’ union has bought 200,000 airtight bags, which suffocate insects without chemicals, and has reopened a silo that stood empty since 2016. Members who deposit grain there get a receipt that the seed merchant will accept as payment.
 
+## Too much of a good thing
+
+At the weighbridge the mood is more anxious. A ninety-kilogram sack that fetched 34 crowns before the harvest now brings 21, and the queue of donkey carts begins before dawn. Millers in the lowlands would take all the grain that they can get, but the escarpment road has been reduced to one lane by the same rain that grew it.
+
+Joseph Barasa, who has dried maize for other people for thirty years, tests a kernel by biting it. He has never seen cobs so long, he says, nor so many farmers trying to dry them on the football pitch. The district cup has been postponed until the pitch is eaten.
+
+The national grain reserve has offered to buy 40,000 tonnes at a guaranteed price, beginning with growers who have less than three hectares. It has made such offers before and paid eight months late, so the union is advising members to ask for the money while the sacks are still on the cart.
+
+## The seed that waited
+
+Part of the credit belongs to a variety called Plateau Seven, bred at the Kiptere research station from seed that had been kept in a jar in a retired teacher’s pantry. It stands up to wind, ripens twelve days sooner than the usual hybrid, and has a husk tight enough to keep out the rain. About half the district planted it this year.
+
+Its breeder, Dr Lydia Cherop, spent eleven seasons walking the trial plots with a paper bag and a stapler, pollinating each plant by hand. Farmers rejected her first six versions, which yielded well but made a porridge that one tasting panel compared to wet chalk.
+
+“You can show people any graph you like,” she said. “In the end somebody’s grandmother takes a spoonful, and that is the peer review.”
+
+The effects of the harvest are already visible in town. The hardware shop has sold out of iron sheets, the secondary school reports that fees are being paid on time, and the priest has eleven weddings booked for a month in which he usually has two. The bicycle mender has taken on an apprentice.
+
+Older farmers are celebrating with some reserve. They remember that the last great harvest was followed by two dry years, and many are quietly setting aside a dozen sacks that they do not mention to the buyers, or to their relatives.
+
 Agronomists warn that a heavy crop takes a lot from the soil. They are urging farmers to follow it with beans, and to dig the stalks in instead of burning them.
 
 Mrs Naliaka intends to take that advice, after she has replaced her roof. She has also apologised to the tree.`,

@@ -88,6 +88,16 @@ The pace is harder, and some older employees miss the chat. Customers who teleph
 
 Management researchers caution that the trick works best where there is waste to remove. A care home or a call centre cannot do five days of work in four, however well it arranges the glue.
 
+## What the accounts say
+
+The firm opened its books to this newspaper. Heating and lighting cost 17 per cent less, and the bill for recruiting and training, once 190,000 crowns a year, has all but vanished. Against that, it spent 85,000 on a second sanding machine, because the shorter week left no room for a queue at the first.
+
+Fewer chairs come back. Returns for wobbly joints and crooked seams have fallen from three in a hundred to one, and the foreman, Osric Nduka, believes that he knows why. When he sorted the old complaints by the day of manufacture, nearly half had been made on a Friday afternoon.
+
+The agreement has a clause that everyone can recite: if output falls below the old level for two quarters running, the fifth day returns. A board by the canteen shows the running total. It has come close only once, during a flu outbreak, when the office staff went down and packed boxes without being asked.
+
+Asked what they do with the day, employees mostly mention errands and parents. One is learning to swim. Another, a frame maker of 58, admitted that he spends it in his shed, making chairs.
+
 Ms Brightwell has had visits from sixty other manufacturers. She sees them on Fridays, when it is quiet.`,
   },
   {
