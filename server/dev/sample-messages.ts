@@ -28,7 +28,7 @@ function renderNewsletter(sampleOrigin: string): string {
        <tr><td>University</td><td>14</td><td>1,700</td></tr></table>
      <blockquote>We stopped selling a boat ride and started selling not having to wait.</blockquote>
      <p>The harbour master wants two more landings by the rainy season. The fish sellers at Salt Steps, whose morning trade has doubled, have offered to pay for the roof.</p>`,
-    `<img src="${sampleOrigin}/images/harbour.jpg" width="600" height="400" alt="The landing at dawn">`,
+    `<img src="${sampleOrigin}/images/harbour-3.jpg" width="600" alt="The landing at dawn">`,
     `<h2>Also this week</h2>
      <ul><li>The night market moves to the old tram depot on Friday.</li>
        <li>The library now lends umbrellas, and most of them come back.</li>

@@ -35,13 +35,16 @@ export function getDueMoves(database: Database, now: number): Promise<MailMessag
   );
 }
 
-export async function cancelMoves(database: Database, itemIds: string[]): Promise<void> {
-  await database.run(
+/** Resolves to the number of messages that had not moved yet. */
+export async function cancelMoves(database: Database, itemIds: string[]): Promise<number> {
+  const rows = await database.select(
     `UPDATE mail_messages SET state = 'kept', move_error = NULL
-     WHERE state = 'queued' AND item_id IN (SELECT value FROM json_each(?))`,
+     WHERE state IN ('filed', 'queued') AND item_id IN (SELECT value FROM json_each(?))
+     RETURNING item_id`,
     [JSON.stringify(itemIds)],
   );
   database.notifyChange("mail");
+  return rows.length;
 }
 
 export async function saveMoveError(

@@ -3,7 +3,7 @@ import { getSenderId, type MailSender } from "@/domain/mail/mailbox";
 import type { RecordData } from "@/domain/records/schemas";
 
 import { USER_OVERRIDE_SQL } from "./mailMessages";
-import { getRecord, putRecords } from "./records";
+import { getRecord, getRecords, putRecords } from "./records";
 
 /** Returns the senders of the stored headers, the most recent first. */
 export async function getMailSenders(database: Database): Promise<MailSender[]> {
@@ -11,7 +11,7 @@ export async function getMailSenders(database: Database): Promise<MailSender[]> 
   const rows = await database.select<
     Omit<MailSender, "userOverride"> & { userOverride: number | null; receivedAt: number }
   >(
-    `SELECT sender_address AS address, sender_name AS name, subject AS latestSubject,
+    `SELECT sender_address AS address, sender_name AS name,
             count(*) AS messageCount, max(received_at) AS receivedAt,
             iif(sum(category = 'newsletter') > 0, 'newsletter', category) AS category,
             ${USER_OVERRIDE_SQL} AS userOverride
@@ -64,10 +64,21 @@ export async function canShowSenderImages(database: Database, address: string): 
   return (await getRecord(database, "mailSender", getSenderId(address)))?.showsImages ?? false;
 }
 
-export function setSenderImagePermission(
-  database: Database,
-  address: string,
-  showsImages: boolean,
-): Promise<void> {
-  return updateSenderRecord(database, address, { showsImages });
+export function allowSenderImages(database: Database, address: string): Promise<void> {
+  return updateSenderRecord(database, address, { showsImages: true });
+}
+
+export async function getSendersWithImages(database: Database) {
+  return (await getRecords(database, "mailSender")).filter((record) => record.showsImages);
+}
+
+export function blockAllSenderImages(database: Database): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const records = await getSendersWithImages(transaction);
+    await putRecords(
+      transaction,
+      "mailSender",
+      records.map((record) => ({ ...record, showsImages: false })),
+    );
+  });
 }

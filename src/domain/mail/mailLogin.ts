@@ -29,7 +29,10 @@ export function formatMailServer({ host, port }: { host: string; port: number })
   return port === DEFAULT_IMAP_PORT ? hostText : `${hostText}:${port}`;
 }
 
-/** Validates the connection form. Each issue's message is a key under `mail.validation`. */
+export type MailValidationKey =
+  "usernameRequired" | "passwordRequired" | "serverRequired" | "serverInvalid" | "tooLong";
+
+/** Validates the connection form. Each issue's message is a `MailValidationKey`. */
 export const mailLoginFormSchema = z
   .object({
     username: z.string().trim().min(1, "usernameRequired").max(MAX_FIELD_LENGTH, "tooLong"),

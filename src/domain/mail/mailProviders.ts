@@ -1,8 +1,6 @@
 export interface MailProvider {
   id: "gmail" | "icloud" | "yahoo" | "fastmail" | "outlook";
   host: string;
-  /** False when the provider accepts only OAuth, so that the form cannot connect. */
-  acceptsAppPassword: boolean;
   domainPattern: RegExp;
 }
 
@@ -10,32 +8,28 @@ const MAIL_PROVIDERS: MailProvider[] = [
   {
     id: "gmail",
     host: "imap.gmail.com",
-    acceptsAppPassword: true,
     domainPattern: /^(gmail|googlemail)\.com$/,
   },
   {
     id: "icloud",
     host: "imap.mail.me.com",
-    acceptsAppPassword: true,
     domainPattern: /^(icloud|me|mac)\.com$/,
   },
   {
     id: "yahoo",
     host: "imap.mail.yahoo.com",
-    acceptsAppPassword: true,
     // Yahoo Japan is a separate service with its own servers.
     domainPattern: /^(yahoo(?!\.co\.jp$)|ymail|rocketmail)\.(com|(com?\.)?[a-z]{2})$/,
   },
   {
     id: "fastmail",
     host: "imap.fastmail.com",
-    acceptsAppPassword: true,
     domainPattern: /^fastmail\.(com|fm)$/,
   },
+  // Accepts only OAuth. It is listed so that the form can explain this.
   {
     id: "outlook",
     host: "outlook.office365.com",
-    acceptsAppPassword: false,
     domainPattern: /^(outlook|hotmail|live|msn)\.(com|(com?\.)?[a-z]{2})$/,
   },
 ];

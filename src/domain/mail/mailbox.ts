@@ -68,7 +68,6 @@ export interface MailMessage {
 export interface MailSender {
   address: string;
   name: string;
-  latestSubject: string;
   messageCount: number;
   /** "newsletter" when any message is one, and otherwise the latest message's category. */
   category: MessageCategory;
