@@ -3,7 +3,7 @@ import Library from "lucide-react-native/icons/library";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import Search from "lucide-react-native/icons/search";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { ErrorBoundary, Icon, Text, Touchable } from "@/components";
 import { LibraryScreen } from "@/features/library/LibraryScreen";
@@ -24,6 +24,8 @@ export function TabNavigator() {
   const { isWide } = useBreakpoint();
   return (
     <Tab.Navigator
+      // In a browser, every paper and shelf visited is a step for the Back button.
+      backBehavior={Platform.OS === "web" ? "fullHistory" : "firstRoute"}
       tabBar={(props) => !isWide && <TabBar {...props} />}
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       screenOptions={{ headerShown: false }}

@@ -1,9 +1,11 @@
 import type { LinkingOptions } from "@react-navigation/native";
+import { Linking } from "react-native";
 
+import { LIBRARY_KINDS } from "@/domain/library";
 import type { RootStackParamList } from "@/features/navigation/routes";
 
 /** A link is outside input: a value that is not in `allowedValues` is dropped. */
-function createEnumParser(allowedValues: string[]) {
+function createEnumParser(allowedValues: readonly string[]) {
   return (value: string) => (allowedValues.includes(value) ? value : undefined);
 }
 
@@ -14,6 +16,8 @@ function parseRowId(value: string): number {
 
 export const linking: LinkingOptions<RootStackParamList> = {
   prefixes: ["endpaper://"],
+  // The default gives up after 150 ms, which a cold start from a widget or a share can exceed.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     initialRouteName: "Tabs",
     screens: {
@@ -22,7 +26,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
           Paper: "",
           Library: {
             path: "library/:shelfId?",
-            parse: { kind: createEnumParser(["article", "webpage", "video"]) },
+            parse: { kind: createEnumParser(LIBRARY_KINDS) },
           },
           Search: "search",
         },

@@ -110,6 +110,8 @@ function SheetPanel(props: SheetProps) {
     >
       <KeyboardAvoidingView
         behavior="padding"
+        // On the web, Reanimated inlines styles, and "box-none" has no inline form.
+        pointerEvents="box-none"
         keyboardVerticalOffset={isWide ? 0 : -insets.bottom}
         style={[styles.container, isWide && (isDimmed ? styles.centered : styles.cornered)]}
       >
@@ -153,7 +155,7 @@ function SheetPanel(props: SheetProps) {
 
 const useStyles = createStyles(({ colors, spacing, radius, shadow }) => ({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  container: { flex: 1, justifyContent: "flex-end" },
   centered: { justifyContent: "center", alignItems: "center" },
   cornered: { justifyContent: "flex-start", alignItems: "flex-end", paddingTop: spacing.xxl },
   panel: {

@@ -1,5 +1,4 @@
 import { View } from "react-native";
-import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles, MIN_TARGET_SIZE, useBreakpoint } from "@/theme";
@@ -24,7 +23,7 @@ export function Toast({ layerId }: { layerId?: string }) {
   const bottom = insets.bottom + (isWide ? EDGE_CLEARANCE : TAB_BAR_CLEARANCE);
   return (
     <View style={[styles.container, { bottom }]}>
-      <Animated.View entering={FadeInDown.duration(180)} style={styles.toast}>
+      <View style={styles.toast}>
         <Text tone="inverse" style={styles.message}>
           {toast.message}
         </Text>
@@ -41,7 +40,7 @@ export function Toast({ layerId }: { layerId?: string }) {
             </Text>
           </Touchable>
         )}
-      </Animated.View>
+      </View>
     </View>
   );
 }

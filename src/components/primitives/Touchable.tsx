@@ -23,7 +23,7 @@ export function Touchable({ feedback = "opacity", role = "button", ...props }: T
   const { colors } = useTheme();
   const isHighlighted = feedback === "highlight";
   const pressedStyle = isHighlighted ? { backgroundColor: colors.pressed } : { opacity: 0.6 };
-  const hoveredStyle = isHighlighted ? { backgroundColor: colors.hovered } : { opacity: 0.85 };
+  const hoveredStyle = isHighlighted ? { backgroundColor: colors.hovered } : { opacity: 0.92 };
 
   // react-native-web presses only buttons with Space; switches, tabs and radios need it too.
   function pressOnSpace(event: GestureResponderEvent & { key: string }) {

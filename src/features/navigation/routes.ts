@@ -3,11 +3,11 @@ import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigat
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { FreeTierLimit } from "@/domain/entitlements/policy";
-import type { RecordData } from "@/domain/records/schemas";
+import type { LibraryKind } from "@/domain/library";
 
 export type TabParamList = {
   Paper: { paperId?: string } | undefined;
-  Library: { shelfId?: string; kind?: RecordData<"libraryEntry">["kind"] } | undefined;
+  Library: { shelfId?: string; kind?: LibraryKind } | undefined;
   Search: { query?: string } | undefined;
 };
 
@@ -55,9 +55,8 @@ export type CurrentRoute = {
 }[RouteName];
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's extension point
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- as above
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
     interface RootParamList extends RootStackParamList {}
   }
 }
