@@ -2,7 +2,7 @@ import { getRichTextString, type Block, type RichText } from "@/domain/content/b
 
 import { isCaptioned } from "./captions";
 import { getChildElements, getRawText, isHeading, type HtmlElement } from "./htmlTree";
-import { createFigure, type ImageContext } from "./images";
+import { createFigure, readEmoji, type ImageContext } from "./images";
 import { applyFormat, joinRichTexts, RichTextBuilder, type TextFormat } from "./richText";
 import { readDataTable } from "./tables";
 import { createVideo } from "./videos";
@@ -35,7 +35,7 @@ class BlockBuilder {
   visit(element: HtmlElement, format: TextFormat): void {
     if (element.isRemoved) return;
     if (element.name === "br") return this.addLineBreak(format);
-    if (element.name === "img") return this.addImage(element);
+    if (element.name === "img") return this.addImage(element, format);
     if (element.name === "iframe") return this.addBlock(createVideo(element, this.context.baseUrl));
     if (this.collectedRuns) return this.visitChildren(element, format);
     if (element.name === "pre") return this.addCode(element);
@@ -116,9 +116,12 @@ class BlockBuilder {
     this.lastContainer = null;
   }
 
-  private addImage(image: HtmlElement): void {
+  private addImage(image: HtmlElement, format: TextFormat): void {
+    const emoji = readEmoji(image);
+    if (emoji) return this.text.appendText(emoji, format);
     const figure = createFigure(image, this.context);
     if (!figure || this.imageUrls.has(figure.url)) return;
+    // A lazy image and its `noscript` copy often differ in size, and so in address.
     const isFallback =
       image.parent?.name === "noscript" || this.lastImage?.parent?.name === "noscript";
     if (isFallback && this.lastImage && image.index - this.lastImage.index <= 2) return;

@@ -7,9 +7,10 @@ import { convertPlainText } from "./convertPlainText";
 import { getBlockLinkDensity, matchesNotice } from "./blockFilters";
 import { parseHtml } from "./parseHtml";
 import { FEED_TRAILER_PATTERN, PROMPT_PATTERN } from "./phrases";
-import { removeClutter } from "./removeClutter";
+import { removeFragmentClutter } from "./removeClutter";
 
 const MAX_TRAILER_LENGTH = 500;
+const BLOCK_MARKUP_PATTERN = /<(?:p|div|br|pre|table)\b/i;
 const MARKUP_PATTERN = /<(?:\/?[a-z][\w:-]*[\s/>]|!)/i;
 
 function isFeedFurniture(block: Block): boolean {
@@ -20,9 +21,12 @@ function isFeedFurniture(block: Block): boolean {
 }
 
 function convertMarkup(html: string, baseUrl: string): Block[] {
-  const document = parseHtml(html);
+  // Some systems mark up only links and emphasis, and separate paragraphs by blank lines.
+  const document = parseHtml(
+    BLOCK_MARKUP_PATTERN.test(html) ? html : html.replace(/\n\r?\n/g, "<br><br>"),
+  );
   if (!document) return [];
-  removeClutter(document.root);
+  removeFragmentClutter(document.root);
   return buildBlocks([document.root], { baseUrl });
 }
 

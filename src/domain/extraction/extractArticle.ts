@@ -13,7 +13,7 @@ import { measureText, parseHtml } from "./parseHtml";
 import { ERROR_TITLE_PATTERN } from "./phrases";
 import { readMetadata, type PageMetadata } from "./readMetadata";
 import { readStructuredData } from "./readStructuredData";
-import { removeClutter } from "./removeClutter";
+import { removePageClutter } from "./removeClutter";
 import { removePromotions } from "./removePromotions";
 import { removeWidgetLabels } from "./removeWidgetLabels";
 
@@ -69,7 +69,7 @@ export function extractArticle(html: string, url: string): ExtractionResult {
   const [firstContainer = document.root] = containers;
   const lead = headline ? findLead(document, headline, firstContainer, metadata.description) : [];
   if (headline) headline.isRemoved = true;
-  for (const element of [...lead, ...containers]) removeClutter(element);
+  for (const element of [...lead, ...containers]) removePageClutter(element);
   for (const container of containers) {
     removePromotions(container, baseUrl);
     removeWidgetLabels(container);
@@ -81,8 +81,9 @@ export function extractArticle(html: string, url: string): ExtractionResult {
   );
 
   const text = getPlainText(blocks);
-  // A dated page outside any banner is a story about consent, not a request for it.
-  const isConsentWall = (isBoilerplate || metadata.publishedAt === null) && isConsentText(text);
+  // With a date or a byline, and outside any banner, such text is a story about consent.
+  const isAttributed = metadata.publishedAt !== null || metadata.byline !== null;
+  const isConsentWall = (isBoilerplate || !isAttributed) && isConsentText(text);
   if (isConsentWall || isPaywalled(document, data, containers.at(-1) ?? firstContainer, text)) {
     return { ...metadata, state: "blocked", blocks: [] };
   }

@@ -16,7 +16,7 @@ import {
   MAIL_HEADER_PATTERN,
   PROMPT_PATTERN,
 } from "./phrases";
-import { removeClutter } from "./removeClutter";
+import { removeFragmentClutter } from "./removeClutter";
 
 export interface NewsletterMessage {
   html: string | null;
@@ -36,7 +36,7 @@ const SOCIAL_NAMES_PATTERN =
 function convertHtmlPart({ html, inlineImages }: NewsletterMessage): Block[] {
   const document = html ? parseHtml(html) : null;
   if (!document) return [];
-  removeClutter(document.root);
+  removeFragmentClutter(document.root);
   return promoteBoldHeadings(buildBlocks([document.root], { baseUrl: "", inlineImages }));
 }
 

@@ -1,7 +1,7 @@
 import type { FigureBlock } from "@/domain/content/blocks";
 import { resolveUrl } from "@/domain/urls";
 
-import { collapseWhitespace, getChildElements, type HtmlElement } from "./htmlTree";
+import { collapseWhitespace, getChildElements, isSmall, type HtmlElement } from "./htmlTree";
 
 /** Lazy loaders keep the real address in one of these, and a placeholder in `src`. */
 const LAZY_SOURCE_ATTRIBUTES = ["data-src", "data-lazy-src", "data-original"];
@@ -11,9 +11,11 @@ const MIN_WIDTH = 100;
 const MIN_HEIGHT = 50;
 const DECORATIVE_FILE_PATTERN =
   /\/(?:[^/?]*[-_])?(?:placeholder|spacer|blank|pixel|transparent|1x1|loading|spinner|lazy|avatar|icon)(?:[-_][^/?]{0,12})?\.(?:gif|png|svg|jpe?g|webp)(?:\?|$)|\/(?:emojis?|icons?|avatars?|smilies)\//i;
-const TRACKER_PATTERN = /\/(?:track(?:ing)?|open|pixel|beacon|~r|~ff)(?:[/?]|\.(?:gif|php|aspx))/i;
+const TRACKER_PATTERN =
+  /\/(?:track(?:ing)?|open|pixel|beacon|~r|~ff|~at?)(?:[/?]|\.(?:gif|php|aspx))/i;
 const DECORATIVE_CLASS_PATTERN = /logo|avatar|emoji|smiley|(?:^|[\s_-])icon/i;
 const LOGO_ALT_PATTERN = /^(?:\S+ ){0,2}(?:logo|icon)$|^logo\b.{0,20}$/i;
+const EMOJI_PATTERN = /^[\u200d\u2190-\u2bff\ufe0f\u{1f000}-\u{1faff}]{1,10}$/u;
 const MIN_PHOTO_WIDTH = 300;
 const MAX_URL_LENGTH = 2048;
 
@@ -47,7 +49,7 @@ function findImageUrl(image: HtmlElement, baseUrl: string): string | null {
     ...LAZY_SOURCE_ATTRIBUTES.map((name) => attributes[name]),
     attributes.src,
   ];
-  if (parent?.name === "picture" && parent.imageCount === 1) {
+  if (parent?.name === "picture" && isSmall(parent)) {
     references.push(...getChildElements(parent).flatMap(listSourceSetUrls));
   }
   for (const reference of references) {
@@ -70,6 +72,11 @@ function readPixels(value: string | undefined): number | undefined {
 
 function readStylePixels(style: string | undefined, pattern: RegExp): number | undefined {
   return style ? readPixels(pattern.exec(style)?.[1]) : undefined;
+}
+
+/** Returns the character that an emoji picture stands for, or null for any other image. */
+export function readEmoji({ attributes: { alt } }: HtmlElement): string | null {
+  return alt && EMOJI_PATTERN.test(alt) ? alt : null;
 }
 
 /** Returns null for icons, logos, placeholders and tracking pixels. */

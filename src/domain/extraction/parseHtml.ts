@@ -15,7 +15,7 @@ const SKIPPED_ELEMENTS = new Set(
 );
 /** Their content is fallback text for browsers that cannot show the element. */
 const TEXTLESS_ELEMENTS = new Set(["iframe", "video"]);
-const PREFORMATTED_ELEMENTS = new Set(["pre"]);
+
 const COLLAPSIBLE_WHITESPACE_PATTERN = /[ \t\n\r\f]{2,}|[\t\n\r\f]/g;
 const DENSE_SCRIPT_PATTERN = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
 const DENSE_SCRIPT_WEIGHT = 2;
@@ -92,7 +92,7 @@ class TreeBuilder implements Partial<Handler> {
       this.current.children.push(element);
       this.current = element;
       if (name === "a" && attributes.href !== undefined) this.linkDepth++;
-      else if (PREFORMATTED_ELEMENTS.has(name)) this.preformattedDepth++;
+      else if (name === "pre") this.preformattedDepth++;
     }
   }
 
@@ -124,7 +124,7 @@ class TreeBuilder implements Partial<Handler> {
     element.lastIndex = this.document.elements.length - 1;
     if (!parent) return;
     if (element.name === "a" && element.attributes.href !== undefined) this.linkDepth--;
-    else if (PREFORMATTED_ELEMENTS.has(element.name)) this.preformattedDepth--;
+    else if (element.name === "pre") this.preformattedDepth--;
     parent.textLength += element.textLength;
     parent.linkTextLength += element.linkTextLength;
     parent.imageCount += element.imageCount;

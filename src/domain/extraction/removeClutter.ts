@@ -3,68 +3,105 @@ import { findDescendant, getLinkDensity, getText, isSmall, type HtmlElement } fr
 import { AD_LABEL_PATTERN } from "./phrases";
 
 const MAX_LABEL_LENGTH = 60;
-const MAX_AD_LENGTH = 500;
+const MAX_LABELLED_AD_LENGTH = 500;
+const MAX_FRAGMENT_AD_LENGTH = 1000;
+const MIN_FURNITURE_LINK_DENSITY = 0.5;
+const MIN_SURROUNDING_TEXT_LENGTH = 20;
+
+type ElementTest = (element: HtmlElement) => boolean;
 
 function isSponsoredLink({ name, attributes }: HtmlElement): boolean {
   return name === "a" && attributes.rel?.includes("sponsored") === true;
 }
 
-/** Removes the label and the small box that it heads, if any. */
-function removeLabelledBox(label: HtmlElement, root: HtmlElement): void {
-  let box = label;
-  while (
-    box.parent &&
-    box.parent !== root &&
-    box.parent.textOffset === label.textOffset &&
-    box.parent.textLength <= MAX_AD_LENGTH &&
-    box.textLength === label.textLength
-  ) {
-    box = box.parent;
-  }
-  box.isRemoved = true;
-}
-
-function isAdLabel(element: HtmlElement): boolean {
-  return (
-    element.textLength > 0 &&
-    element.textLength <= MAX_LABEL_LENGTH &&
-    element.ownTextLength === element.textLength &&
-    isSmall(element) &&
-    (element.isBlock || element.parent?.ownTextLength === element.textLength) &&
-    AD_LABEL_PATTERN.test(getText(element))
-  );
-}
-
-function isClutter(element: HtmlElement, root: HtmlElement): boolean {
-  if (element.name === "noscript") return element.textLength > 0;
+/** A merchant's logo or a "buy" line. A sponsored link within a sentence stays. */
+function isMerchantLink(element: HtmlElement): boolean {
   if (isSponsoredLink(element)) return element.imageCount > 0;
-  const role = getRole(element);
-  if (isBoilerplateRole(role)) {
-    if (role === "hidden" || role === "advertisement") return true;
-    const isInSentence =
-      !element.isBlock && (element.parent?.ownTextLength ?? 0) > element.textLength * 2 + 20;
-    if (isInSentence && element.name !== "button") return false;
-    if (element.textLength === 0 && element.name === "button") return false;
-    return element.textLength <= root.textLength / 2 || getLinkDensity(element) > 0.5;
-  }
   return (
     element.ownTextLength > 0 &&
+    getLinkDensity(element) > MIN_FURNITURE_LINK_DENSITY &&
+    element.isBlock &&
     isSmall(element) &&
-    getLinkDensity(element) > 0.6 &&
     findDescendant(element, isSponsoredLink) !== null
   );
 }
 
-function visitChildren(element: HtmlElement, root: HtmlElement): void {
-  for (const child of element.children) {
-    if (typeof child === "string" || child.isRemoved) continue;
-    if (isClutter(child, root)) child.isRemoved = true;
-    else if (isAdLabel(child)) removeLabelledBox(child, root);
-    else if (child.name !== "pre") visitChildren(child, root);
-  }
+function isAdLabel(element: HtmlElement): boolean {
+  const { textLength } = element;
+  return (
+    textLength > 0 &&
+    textLength <= MAX_LABEL_LENGTH &&
+    element.ownTextLength === textLength &&
+    (element.isBlock || element.parent?.ownTextLength === textLength) &&
+    isSmall(element) &&
+    AD_LABEL_PATTERN.test(getText(element))
+  );
 }
 
-/** Marks hidden elements, advertisements, merchant links and page furniture under `root` as removed. */
-export function removeClutter(root: HtmlElement): void {
-  visitChildren(root, root);
+/** Returns the small box that the label heads, or else the label with its wrappers. */
+function findLabelledBox(label: HtmlElement, root: HtmlElement): HtmlElement {
+  let box = label;
+  while (
+    box.textLength === label.textLength &&
+    box.parent &&
+    box.parent !== root &&
+    box.parent.textOffset === label.textOffset &&
+    box.parent.textLength <= MAX_LABELLED_AD_LENGTH
+  ) {
+    box = box.parent;
+  }
+  return box;
+}
+
+/** Fallback text and button labels. Either element may also wrap a picture, which stays. */
+function isControl({ name, imageCount, textLength }: HtmlElement): boolean {
+  return name === "noscript" ? textLength > 0 : name === "button" && imageCount === 0;
+}
+
+function removeElements(root: HtmlElement, isFurniture: ElementTest): void {
+  function visitChildren(element: HtmlElement): void {
+    for (const child of element.children) {
+      if (typeof child === "string" || child.isRemoved) continue;
+      if (isControl(child) || isMerchantLink(child) || isFurniture(child)) child.isRemoved = true;
+      else if (isAdLabel(child)) findLabelledBox(child, root).isRemoved = true;
+      else if (child.name !== "pre") visitChildren(child);
+    }
+  }
+  visitChildren(root);
+}
+
+function isWithinSentence({ isBlock, parent, textLength }: HtmlElement): boolean {
+  return !isBlock && (parent?.ownTextLength ?? 0) > textLength + MIN_SURROUNDING_TEXT_LENGTH;
+}
+
+function isEmbeddedPost(element: HtmlElement): boolean {
+  if (element.name === "aside" || !isSmall(element)) return false;
+  const quote = findDescendant(element, ({ name }) => name === "blockquote");
+  return quote !== null && quote.textLength > element.textLength / 2;
+}
+
+/** Marks hidden elements, advertisements, merchant links and furniture in a page as removed. */
+export function removePageClutter(root: HtmlElement): void {
+  removeElements(root, (element) => {
+    const role = getRole(element);
+    if (role === "hidden" || role === "advertisement") return true;
+    if (!isBoilerplateRole(role) || element.name === "button") return false;
+    if (isWithinSentence(element) || isEmbeddedPost(element)) return false;
+    // An element with most of the text is the article, whatever its class says.
+    return (
+      element.textLength <= root.textLength / 2 ||
+      getLinkDensity(element) > MIN_FURNITURE_LINK_DENSITY
+    );
+  });
+}
+
+/** The same for a feed body or a newsletter, where nearly everything is content. */
+export function removeFragmentClutter(root: HtmlElement): void {
+  removeElements(root, (element) => {
+    const role = getRole(element);
+    if (role === "hidden") return true;
+    if (role === "advertisement") return element.textLength <= MAX_FRAGMENT_AD_LENGTH;
+    if (role !== "furniture" || /newsletter/i.test(element.attributes.class ?? "")) return false;
+    return getLinkDensity(element) > MIN_FURNITURE_LINK_DENSITY && !isWithinSentence(element);
+  });
 }

@@ -64,10 +64,10 @@ export class RichTextBuilder {
   /** Returns the collected spans and starts a new paragraph. */
   takeSpans(): RichText {
     const { spans } = this;
-    if (spans.length > 0) this.spans = [];
+    this.spans = [];
     this.lastFormat = null;
     this.separator = "";
-    return spans.length > 0 ? spans : [];
+    return spans;
   }
 
   private appendSpace(format: TextFormat): void {

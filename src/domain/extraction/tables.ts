@@ -20,7 +20,10 @@ export function readDataTable(table: HtmlElement): HtmlElement[][] | null {
   const filledRows = rows.filter((row) => row.filter((cell) => cell.textLength > 0).length > 1);
   if (filledRows.length < 2 || filledRows.length < rows.length / 2) return null;
   const cells = rows.flat();
-  if (cells.some(({ name }) => name === "th")) return rows;
+  // Mail templates also use `th` for columns, so only short ones count as headers.
+  const headers = cells.filter(({ name }) => name === "th");
+  if (headers.length > 0 && headers.every((cell) => cell.textLength <= MAX_DATA_CELL_LENGTH))
+    return rows;
   const isLayout =
     cells.some((cell) => cell.textLength > MAX_DATA_CELL_LENGTH) ||
     findDescendant(table, isHeading) !== null;
