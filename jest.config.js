@@ -14,7 +14,11 @@ const shared = {
   modulePathIgnorePatterns: ["<rootDir>/server/", "<rootDir>/dist/", "<rootDir>/dev/dist/"],
 };
 
-const native = { ...shared, setupFilesAfterEnv: ["<rootDir>/test/setupNative.ts"] };
+const native = {
+  ...shared,
+  transform: { "\\.mjs$": "babel-jest" },
+  setupFilesAfterEnv: ["<rootDir>/test/setupNative.ts"],
+};
 
 module.exports = {
   testTimeout: 60_000,

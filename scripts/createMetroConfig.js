@@ -3,7 +3,7 @@ const { getDefaultConfig } = require("expo/metro-config");
 /** Returns the Metro configuration shared by the production and dev project roots. */
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
-  config.resolver.assetExts.push("onnx", "bin");
+  config.resolver.assetExts.push("onnx", "bin", "woff2");
   if (process.env.NODE_ENV === "production") {
     // Exports inline EXPO_PUBLIC_ values into cached transforms, so they belong in the cache key.
     const publicVariables = Object.entries(process.env).filter(([name]) =>

@@ -40,6 +40,13 @@ export async function loadSettings(database: Database): Promise<void> {
   useSettingsStore.setState({ isUnlocked: unlocked, ...(pendingWriteCount === 0 && { settings }) });
 }
 
+/** Follows changes from sync, a restore and the unlock. Returns the function that stops it. */
+export function watchSettings(database: Database): () => void {
+  return database.subscribe((topics) => {
+    if (topics.includes("setting") || topics.includes("entitlement")) void loadSettings(database);
+  });
+}
+
 /** Applies `changes` at once and then stores them; reverts them if they cannot be stored. */
 export async function updateSettings(
   database: Database,

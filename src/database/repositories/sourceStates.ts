@@ -83,3 +83,12 @@ export async function saveFetchFailure(
   );
   database.notifyChange("sourceStates");
 }
+
+export async function countFailingSources(database: Database): Promise<number> {
+  const [row] = await database.select<{ sourceCount: number }>(
+    `SELECT count(*) AS sourceCount
+     FROM source_states CROSS JOIN records ON kind = 'source' AND id = source_id
+     WHERE last_error IS NOT NULL AND NOT data ->> 'isPaused'`,
+  );
+  return row?.sourceCount ?? 0;
+}

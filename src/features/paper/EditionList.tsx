@@ -1,0 +1,125 @@
+import { useIsFocused, useScrollToTop } from "@react-navigation/native";
+import { useCallback, useMemo, useRef, useState } from "react";
+import { FlatList, RefreshControl, View, type ViewToken } from "react-native";
+
+import { useContentInsets } from "@/components";
+import type { EditionContent } from "@/domain/editions/types";
+import { isInView, type PaperView } from "@/domain/editions/views";
+import { useSettings } from "@/stores/settingsStore";
+import { createStyles, SPACING, useBreakpoint, useTheme } from "@/theme";
+
+import { arrangeRows, type StoryRow } from "./arrangeRows";
+import { useCardActions, type CardActions } from "./cardActions";
+import { FinalCard } from "./FinalCard";
+import { StoryCardView } from "./StoryCardView";
+import { SwipeActions } from "./SwipeActions";
+import { useCardShortcuts } from "./useCardShortcuts";
+import { ViewEndCard } from "./ViewEndCard";
+
+const VIEWABILITY = { itemVisiblePercentThreshold: 35 };
+
+interface EditionListProps {
+  edition: EditionContent;
+  view: PaperView;
+  onShowAll: () => void;
+  /** Absent for an edition from the archive. */
+  refresh?: { isRefreshing: boolean; onRefresh: () => void };
+}
+
+/** Key it by edition and view, so that each of them starts at the top. */
+export function EditionList({ edition, view, onShowAll, refresh }: EditionListProps) {
+  const { colors } = useTheme();
+  const { layout } = useSettings();
+  const { contentWidth } = useBreakpoint("wide");
+  const contentInsets = useContentInsets("wide");
+  const isFocused = useIsFocused();
+  const actions = useCardActions(edition.id);
+  const containerRef = useRef<View>(null);
+  const listRef = useRef<FlatList>(null);
+  const [isEndVisible, setIsEndVisible] = useState(false);
+  const cards = useMemo(
+    () => edition.cards.filter((card) => isInView(card, view)),
+    [edition.cards, view],
+  );
+  const rows = useMemo(
+    () => [...arrangeRows(cards, layout, contentWidth), "end" as const],
+    [cards, layout, contentWidth],
+  );
+  const trackEndVisibility = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken[] }) =>
+      setIsEndVisible(viewableItems.some((token) => token.item === "end")),
+    [],
+  );
+  useScrollToTop(listRef);
+  useCardShortcuts(containerRef, cards, actions);
+
+  const endCard =
+    view === "all" ? (
+      <FinalCard
+        edition={edition}
+        isReached={isEndVisible && isFocused}
+        onRefresh={refresh?.onRefresh}
+      />
+    ) : (
+      <ViewEndCard view={view} storyCount={cards.length} onShowAll={onShowAll} />
+    );
+
+  return (
+    <View ref={containerRef} style={{ flex: 1 }}>
+      <FlatList
+        ref={listRef}
+        data={rows}
+        keyExtractor={(row) => (row === "end" ? row : (row.cards[0]?.lead.id ?? ""))}
+        renderItem={({ item: row }) =>
+          row === "end" ? endCard : <CardRow row={row} width={contentWidth} actions={actions} />
+        }
+        initialNumToRender={4}
+        maxToRenderPerBatch={3}
+        viewabilityConfig={VIEWABILITY}
+        onViewableItemsChanged={trackEndVisibility}
+        contentContainerStyle={contentInsets}
+        refreshControl={
+          refresh && (
+            <RefreshControl
+              refreshing={refresh.isRefreshing}
+              onRefresh={refresh.onRefresh}
+              tintColor={colors.accent}
+              colors={[colors.accent]}
+              progressBackgroundColor={colors.surface}
+            />
+          )
+        }
+      />
+    </View>
+  );
+}
+
+function CardRow({ row, width, actions }: { row: StoryRow; width: number; actions: CardActions }) {
+  const styles = useStyles();
+  const { variant, columnCount, cards } = row;
+  const gap = variant === "tile" ? SPACING.lg : SPACING.xl;
+  const cardWidth = Math.floor((width - gap * (columnCount - 1)) / columnCount);
+  return (
+    <View style={[styles.row, { gap }, variant === "tile" ? styles.tileRow : styles.ruledRow]}>
+      {cards.map((card) => {
+        const key = card.lead.id;
+        const cardView = (
+          <StoryCardView key={key} {...{ card, variant, actions }} width={cardWidth} />
+        );
+        return columnCount > 1 ? (
+          cardView
+        ) : (
+          <SwipeActions key={key} card={card} actions={actions}>
+            {cardView}
+          </SwipeActions>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  row: { flexDirection: "row", paddingTop: spacing.lg },
+  ruledRow: { paddingBottom: spacing.lg, borderBottomWidth: 1, borderColor: colors.rule },
+  tileRow: { paddingBottom: spacing.xs },
+}));

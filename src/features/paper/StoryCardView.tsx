@@ -1,0 +1,148 @@
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform, View, type GestureResponderEvent } from "react-native";
+
+import { IconButton, Touchable, useMenu } from "@/components";
+import type { StoryCard } from "@/domain/editions/types";
+import { READ_LATER_SHELF_ID, SAVED_SHELF_ID } from "@/domain/library";
+import { NewsroomPills } from "@/features/stories/NewsroomPills";
+import { StoryImage } from "@/features/stories/StoryImage";
+import { useFormatters } from "@/i18n/useFormatters";
+import { createStyles } from "@/theme";
+
+import type { CardVariant } from "./arrangeRows";
+import type { CardActions } from "./cardActions";
+import { CardContent, CardMetadata, useCardMetadata, useKicker } from "./CardContent";
+import { CardMenu } from "./CardMenu";
+import { getCardElementId } from "./cardElementId";
+
+const THUMBNAIL_SIZE = { width: 100, height: 75 };
+const WIDE_LEAD_IMAGE_SHARE = 0.53;
+const PILL_WIDTH = 145;
+const IS_WEB = Platform.OS === "web";
+
+interface StoryCardViewProps {
+  card: StoryCard;
+  variant: CardVariant;
+  width: number;
+  actions: CardActions;
+}
+
+function getImageSize(variant: CardVariant, cardWidth: number) {
+  if (variant === "row") return THUMBNAIL_SIZE;
+  const width = Math.round(variant === "wideLead" ? cardWidth * WIDE_LEAD_IMAGE_SHARE : cardWidth);
+  return { width, height: Math.round(width * (variant === "tile" ? 0.62 : 0.54)) };
+}
+
+/** On a phone the card is one screen-reader stop, so its pills and menu become its actions. */
+function useAccessibilityProps({ card, variant, actions }: StoryCardViewProps) {
+  const { t } = useTranslation();
+  const { formatList } = useFormatters();
+  const kicker = useKicker({ card, variant });
+  const metadata = useCardMetadata({ card, variant });
+  const commands = [
+    ...card.versions.slice(1).map((version) => ({
+      label: t("paper.versions.open", { name: version.sourceName }),
+      run: () => actions.openVersion(version),
+    })),
+    {
+      label: t(card.isRead ? "paper.actions.markUnread" : "paper.actions.markRead"),
+      run: () => actions.toggleRead(card),
+    },
+    ...([READ_LATER_SHELF_ID, SAVED_SHELF_ID] as const).map((shelfId) => ({
+      label: t(`paper.shelves.${shelfId}.add`),
+      run: () => actions.toggleShelf({ shelfId, item: card.lead }),
+    })),
+  ];
+  const labelParts = [card.lead.title, kicker, card.lead.sourceName, metadata];
+  return {
+    "aria-label": formatList(labelParts.filter((part): part is string => Boolean(part))),
+    "accessibilityActions": commands.map(({ label }) => ({ name: label, label })),
+    "onAccessibilityAction": ({ nativeEvent }: { nativeEvent: { actionName: string } }) =>
+      commands.find(({ label }) => label === nativeEvent.actionName)?.run(),
+  };
+}
+
+export const StoryCardView = memo(function StoryCardView(props: StoryCardViewProps) {
+  const { card, variant, width, actions } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const accessibilityProps = useAccessibilityProps(props);
+  const { anchorRef, openMenu, menuProps } = useMenu();
+  const openLead = () => actions.openVersion(card.lead);
+  const isWideLead = variant === "wideLead";
+  const imageSize = getImageSize(variant, width);
+  const footerWidth = isWideLead ? width - imageSize.width : width;
+  const hasMenuButton = variant !== "tile" && variant !== "line";
+  const image = variant !== "line" && (
+    <StoryImage
+      item={card.lead}
+      {...imageSize}
+      isDimmed={card.isRead}
+      hasFallback={variant === "tile"}
+    />
+  );
+
+  function openContextMenu(event: GestureResponderEvent): void {
+    event.preventDefault();
+    openMenu();
+  }
+
+  return (
+    <View role="article" style={[{ width }, isWideLead && styles.wideLead]}>
+      {isWideLead && (
+        <Touchable aria-hidden tabIndex={-1} onPress={openLead}>
+          {image}
+        </Touchable>
+      )}
+      <View style={isWideLead && styles.wideLeadText}>
+        <Touchable
+          {...accessibilityProps}
+          {...(IS_WEB && { onContextMenu: openContextMenu })}
+          id={getCardElementId(card)}
+          role="link"
+          onPress={openLead}
+          onLongPress={openMenu}
+          style={[styles.link, variant === "row" && styles.rowLink]}
+        >
+          {!isWideLead && image}
+          <CardContent card={card} variant={variant} />
+        </Touchable>
+        <View ref={anchorRef} aria-hidden={!IS_WEB} style={styles.footer}>
+          <NewsroomPills
+            versions={card.versions}
+            maxVisibleCount={
+              hasMenuButton ? Math.max(1, Math.floor((footerWidth - 50) / PILL_WIDTH)) : 1
+            }
+            onSelect={actions.openVersion}
+            style={styles.pills}
+          />
+          {variant === "line" && <CardMetadata card={card} variant={variant} />}
+          {hasMenuButton && (
+            <IconButton
+              icon={Ellipsis}
+              size={18}
+              tone="secondary"
+              label={t("paper.actions.menu")}
+              aria-haspopup="menu"
+              onPress={openMenu}
+              style={styles.menuButton}
+            />
+          )}
+        </View>
+      </View>
+      {menuProps.isVisible && <CardMenu {...menuProps} card={card} actions={actions} />}
+    </View>
+  );
+});
+
+const useStyles = createStyles(({ spacing, radius }) => ({
+  wideLead: { flexDirection: "row", alignItems: "center", gap: 28 },
+  wideLeadText: { flex: 1 },
+  link: { gap: 10, borderRadius: radius.image, outlineOffset: 5 },
+  rowLink: { flexDirection: "row-reverse", gap: spacing.lg },
+  footer: { flexDirection: "row", alignItems: "center", gap: spacing.xs, marginTop: spacing.sm },
+  pills: { flex: 1 },
+  menuButton: { marginVertical: -spacing.sm, marginStart: -spacing.md, marginEnd: -13 },
+}));

@@ -1,0 +1,6 @@
+import type { SwipeActionsProps } from "./SwipeActions";
+
+/** Browsers reserve horizontal swipes for history navigation. */
+export function SwipeActions({ children }: SwipeActionsProps) {
+  return children;
+}

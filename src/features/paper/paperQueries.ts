@@ -1,0 +1,37 @@
+import { useStore } from "zustand";
+
+import { EDITION_TOPICS, getCurrentEdition } from "@/database/repositories/editions";
+import { countFailingSources } from "@/database/repositories/sourceStates";
+import { useDatabaseQuery } from "@/services/query/useDatabaseQuery";
+import { useServices } from "@/services/ServicesContext";
+
+export function useCurrentEdition(paperId: string) {
+  return useDatabaseQuery({
+    queryKey: ["currentEdition", paperId],
+    topics: EDITION_TOPICS,
+    read: (database) => getCurrentEdition(database, paperId),
+    isPersisted: true,
+  });
+}
+
+/** Counts the stories that arrived since the current edition, after each complete refresh. */
+export function useNewStoryCount(paperId: string, isEnabled = true): number {
+  const { editions, refresher } = useServices();
+  const completedRunCount = useStore(refresher.status, (status) => status.completedRunCount);
+  const { data } = useDatabaseQuery({
+    queryKey: ["newStoryCount", paperId, completedRunCount],
+    topics: ["editions"],
+    read: () => editions.countNewStories(paperId),
+    isEnabled,
+  });
+  return data ?? 0;
+}
+
+export function useFailingSourceCount(): number {
+  const { data } = useDatabaseQuery({
+    queryKey: ["failingSourceCount"],
+    topics: ["source", "sourceStates"],
+    read: countFailingSources,
+  });
+  return data ?? 0;
+}

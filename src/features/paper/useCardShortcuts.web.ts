@@ -1,0 +1,50 @@
+import { useRef, type RefObject } from "react";
+import type { View } from "react-native";
+
+import type { StoryCard } from "@/domain/editions/types";
+import { READ_LATER_SHELF_ID, SAVED_SHELF_ID } from "@/domain/library";
+import { useShortcuts } from "@/features/keyboard/useShortcuts";
+
+import type { CardActions } from "./cardActions";
+import { FINAL_CARD_ELEMENT_ID, getCardElementId } from "./cardElementId";
+
+/** Moves the focus through the cards and on to the final card; Enter opens the focused link. */
+export function useCardShortcuts(
+  listRef: RefObject<View | null>,
+  cards: StoryCard[],
+  actions: CardActions,
+): void {
+  const elementIds = [...cards.map(getCardElementId), FINAL_CARD_ELEMENT_ID];
+  const lastIndexRef = useRef(-1);
+
+  /** Opening an article takes the focus away, so the last position stands in for it. */
+  function getCurrentIndex(): number {
+    const focusedIndex = elementIds.indexOf(document.activeElement?.id ?? "");
+    return focusedIndex >= 0 ? focusedIndex : lastIndexRef.current;
+  }
+
+  function moveFocus(offset: number): void {
+    const index = Math.max(0, Math.min(getCurrentIndex() + offset, elementIds.length - 1));
+    const list = listRef.current as unknown as HTMLElement | null;
+    const element = list?.querySelector<HTMLElement>(`[id="${elementIds[index]}"]`);
+    if (!element) return;
+    lastIndexRef.current = index;
+    element.focus({ preventScroll: true });
+    element.scrollIntoView({ block: "center" });
+  }
+
+  const withCurrentCard = (action: (card: StoryCard) => void) => () => {
+    const card = cards[getCurrentIndex()];
+    if (card) action(card);
+  };
+
+  useShortcuts({
+    j: () => moveFocus(1),
+    k: () => moveFocus(-1),
+    m: withCurrentCard(actions.toggleRead),
+    s: withCurrentCard(({ lead }) => actions.toggleShelf({ shelfId: SAVED_SHELF_ID, item: lead })),
+    l: withCurrentCard(({ lead }) =>
+      actions.toggleShelf({ shelfId: READ_LATER_SHELF_ID, item: lead }),
+    ),
+  });
+}
