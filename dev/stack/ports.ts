@@ -9,6 +9,7 @@ export const DEV_PORTS: Ports = { server: 3000, samples: 4300, web: 8081 };
 /** Returns `defaults` overridden by the variables PORT, SAMPLE_PORT and EXPO_PORT after `prefix`. */
 export function readPorts(defaults: Ports, prefix = ""): Ports {
   const readPort = (name: string, defaultPort: number) => {
+    // eslint-disable-next-line expo/no-dynamic-env-var -- This module runs in Node.js and is never bundled.
     const value = process.env[prefix + name];
     const port = Number(value || defaultPort);
     if (!Number.isInteger(port) || port < 1 || port > 65_535) {

@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern. */
 import { test as baseTest, expect, type BrowserContext, type Page } from "@playwright/test";
 
 import { IS_EXTERNAL_STACK } from "./environment";

@@ -59,6 +59,10 @@ The trouble is that discomfort cannot be aimed. A seat that is unbearable after 
 
 It is not hard to make a good one. The seat should be wooden, since metal is always the wrong temperature, and about as high as the back of a knee. It needs an arm at each end to push up from. It should have something solid behind it, because we are still animals, and something to watch in front. Designers tend to suppose that this means a view. Given the choice between a lake and a bus stop, most sitters will take the bus stop.
 
+Nor is it expensive. A decent bench costs about as much as four metres of road, and lasts for twenty-five years with an occasional coat of oil. One town that I know of has adopted the rule that no resident should ever be more than two hundred paces from a seat, and met it for less than the price of its Christmas lights. Its doctors report that their oldest patients go out more often. Its shopkeepers, who had feared loiterers, have discovered that a loiterer is a customer getting his breath back.
+
+The town asked those patients where the benches should go, and the answers were not the ones in the plan. Nobody wanted the rose garden. They wanted halfway up the hill.
+
 ## Small brass plates
 
 We seem to know what benches are worth, because they are what we give to the dead. Nobody asks to be remembered by a bollard. Walk along any promenade and you can read a whole literature, none of it longer than a dozen words, and nearly all of it saying the same thing: that somebody loved this spot, and that you might as well have it now.

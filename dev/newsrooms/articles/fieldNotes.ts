@@ -110,6 +110,10 @@ The populations breed far apart and were thought hardly to meet. But satellite t
 
 > He made the join at the place where the two songs sound most alike. It is exactly what a disc jockey would do.
 
+Learning is quick. A male who meets a new song at the mountains seems to have most of it within a few days, and he learns it a theme at a time, much as a child learns the verses of a rhyme. Mistakes are rare, but when one occurs it is copied as faithfully as everything else. A hiccup introduced by a single animal in 2009 can be followed through four populations, and was still being performed, with every sign of conviction, three years later.
+
+Not every novelty succeeds. The archive holds a handful of soloists who sang something entirely their own for a season, were ignored, and came back the next year singing like everybody else.
+
 ## Why start again?
 
 The archive suggests an answer. Between revolutions a song grows steadily more elaborate, as singers add flourishes and others copy them. The song that replaces it is nearly always simpler. It may be that a male gains by standing out, and that once a tune has been decorated as far as memory allows, the only way left to be noticed is to sing something else.

@@ -48,6 +48,10 @@ In Port Averin, where cranes stop and cold stores warm whenever the power fails,
 
 The port authority estimates that outages cost the city two per cent of its output each year. Smaller businesses suffer most, since few can afford a generator, and schools in the eastern districts have given up evening classes altogether.
 
+At the general hospital, the chief electrician keeps a notebook of every blackout since he started work, and is on his fourteenth volume. The emergency generator takes eleven seconds to start. Surgeons here learn to count them, he said, and to keep their hands perfectly still.
+
+The diesel stations will not close at once. The treaty keeps them in reserve for ten years, and sets aside money to retrain the 2,300 people who work in them. Their union has asked that the new substations hire from the old power plants first, and the five governments have agreed in a side letter. Once the stations fall silent, the region’s emissions from electricity should drop by about two fifths.
+
 Not everyone is convinced. The consumer group Fair Current warned that new transmission lines will do little for neighbourhoods where the local cables are fifty years old, and asked the governments to publish the effect on bills before construction begins. Ms Okonde said prices would not rise to pay for the grid, because the saving on diesel would cover the loan.
 
 ## What happens next
