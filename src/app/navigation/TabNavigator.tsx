@@ -24,7 +24,7 @@ export function TabNavigator() {
   const { isWide } = useBreakpoint();
   return (
     <Tab.Navigator
-      // In a browser, every paper and shelf visited is a step for the Back button.
+      // In a browser, every change of tab is a step for the Back button.
       backBehavior={Platform.OS === "web" ? "fullHistory" : "firstRoute"}
       tabBar={(props) => !isWide && <TabBar {...props} />}
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
