@@ -3,7 +3,6 @@ import {
   Catch,
   type ExceptionFilter,
   HttpException,
-  HttpStatus,
   Logger,
 } from "@nestjs/common";
 import type { Response } from "express";
@@ -35,11 +34,11 @@ export class ApiExceptionFilter implements ExceptionFilter {
   private toApiException(error: unknown): ApiException {
     if (error instanceof ApiException) return error;
     const status = getStatus(error);
-    if (status === HttpStatus.PAYLOAD_TOO_LARGE) {
+    if (status === 413) {
       return new ApiException(status, "requestTooLarge", "The request body exceeds 2 MB.");
     }
-    if (error instanceof Error && status < HttpStatus.INTERNAL_SERVER_ERROR) {
-      const code = status === HttpStatus.NOT_FOUND ? "notFound" : "invalidRequest";
+    if (error instanceof Error && status < 500) {
+      const code = status === 404 ? "notFound" : "invalidRequest";
       return new ApiException(status, code, error.message);
     }
     this.logger.error(describeError(error));
@@ -47,9 +46,9 @@ export class ApiExceptionFilter implements ExceptionFilter {
   }
 }
 
-function getStatus(error: unknown): HttpStatus {
+function getStatus(error: unknown): number {
   if (error instanceof HttpException) return error.getStatus();
   // Express middleware throws http-errors objects.
   if (error instanceof Error && "expose" in error && "status" in error) return Number(error.status);
-  return HttpStatus.INTERNAL_SERVER_ERROR;
+  return 500;
 }

@@ -1,4 +1,4 @@
-import { HttpException, type HttpStatus } from "@nestjs/common";
+import { HttpException } from "@nestjs/common";
 import { z } from "zod";
 
 export const errorResponseSchema = z
@@ -8,7 +8,7 @@ export const errorResponseSchema = z
 /** A refusal that is sent as `{ code, message }`. Clients branch on `code`. */
 export class ApiException extends HttpException {
   constructor(
-    status: HttpStatus,
+    status: number,
     readonly code: string,
     message: string,
     readonly retryAfterSeconds: number | null = null,

@@ -6,6 +6,7 @@ import { StartupError } from "../common/startup-error.js";
 import type { Tables } from "./tables.js";
 
 const CONNECTION_TIMEOUT_MILLISECONDS = 10_000;
+const IDLE_TRANSACTION_TIMEOUT_MILLISECONDS = 60_000;
 
 // Every bigint column holds a counter or a timestamp, both far below 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -19,6 +20,8 @@ export class Database extends Kysely<Tables> {
       max: poolSize,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MILLISECONDS,
       keepAlive: true,
+      // Releases the row locks of a replica that froze or lost its network.
+      idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MILLISECONDS,
     });
     // Without listeners, a dropped connection would end the process. The pool replaces it.
     const logConnectionLoss = (error: Error) =>

@@ -2,8 +2,12 @@ import { Migrator } from "kysely";
 import { StartupError } from "../common/startup-error.js";
 import type { Database } from "./database.js";
 import * as createTables from "./migrations/0001-create-tables.js";
+import * as cascadeScopeIds from "./migrations/0002-cascade-scope-ids.js";
 
-const MIGRATIONS = { "0001-create-tables": createTables };
+const MIGRATIONS = {
+  "0001-create-tables": createTables,
+  "0002-cascade-scope-ids": cascadeScopeIds,
+};
 
 function createMigrator(db: Database): Migrator {
   return new Migrator({ db, provider: { getMigrations: () => Promise.resolve(MIGRATIONS) } });

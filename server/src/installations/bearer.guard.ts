@@ -28,7 +28,7 @@ export const Public = () => applyDecorators(SetMetadata(IS_PUBLIC, true), ApiSec
 
 /** Injects the `Installation` that the request's bearer token identifies. */
 export const CurrentInstallation = createParamDecorator(
-  (_data: unknown, context: ExecutionContext) =>
+  (_data: unknown, context) =>
     context.switchToHttp().getRequest<AuthenticatedRequest>().installation,
 );
 

@@ -16,7 +16,7 @@ export interface TestServer {
   close(): Promise<void>;
 }
 
-interface TestServerOptions {
+export interface TestServerOptions {
   /** Defaults to a network that admits only `*.localhost`. */
   network?: NetworkOptions;
   environment?: Record<string, string>;

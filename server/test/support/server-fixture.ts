@@ -1,0 +1,41 @@
+import type { RequestListener } from "node:http";
+import { afterAll, onTestFinished } from "vitest";
+import { Database } from "../../src/database/database.js";
+import { createTestDatabase } from "./test-database.js";
+import { startTestOrigin, type TestOrigin } from "./test-origin.js";
+import { startTestServer, type TestServer, type TestServerOptions } from "./test-server.js";
+
+export interface ServerFixture {
+  server: TestServer;
+  database: Database;
+  databaseUrl: string;
+  /** Starts another instance on the same database, until the current test ends. */
+  startReplica: (options?: TestServerOptions) => Promise<TestServer>;
+}
+
+/** Starts a server on its own database, for all tests of the calling file. */
+export async function setUpServer(): Promise<ServerFixture> {
+  const testDatabase = await createTestDatabase();
+  const server = await startTestServer(testDatabase.url);
+  afterAll(async () => {
+    await server.close();
+    await testDatabase.drop();
+  });
+  return {
+    server,
+    database: server.application.get(Database),
+    databaseUrl: testDatabase.url,
+    async startReplica(options) {
+      const replica = await startTestServer(testDatabase.url, options);
+      onTestFinished(() => replica.close());
+      return replica;
+    },
+  };
+}
+
+/** Starts an origin that runs until the current test ends. */
+export async function setUpOrigin(listener: RequestListener): Promise<TestOrigin> {
+  const origin = await startTestOrigin(listener);
+  onTestFinished(() => origin.close());
+  return origin;
+}
