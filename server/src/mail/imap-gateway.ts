@@ -2,7 +2,7 @@ import { isIP } from "node:net";
 import { ImapFlow, type ImapFlowError } from "imapflow";
 import { AddressNotAllowedError, type NetworkPolicy } from "../network/network-policy.js";
 import { ImapSession } from "./imap-session.js";
-import { MailError, MailGateway, type MailSession } from "./mail-gateway.js";
+import { MailError, type MailGateway, type MailSession } from "./mail-gateway.js";
 import { MAX_MESSAGE_BYTES, type MailLogin } from "./mail.schemas.js";
 
 const STARTTLS_PORT = 143;
@@ -38,13 +38,11 @@ function toMailError(error: unknown): MailError {
 }
 
 /** Opens one TLS connection per operation, so that no credential outlives its request. */
-export class ImapGateway extends MailGateway {
+export class ImapGateway implements MailGateway {
   constructor(
     private readonly networkPolicy: NetworkPolicy,
-    private readonly timeouts: ImapTimeouts = DEFAULT_TIMEOUTS,
-  ) {
-    super();
-  }
+    private readonly timeouts = DEFAULT_TIMEOUTS,
+  ) {}
 
   async runSession<Result>(
     login: MailLogin,

@@ -39,9 +39,11 @@ export interface MailSession {
   moveMessage(uid: number, destinationPath: string): Promise<"moved" | "unsupported" | "refused">;
 }
 
-export abstract class MailGateway {
+export const MAIL_GATEWAY = Symbol("MAIL_GATEWAY");
+
+export interface MailGateway {
   /** Logs in, runs `operation` and logs out. Rejects with a `MailError`. */
-  abstract runSession<Result>(
+  runSession<Result>(
     login: MailLogin,
     operation: (session: MailSession) => Promise<Result>,
   ): Promise<Result>;

@@ -1,10 +1,10 @@
-import { Injectable } from "@nestjs/common";
+import { Inject, Injectable } from "@nestjs/common";
 import {
   type RateLimit,
   RateLimiterService,
   RateLimitException,
 } from "../rate-limiting/rate-limiter.service.js";
-import { MailError, MailGateway, type MailSession } from "./mail-gateway.js";
+import { MAIL_GATEWAY, MailError, type MailGateway, type MailSession } from "./mail-gateway.js";
 import type { MailFailure, MailLogin } from "./mail.schemas.js";
 
 export const INSTALLATION_LOGIN_LIMIT: RateLimit = {
@@ -29,7 +29,7 @@ export type MailResult<Payload> = ({ status: "ok" } & Payload) | MailFailure;
 @Injectable()
 export class MailService {
   constructor(
-    private readonly gateway: MailGateway,
+    @Inject(MAIL_GATEWAY) private readonly gateway: MailGateway,
     private readonly rateLimiter: RateLimiterService,
   ) {}
 

@@ -1,5 +1,6 @@
 import { expect, onTestFinished, test } from "vitest";
-import { type DovecotOptions, startDovecot } from "./dovecot-server.js";
+import { getErrorCode } from "../../src/common/errors.js";
+import { type DovecotOptions, type DovecotServer, startDovecot } from "./dovecot-server.js";
 import { startDroppingProxy } from "./dropping-proxy.js";
 import { createMailClient, createMessage, createTestMailbox } from "./test-mailbox.js";
 
@@ -12,7 +13,10 @@ async function startTestDovecot(options: DovecotOptions = {}) {
 }
 
 /** Fills an inbox with a newsletter followed by `OTHER_MESSAGES`. */
-async function createFilledMailbox(dovecot, newsletter = createMessage("newsletter")) {
+async function createFilledMailbox(
+  dovecot: DovecotServer,
+  newsletter = createMessage("newsletter"),
+) {
   const mailbox = createTestMailbox(dovecot, [
     newsletter,
     ...["unseen", "flagged", "deleted"].map((subject) => createMessage(subject)),
@@ -74,21 +78,20 @@ test.each([true, false])(
 
 test("a UID that belongs to another message moves nothing", async () => {
   const { mailbox, references } = await createFilledMailbox(await startTestDovecot());
-  expect(await mailbox.moveToTrash([{ ...references[0], uid: 2 }])).toEqual(["gone"]);
+  expect(
+    await mailbox.moveToTrash(references.map((reference) => ({ ...reference, uid: 2 }))),
+  ).toEqual(["gone"]);
   expect(await mailbox.describeMessages("Trash")).toEqual([]);
 });
 
 test("a connection dropped at any command fails visibly, and a retry completes the move", async () => {
   const dovecot = await startTestDovecot();
-  const results = [];
+  const results: (string | undefined)[] = [];
   while (results.at(-1) !== "moved") {
     const { mailbox, references } = await createFilledMailbox(dovecot);
     const proxy = await startDroppingProxy(dovecot.port, results.length + 1);
     const client = createMailClient({ ...mailbox.login, port: proxy.port }, [dovecot.certificate]);
-    const result = await client.moveToTrash(references).then(
-      ([outcome]) => outcome,
-      (error) => error.code,
-    );
+    const result = await client.moveToTrash(references).then(([outcome]) => outcome, getErrorCode);
     proxy.stop();
     results.push(result);
     expect(["connectionFailed", "moved"]).toContain(result);

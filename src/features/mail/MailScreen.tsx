@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Button, EmptyState, ErrorState, ListSkeleton, Screen } from "@/components";
 import { canAddSource, FREE_SOURCE_LIMIT } from "@/domain/entitlements/policy";
 import { isAccountDisabled } from "@/domain/mail/mailbox";
+import { requestUnlock } from "@/features/purchase/requestUnlock";
 import { useIsUnlocked } from "@/stores/settingsStore";
 
 import { MailLoginView } from "./MailLoginView";
@@ -21,10 +22,7 @@ function SourceLimitState() {
       title={t("mail.locked.title", { limit: FREE_SOURCE_LIMIT })}
       message={t("mail.locked.message")}
     >
-      <Button
-        label={t("mail.locked.unlock")}
-        onPress={() => navigation.navigate("Purchase", { limit: "sources" })}
-      />
+      <Button label={t("mail.locked.unlock")} onPress={() => void requestUnlock("sources")} />
       <Button
         label={t("mail.locked.manage")}
         variant="secondary"
