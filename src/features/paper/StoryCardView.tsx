@@ -101,7 +101,6 @@ export const StoryCardView = memo(function StoryCardView(props: StoryCardViewPro
           {...accessibilityProps}
           {...(IS_WEB && { onContextMenu: openContextMenu })}
           id={getCardElementId(card)}
-          role="link"
           onPress={openLead}
           onLongPress={openMenu}
           style={[styles.link, variant === "row" && styles.rowLink]}
