@@ -31,7 +31,7 @@ export function createEntries(feed: Feed, { sourceId, feedUrl }: FeedLocation): 
     return createStableId("content", scope, item.title, text);
   }
 
-  return feed.items.map((item) => {
+  return feed.items.filter(hasContent).map((item) => {
     const id = createId(item);
     usedIds.add(id);
     const isPublisherLink = item.url !== null && !FEED_PROXY_PATTERN.test(getDisplayHost(item.url));
@@ -50,6 +50,10 @@ export function createEntries(feed: Feed, { sourceId, feedUrl }: FeedLocation): 
       content: { type: "html", summaryHtml, bodyHtml, baseUrl },
     };
   });
+}
+
+function hasContent(item: FeedItem): boolean {
+  return item.url !== null || item.title !== "" || item.imageUrl !== null;
 }
 
 /** Returns the keys of links that identify no single entry: repeated links and the feed's own. */

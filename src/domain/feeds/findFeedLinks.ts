@@ -7,12 +7,12 @@ const FEED_TYPE_PATTERN = /^(?:application|text)\/(?:x[-.])?(?:rss|atom|rdf|feed
 const GENERIC_TYPE_PATTERN = /^(?:application|text)\/(?:xml|json)\s*(?:;|$)/i;
 const FEED_PATH_PATTERN =
   /(?:\/(?:feeds?|rss|atom)(?:\.xml|\.json|\.php)?\/?|\.(?:rss|atom|rdf)|\/(?:rss|feeds?)\/[^?#]*\.xml)(?:[?#]|$)|\/\/feeds\d?\./i;
-const COMMENTS_PATTERN = /\b(?:comments?|commentaires|coment[aá]rios|kommentare?)\b/i;
+const COMMENTS_PATTERN = /\b(?:comments|commentaires|coment[aá]rios|kommentar-?feed)\b/i;
 
 /** Lower ranks are tried first. */
-const RANKS = { feedLink: 0, genericLink: 1, anchor: 2, commentsFeed: 3 };
+const RANKS = { feedLink: 0, genericLink: 1, anchor: 2 };
 
-/** Returns the URLs in a web page that may be its feed, the likeliest first. */
+/** Returns the URLs in a web page that may be its feed, the likeliest first, without comment feeds. */
 export function findFeedLinks(html: string, pageUrl: string): string[] {
   const links: { href: string; rank: number }[] = [];
   let baseUrl: string | null = null;
@@ -21,9 +21,8 @@ export function findFeedLinks(html: string, pageUrl: string): string[] {
       if (!href) return;
       if (name === "base") baseUrl ??= resolveUrl(href, pageUrl);
       const rank = getRank(name, rel, type, href);
-      if (rank === null) return;
       const isComments = COMMENTS_PATTERN.test(`${title} ${href}`);
-      links.push({ href, rank: isComments ? RANKS.commentsFeed : rank });
+      if (rank !== null && !isComments) links.push({ href, rank });
     },
   }).end(html);
 

@@ -14,16 +14,13 @@ const MAX_TITLE_SOURCE_LENGTH = 3_000;
 const ROOT_TAG_PATTERN = /<!--.*?(?:-->|$)|<(?:\w+:)?(rss|rdf|feed|channel|html|head|body)[\s>]/gis;
 
 /**
- * Parses an RSS, Atom or JSON feed, and removes repeated and empty entries. `feedUrl` is the base of
+ * Parses an RSS, Atom or JSON feed, and removes repeated entries. `feedUrl` is the base of
  * relative links. Returns null when `text` is not a feed, such as an error page with status 200.
  */
 export function parseFeed(text: string, feedUrl: string): Feed | null {
   const feed = parseDocument(text.trimStart(), feedUrl);
   if (feed === null) return null;
-  const items = feed.items
-    .map(completeItem)
-    .filter((item) => item.url !== null || item.title !== "" || item.imageUrl !== null);
-  return { ...feed, items: removeDuplicates(items) };
+  return { ...feed, items: removeDuplicates(feed.items.map(completeItem)) };
 }
 
 function parseDocument(text: string, feedUrl: string): Feed | null {

@@ -81,7 +81,8 @@ function collectItems(parent: XmlElement, items: XmlElement[]): XmlElement[] {
 function collectItemElements(parent: XmlElement, elements: XmlElement[]): XmlElement[] {
   for (const child of parent.children) {
     elements.push(child);
-    const isContainer = child.name.startsWith("media:") || child.attributes.url !== undefined;
+    // The title and description inside an image belong to the image, not to the item.
+    const isContainer = child.name.startsWith("media:") && child.attributes.medium !== "image";
     if (child.children.length > 0 && isContainer) collectItemElements(child, elements);
   }
   return elements;

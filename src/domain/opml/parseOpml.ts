@@ -13,7 +13,7 @@ export const MAX_OPML_FEED_COUNT = 5_000;
 
 /** A text attribute whose closing quote is followed by another attribute or the end of the outline. */
 const TEXT_ATTRIBUTE_PATTERN =
-  /(\s(?:text|title|description)=")((?:(?!<outline).){0,2000}?)(?="(?:\s+(?!href|src|rel|target|class|style|alt)[\w:-]+\s*=|\s*\/?>\s*(?:$|<(?:\/?outline|\/body|!--))))/gim;
+  /(\s(?:text|title|description)=")((?:(?!<outline|xmlUrl=).){0,2000}?)(?="(?:\s*\b(?!href|src|rel|target|class|style|alt)[\w:-]+\s*=|\s*\/?>\s*(?:$|<(?:\/?outline|\/body|!--))))/gim;
 
 export interface OpmlFeed {
   /** Null when the outline has no name; the feed's own title is then used. */

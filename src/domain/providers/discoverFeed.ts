@@ -25,8 +25,8 @@ const CANDIDATE_FAILURE_CODES = [
 ] as const;
 
 /**
- * Finds the feed of the web page at `address`: in the page's links, under its path, in the home
- * page's links, then at well-known paths. A feed with entries is preferred to an empty one.
+ * Finds the feed of the web page at `address`: in the page's links, in the home page's links,
+ * under the page's path, then at well-known paths. A feed with entries is preferred to an empty one.
  */
 export async function discoverFeed(
   address: string,
@@ -59,8 +59,8 @@ export async function discoverFeed(
   const sectionPaths = pathname === "/" ? [] : WELL_KNOWN_PATHS.slice(0, SECTION_PATH_COUNT);
   const source =
     (await searchPageLinks(address)) ??
-    (await loadFirstFeed(sectionPaths.map((path) => sectionUrl + path))) ??
     (await searchPageLinks(`${origin}/`)) ??
+    (await loadFirstFeed(sectionPaths.map((path) => sectionUrl + path))) ??
     (await loadFirstFeed(WELL_KNOWN_PATHS.map((path) => `${origin}/${path}`))) ??
     emptySource;
   if (source === null) throw new SourceError("noFeed", "No candidate address is a feed.");

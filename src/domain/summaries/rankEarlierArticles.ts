@@ -1,14 +1,15 @@
-import { createTermExtractor, type ExtractTerms } from "./terms";
+import { createTermExtractor, type ExtractTerms, type Term } from "./terms";
 
 const MAX_RESULT_COUNT = 3;
 /** News states its subject early, and the limit keeps long and short reports comparable. */
 const MAX_TEXT_LENGTH = 2_500;
-const MIN_SIMILARITY = 0.25;
+const MIN_SIMILARITY = 0.28;
 /** Above this similarity two candidates are copies, and only the better one is shown. */
 const COPY_SIMILARITY = 0.8;
 const MIN_SHARED_TERM_COUNT = 5;
 const TITLE_WEIGHT = 2;
-const NAME_WEIGHT = 2;
+const NAME_WEIGHT = 1.5;
+const SPECIFIC_WORD_LENGTH = 6;
 
 export interface DatedArticle {
   title: string;
@@ -20,14 +21,27 @@ export interface DatedArticle {
 /** Term weights with a Euclidean norm of 1. */
 type TermVector = Map<string, number>;
 
+/** Short Latin-script words are the frequent ones, also where no list of stop words exists. */
+function estimateSpecificity({ kind, text }: Term): number {
+  if (kind === "name") return NAME_WEIGHT;
+  return /[a-z]/.test(text) ? Math.min(1, text.length / SPECIFIC_WORD_LENGTH) ** 2 : 1;
+}
+
 function createVector({ title, text }: DatedArticle, extractTerms: ExtractTerms): TermVector {
   const counts = new Map<string, number>();
-  const addCount = (key: string, count: number) => counts.set(key, (counts.get(key) ?? 0) + count);
-  for (const { key } of extractTerms(title)) addCount(key, TITLE_WEIGHT);
-  for (const { key, kind } of extractTerms(text.slice(0, MAX_TEXT_LENGTH))) {
-    addCount(key, kind === "name" ? NAME_WEIGHT : 1);
+  const specificities = new Map<string, number>();
+  function addTerm(term: Term, count: number): void {
+    counts.set(term.key, (counts.get(term.key) ?? 0) + count);
+    specificities.set(
+      term.key,
+      Math.max(specificities.get(term.key) ?? 0, estimateSpecificity(term)),
+    );
   }
-  const weights = [...counts].map(([key, count]) => [key, 1 + Math.log(count)] as const);
+  for (const term of extractTerms(title)) addTerm(term, TITLE_WEIGHT);
+  for (const term of extractTerms(text.slice(0, MAX_TEXT_LENGTH))) addTerm(term, 1);
+  const weights = [...counts].map(
+    ([key, count]) => [key, (1 + Math.log(count)) * (specificities.get(key) ?? 0)] as const,
+  );
   const norm = Math.hypot(...weights.map(([, weight]) => weight));
   return new Map(weights.map(([key, weight]) => [key, weight / norm]));
 }

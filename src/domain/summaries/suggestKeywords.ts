@@ -4,14 +4,14 @@ import { collectKeys, countTerms, createTermExtractor, type Term } from "./terms
 
 const MAX_KEYWORD_COUNT = 4;
 const MAX_TEXT_LENGTH = 8_000;
-const MAX_PHRASE_LENGTH = 3;
+const MAX_PHRASE_LENGTH = 4;
 const TITLE_FACTOR = 2;
 const NAME_FACTOR = 2;
 const PHRASE_FACTOR = 1.5;
 /** A keyword that scores below this share of the best one would admit unrelated stories. */
 const MIN_RELATIVE_SCORE = 0.3;
 
-/** Returns every run of one to three adjacent terms that are all names or all common words. */
+/** Returns every run of one to four adjacent terms that are all names or all common words. */
 function listPhrases(terms: Term[], nameKeys: Set<string>): Term[][] {
   return terms.flatMap((first, startIndex) => {
     const phrases = [[first]];
@@ -25,11 +25,11 @@ function listPhrases(terms: Term[], nameKeys: Set<string>): Term[][] {
   });
 }
 
-function formatPhrase(phrase: Term[], isName: boolean): string {
+function formatPhrase(phrase: Term[]): string {
   const words = phrase.map((term) => term.text);
   // Ideographic terms are overlapping pairs of characters.
   if (words.every(isIdeographic)) return words.reduce((text, pair) => text + pair.slice(1));
-  return isName ? words.join(" ") : words.join(" ").toLowerCase();
+  return words.join(" ");
 }
 
 /** Returns up to four names or phrases that characterize an article, the most specific first. */
@@ -67,7 +67,7 @@ export function suggestKeywords(title: string, text: string, language: string | 
         (isInTitle ? TITLE_FACTOR : 1) *
         (isName ? NAME_FACTOR : 1) *
         (phrase.length > 1 ? PHRASE_FACTOR : 1);
-      return { phrase, isName, score: isEligible ? score : 0 };
+      return { phrase, score: isEligible ? score : 0 };
     })
     .filter(({ score }) => score > 0)
     .sort(
@@ -78,9 +78,9 @@ export function suggestKeywords(title: string, text: string, language: string | 
   const source = `${title}\n${body}`.toLowerCase();
   const keywords: string[] = [];
   const usedKeys = new Set<string>();
-  for (const { phrase, isName, score } of candidates) {
+  for (const { phrase, score } of candidates) {
     if (score < minScore || keywords.length === MAX_KEYWORD_COUNT) break;
-    const keyword = formatPhrase(phrase, isName);
+    const keyword = formatPhrase(phrase);
     // Tokens omit commas, so a phrase must also occur as written.
     const isContiguous = phrase.length === 1 || source.includes(keyword.toLowerCase());
     if (!isContiguous || phrase.some((term) => usedKeys.has(term.key))) continue;

@@ -7,8 +7,13 @@ const MIN_WORD_LENGTH = 3;
 /** Frequent in any news report, and absent from the general stop word lists. */
 const NEWS_STOP_WORDS = (
   "monday tuesday wednesday thursday friday saturday sunday told according people time week day " +
-  "lundi mardi mercredi jeudi vendredi samedi dimanche déclaré disse afirmou dijo sagte alisema"
+  "news lundi mardi mercredi jeudi vendredi samedi dimanche déclaré disse afirmou dijo sagte " +
+  "alisema إلا أنه أنها الرغم ምንም እንኳን ነበር ነው ላይ ውስጥ ግን እንደ ጋር cikin wanda wani wata suka " +
+  "kuma domin daga mista àwọn náà láti nínú pẹ̀lú ṣùgbọ́n"
 ).split(" ");
+/** The full stop of a title would make the name after it look like the start of a sentence. */
+const TITLE_PATTERN = /\b(Mrs?|Ms|Mme|M|Dr|Prof|Sra?|Sen|Rep|Gov|Gen|Bw)\.(?= )/g;
+const HIRAGANA_PATTERN = /[\u3041-\u3096]/;
 /** Languages in which a capital letter does not mark a name. */
 const CAPITALIZED_NOUN_LANGUAGES = ["de"];
 
@@ -39,21 +44,28 @@ export function createTermExtractor(language: string | null): ExtractTerms {
   }
 
   return (source) =>
-    tokenize(source).flatMap(({ text, isSentenceStart }, tokenIndex, tokens): Term[] => {
-      if (/^\d/.test(text)) return [{ key: text, text, tokenIndex, kind: "number" }];
-      const word = text.toLowerCase();
-      if (stopWords.has(word)) return [];
-      if (isIdeographic(text)) {
-        // Chinese and Japanese have no word separators, and most of their words are two characters.
-        const next = tokens[tokenIndex + 1]?.text ?? "";
-        const pair = text + next;
-        const isContentPair = isIdeographic(next) && !stopWords.has(next) && !stopWords.has(pair);
-        return isContentPair ? [{ key: pair, text: pair, tokenIndex, kind: "word" }] : [];
-      }
-      if (word.length < MIN_WORD_LENGTH) return [];
-      const isName = hasCapitalizedNames && word !== text && !isSentenceStart;
-      return [{ key: getStem(word), text, tokenIndex, kind: isName ? "name" : "word" }];
-    });
+    tokenize(source.replace(TITLE_PATTERN, "$1")).flatMap(
+      ({ text, isSentenceStart }, tokenIndex, tokens): Term[] => {
+        if (/^\d/.test(text)) return [{ key: text, text, tokenIndex, kind: "number" }];
+        const word = text.toLowerCase();
+        // Arabic attaches the conjunction "and" to the next word.
+        if (stopWords.has(word) || stopWords.has(word.replace(/^و/, ""))) return [];
+        if (isIdeographic(text)) {
+          // Chinese and Japanese have no word separators, and most of their words are two characters.
+          const next = tokens[tokenIndex + 1]?.text ?? "";
+          const pair = text + next;
+          const isContentPair =
+            isIdeographic(next) &&
+            !HIRAGANA_PATTERN.test(pair) &&
+            !stopWords.has(next) &&
+            !stopWords.has(pair);
+          return isContentPair ? [{ key: pair, text: pair, tokenIndex, kind: "word" }] : [];
+        }
+        if (word.length < MIN_WORD_LENGTH) return [];
+        const isName = hasCapitalizedNames && word !== text && !isSentenceStart;
+        return [{ key: getStem(word), text, tokenIndex, kind: isName ? "name" : "word" }];
+      },
+    );
 }
 
 export function countTerms(terms: Term[]): Map<string, number> {
