@@ -67,7 +67,7 @@ export async function loadWidgetSnapshot({
   const preview = await editions.previewPaper(DEFAULT_PAPER_ID);
   return {
     ...describePaper(preview, Boolean(paper?.sourceIds.length), t),
-    paperName: paper?.name || t("common.appName"),
+    paperName: paper?.name || t("paper.defaultName"),
     isRightToLeft: i18n.dir(language) === "rtl",
     lightColors: getWidgetColors(settings, "light"),
     darkColors: getWidgetColors(settings, "dark"),

@@ -1,0 +1,2 @@
+// Runs the same cases under the Android preset.
+import "./BrowserScreen.test";
