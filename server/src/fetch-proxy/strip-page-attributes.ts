@@ -1,3 +1,4 @@
+// These lists mirror what src/domain/extraction in the app reads.
 const GLOBAL_ATTRIBUTES = ["class", "id", "role", "itemprop", "hidden", "style"];
 const SOURCE_ATTRIBUTES = ["src", "data-src", "data-lazy-src", "data-original"];
 const SOURCE_SET_ATTRIBUTES = ["srcset", "data-srcset", "data-lazy-srcset"];
@@ -5,7 +6,7 @@ const ATTRIBUTES_BY_ELEMENT = new Map([
   ["a", [...GLOBAL_ATTRIBUTES, "href", "rel"]],
   ["base", ["href"]],
   ["body", []],
-  ["html", ["lang"]],
+  ["html", []],
   ["iframe", [...GLOBAL_ATTRIBUTES, ...SOURCE_ATTRIBUTES, "title"]],
   [
     "img",
@@ -18,27 +19,18 @@ const ATTRIBUTES_BY_ELEMENT = new Map([
       "height",
     ],
   ],
-  ["link", ["rel", "type", "href", "title"]],
   ["meta", ["name", "property", "itemprop", "content"]],
   ["source", SOURCE_SET_ATTRIBUTES],
   ["time", [...GLOBAL_ATTRIBUTES, "datetime"]],
 ]);
 const META_NAME_PATTERN =
-  /^(?:og:(?:title|description|image|site_name|url)|twitter:image|article:(?:published_time|author)|author|description|date|datePublished|generator|channelId|identifier)$/i;
-const LINK_RELATION_PATTERN = /alternate|canonical|feed/i;
+  /^(?:og:(?:title|description|image|site_name)|twitter:image|article:published_time|author|description|date|datePublished)$/i;
 const HIDING_STYLE_PATTERN =
   /display\s*:\s*none|visibility\s*:\s*hidden|max-height\s*:\s*0(?![.\d])/i;
 const SIZE_STYLE_PATTERN = /(?<![\w-])(?:width|height)\s*:[^;]*/gi;
 
-function isUnreadElement(name: string, attributes: Record<string, string>): boolean {
-  if (name === "meta") {
-    return !META_NAME_PATTERN.test(
-      attributes.property ?? attributes.name ?? attributes.itemprop ?? "",
-    );
-  }
-  if (name !== "link") return false;
-  const isTranslation = attributes.hreflang !== undefined && attributes.type === undefined;
-  return isTranslation || !LINK_RELATION_PATTERN.test(attributes.rel ?? "");
+function isUnreadMetaTag({ property, name, itemprop }: Record<string, string>): boolean {
+  return !META_NAME_PATTERN.test(property ?? name ?? itemprop ?? "");
 }
 
 /** Returns the part of the value that the app reads, or null if there is none. */
@@ -64,7 +56,7 @@ export function serializeAttributes(
   elementName: string,
   attributes: Record<string, string>,
 ): string | null {
-  if (isUnreadElement(elementName, attributes)) return null;
+  if (elementName === "meta" && isUnreadMetaTag(attributes)) return null;
   let serialized = "";
   for (const name of ATTRIBUTES_BY_ELEMENT.get(elementName) ?? GLOBAL_ATTRIBUTES) {
     const rawValue = attributes[name];

@@ -4,7 +4,7 @@ import { serializeAttributes } from "./strip-page-attributes.js";
 import { stripJsonLd } from "./strip-page-json-ld.js";
 
 const DROPPED_ELEMENTS = new Set(
-  `audio canvas datalist input noembed noframes object script select style svg template textarea
+  `audio canvas datalist input link noembed noframes object script select style svg template textarea
   track`.split(/\s+/),
 );
 const VOID_ELEMENTS = new Set(
