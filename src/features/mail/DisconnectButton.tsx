@@ -6,10 +6,10 @@ import { useAction } from "@/services/query/useAction";
 
 interface DisconnectButtonProps {
   account: MailAccount;
-  size?: "small";
+  isInHeader?: boolean;
 }
 
-export function DisconnectButton({ account, size }: DisconnectButtonProps) {
+export function DisconnectButton({ account, isInHeader }: DisconnectButtonProps) {
   const { t } = useTranslation();
   const disconnection = useAction(({ mail }) => mail.disconnectMailbox());
 
@@ -26,8 +26,8 @@ export function DisconnectButton({ account, size }: DisconnectButtonProps) {
   return (
     <Button
       label={t("mail.disconnect.action")}
-      variant="secondary"
-      size={size}
+      variant={isInHeader ? "text" : "secondary"}
+      size={isInHeader ? "small" : undefined}
       isLoading={disconnection.isPending}
       onPress={() => void confirmDisconnection()}
     />

@@ -1,17 +1,8 @@
 import Inbox from "lucide-react-native/icons/inbox";
-import Mail from "lucide-react-native/icons/mail";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  Button,
-  ErrorState,
-  ErrorText,
-  ListRow,
-  ListSkeleton,
-  Screen,
-  SectionHeader,
-} from "@/components";
+import { Button, ErrorState, ErrorText, ListSkeleton, Screen } from "@/components";
 import { MAILBOX_SOURCE_ID, type MailAccount } from "@/domain/mail/mailbox";
 import { DEFAULT_PAPER_ID } from "@/domain/papers/paper";
 import { openTab } from "@/features/navigation/navigationRef";
@@ -82,13 +73,7 @@ export function MailReviewView({ account }: { account: MailAccount }) {
         title={t("mail.review.title")}
         message={t("mail.review.message")}
       />
-      <SectionHeader title={t("mail.mailbox")} />
-      <ListRow
-        icon={Mail}
-        title={account.username}
-        subtitle={account.host}
-        trailing={<DisconnectButton account={account} size="small" />}
-      />
+
       <MailPaperPicker
         papers={papers}
         selectedIds={paperIds}
@@ -111,7 +96,11 @@ export function MailReviewView({ account }: { account: MailAccount }) {
     </>
   );
   return (
-    <Screen title={t("mail.title")} footer={footer}>
+    <Screen
+      title={t("mail.title")}
+      actions={<DisconnectButton account={account} isInHeader />}
+      footer={footer}
+    >
       <MailSenderList header={header} />
     </Screen>
   );

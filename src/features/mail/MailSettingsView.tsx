@@ -69,7 +69,15 @@ export function MailSettingsView({ overview, account }: MailSettingsViewProps) {
         icon={Mail}
         title={account.username}
         subtitle={sync.isPending ? t("mail.status.checking") : t("mail.status.checked", { time })}
-        trailing={<DisconnectButton account={account} size="small" />}
+        trailing={
+          <IconButton
+            icon={RefreshCw}
+            variant="secondary"
+            label={t("mail.checkNow")}
+            disabled={sync.isPending}
+            onPress={startSync}
+          />
+        }
       />
       <ImagePermissionRow />
       <MailNotices overview={overview} onRetry={startSync} />
@@ -87,14 +95,7 @@ export function MailSettingsView({ overview, account }: MailSettingsViewProps) {
     <Screen
       title={t("mail.title")}
       banner={<ConnectionBanner />}
-      actions={
-        <IconButton
-          icon={RefreshCw}
-          label={t("mail.checkNow")}
-          disabled={sync.isPending}
-          onPress={startSync}
-        />
-      }
+      actions={<DisconnectButton account={account} isInHeader />}
     >
       <MailSenderList header={header} onSenderEnabled={startSync} />
     </Screen>
