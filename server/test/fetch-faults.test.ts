@@ -111,6 +111,13 @@ describe("origins", () => {
     );
   });
 
+  test("a charset without a decoder fails only its own request", async () => {
+    const origin = await setUpOrigin((_, response) =>
+      response.setHeader("Content-Type", "text/xml; charset=iso-2022-kr").end("<rss/>"),
+    );
+    expect((await fetchResult(device, origin.url)).code).toBe("unsupportedContent");
+  });
+
   test("Retry-After pauses the host on every instance", async () => {
     const origin = await setUpOrigin((_, response) =>
       response.writeHead(429, { "Retry-After": "120" }).end(),

@@ -9,7 +9,8 @@ import type { Response } from "express";
 import { ApiException } from "./api-exception.js";
 import { describeError } from "./errors.js";
 
-export const MAX_REQUEST_BYTES = 2 * 1024 * 1024;
+const MAX_REQUEST_MEGABYTES = 2;
+export const MAX_REQUEST_BYTES = MAX_REQUEST_MEGABYTES * 1024 * 1024;
 
 /** Gives every failure the same response shape, and keeps request data out of the log. */
 @Catch()
@@ -35,7 +36,8 @@ export class ApiExceptionFilter implements ExceptionFilter {
     if (error instanceof ApiException) return error;
     const status = getStatus(error);
     if (status === 413) {
-      return new ApiException(status, "requestTooLarge", "The request body exceeds 2 MB.");
+      const message = `The request body exceeds ${MAX_REQUEST_MEGABYTES} MB.`;
+      return new ApiException(status, "requestTooLarge", message);
     }
     if (error instanceof Error && status < 500) {
       const code = status === 404 ? "notFound" : "invalidRequest";

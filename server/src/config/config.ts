@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { StartupError } from "../common/startup-error.js";
 
-export const DEFAULT_DATABASE_URL = "postgres://postgres:postgres@localhost:5432/endpaper";
+const DEFAULT_DATABASE_URL = "postgres://postgres:postgres@localhost:5432/endpaper";
 
 const count = z.coerce.number().int().min(0);
 

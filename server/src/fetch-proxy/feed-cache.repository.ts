@@ -1,4 +1,5 @@
 import { Injectable } from "@nestjs/common";
+import DataLoader from "dataloader";
 import { sql } from "kysely";
 import { Database, getTimeFromNow } from "../database/database.js";
 import type { ErrorResult, OkResult } from "./fetch.schemas.js";
@@ -22,21 +23,16 @@ export interface FeedEntry {
 
 @Injectable()
 export class FeedCacheRepository {
+  /** Reads the entries that are requested in one tick with one query. */
+  private readonly entryLoader = new DataLoader(
+    (urlHashes: readonly string[]) => this.selectEntries(urlHashes),
+    { cache: false, maxBatchSize: 1_000 },
+  );
+
   constructor(private readonly database: Database) {}
 
-  async getEntry(urlHash: string): Promise<FeedEntry> {
-    const row = await this.database
-      .selectFrom("feedCache")
-      .select(["version", "metadataJson", "errorJson"])
-      .select(sql<boolean>`expires_at > now()`.as("isFresh"))
-      .where("urlHash", "=", urlHash)
-      .executeTakeFirst();
-    return {
-      version: row?.version ?? 0,
-      isFresh: row?.isFresh ?? false,
-      metadata: JSON.parse(row?.metadataJson ?? "null") as FeedMetadata | null,
-      error: JSON.parse(row?.errorJson ?? "null") as ErrorResult | null,
-    };
+  getEntry(urlHash: string): Promise<FeedEntry> {
+    return this.entryLoader.load(urlHash);
   }
 
   /** Reads the body together with its metadata, which may be newer than an earlier entry's. */
@@ -81,6 +77,25 @@ export class FeedCacheRepository {
       })
       .where("urlHash", "=", urlHash)
       .execute();
+  }
+
+  private async selectEntries(urlHashes: readonly string[]): Promise<FeedEntry[]> {
+    const rows = await this.database
+      .selectFrom("feedCache")
+      .select(["urlHash", "version", "metadataJson", "errorJson"])
+      .select(sql<boolean>`expires_at > now()`.as("isFresh"))
+      .where("urlHash", "in", urlHashes)
+      .execute();
+    const rowsByHash = new Map(rows.map((row) => [row.urlHash, row]));
+    return urlHashes.map((urlHash) => {
+      const row = rowsByHash.get(urlHash);
+      return {
+        version: row?.version ?? 0,
+        isFresh: row?.isFresh ?? false,
+        metadata: JSON.parse(row?.metadataJson ?? "null") as FeedMetadata | null,
+        error: JSON.parse(row?.errorJson ?? "null") as ErrorResult | null,
+      };
+    });
   }
 }
 

@@ -1,5 +1,6 @@
 import { hashText } from "../common/hashing.js";
 import { decodeBody } from "./decode-body.js";
+import { FetchError } from "./fetch-error.js";
 import type { FetchResult, OkResult, Validators } from "./fetch.schemas.js";
 import type { UpstreamResponse } from "./upstream.service.js";
 
@@ -9,7 +10,13 @@ export function createOkResult(
   transformBody: (text: string) => string = (text) => text,
 ): OkResult {
   const contentType = headers.get("Content-Type");
-  const body = transformBody(decodeBody(bytes, contentType));
+  let body: string;
+  try {
+    body = transformBody(decodeBody(bytes, contentType));
+  } catch {
+    // For example a charset without a decoder. It must fail this request, not its batch.
+    throw new FetchError("unsupportedContent");
+  }
   const validators = {
     etag: headers.get("ETag"),
     lastModified: headers.get("Last-Modified"),
