@@ -48,7 +48,7 @@ function ShareChoices({ address }: { address: string }) {
   );
 
   return (
-    <View style={styles.sections}>
+    <View>
       <View style={styles.page}>
         <NewsroomAvatar name={host} size={56} />
         <Text
@@ -64,7 +64,6 @@ function ShareChoices({ address }: { address: string }) {
           {getUrlKey(address)}
         </Text>
       </View>
-      {isOffline && <Banner variant="info" icon={WifiOff} message={t("sharing.offline")} />}
       <View>
         <ListRow
           icon={Clock}
@@ -82,6 +81,14 @@ function ShareChoices({ address }: { address: string }) {
           onPress={() => navigation.dispatch(StackActions.replace("AddSources", { address }))}
         />
       </View>
+      {isOffline && (
+        <Banner
+          variant="info"
+          icon={WifiOff}
+          message={t("sharing.offline")}
+          style={styles.banner}
+        />
+      )}
     </View>
   );
 }
@@ -110,7 +117,6 @@ export function IncomingShareScreen({ route }: ScreenProps<"IncomingShare">) {
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  sections: { gap: spacing.sm },
   page: {
     alignItems: "center",
     gap: spacing.sm,
@@ -118,5 +124,6 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
+  banner: { marginTop: spacing.md },
   line: { alignSelf: "stretch" },
 }));
