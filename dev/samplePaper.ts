@@ -12,8 +12,11 @@ export function createSamplePaper(port: number): ReadyMadePaper {
     region: null,
     sources: [
       ...NEWSROOM_CATALOG.map(({ name, title }) => ({ title, feedUrl: getUrl(name, "/feed") })),
-      { title: "Slow Workshop", feedUrl: getUrl("peertube", "/c/workshop") },
-      { title: "Ines Calloway", feedUrl: getUrl("mastodon", "/@ines") },
+      {
+        title: "Slow Workshop",
+        feedUrl: getUrl("peertube", "/feeds/videos.xml?videoChannelName=workshop"),
+      },
+      { title: "Ines Calloway", feedUrl: getUrl("mastodon", "/@ines.rss") },
     ],
   };
 }
