@@ -1,5 +1,6 @@
 import { Parser } from "htmlparser2";
 
+import { MAX_URL_LENGTH } from "@/domain/records/schemas";
 import { getNewsroomKey, resolveUrl } from "@/domain/urls";
 
 const MAX_LINK_COUNT = 6;
@@ -18,7 +19,7 @@ export function findFeedLinks(html: string, pageUrl: string): string[] {
   let baseUrl: string | null = null;
   new Parser({
     onopentag(name, { href, rel = "", type = "", title = "" }) {
-      if (!href) return;
+      if (!href || href.length > MAX_URL_LENGTH) return;
       if (name === "base") baseUrl ??= resolveUrl(href, pageUrl);
       const rank = getRank(name, rel, type, href);
       const isComments = COMMENTS_PATTERN.test(`${title} ${href}`);

@@ -1,7 +1,7 @@
 import { decodeHTMLStrict } from "entities/decode";
 import { Tokenizer } from "htmlparser2";
 
-export const MAX_XML_DEPTH = 1_000;
+const MAX_XML_DEPTH = 1_000;
 
 /** Canonical prefixes, so that a document may bind a namespace to any prefix. */
 const NAMESPACE_PREFIXES: [RegExp, string][] = [

@@ -135,7 +135,7 @@ function readAuthor(fields: Fields): string | null {
   const author = readPlainText(nameElement ?? element);
   if (!author.includes("@")) return author || null;
   // RSS writes "address (Name)". An address alone is no byline.
-  return /\(([^()]+)\)$/.exec(author)?.[1] ?? (/^\S+@\S+\.\S+$/.test(author) ? null : author);
+  return /\(([^()]+)\)$/.exec(author)?.[1] ?? (/^[^\s@]+@\S+$/.test(author) ? null : author);
 }
 
 function readLanguage(element: XmlElement, fields: Fields): string | null {

@@ -32,6 +32,10 @@ test("unescaped quotes and markup in a text attribute lose nothing", () => {
   expect(parseBody(body)).toMatchObject([{ title: 'The "Post"', feedUrl: FEED_URL }]);
 });
 
+test("no-break spaces separate attributes", () => {
+  expect(parseBody(`<outline\u00a0text="Post"\u00a0xmlUrl="${FEED_URL}"/>`)).toHaveLength(1);
+});
+
 test("repeated and non-HTTP feeds are skipped", () => {
   const urls = [FEED_URL, "http://news.example.org/rss/", "javascript:alert(1)"];
   expect(parseBody(urls.map((url) => `<outline xmlUrl="${url}"/>`).join(""))).toHaveLength(1);

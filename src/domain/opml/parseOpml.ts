@@ -56,7 +56,9 @@ export function parseOpml(bytes: Uint8Array): OpmlFeed[] {
 
 function parseElements(text: string): XmlElement[] {
   try {
-    return parseXml(text.replace(TEXT_ATTRIBUTE_PATTERN, escapeQuotes));
+    // Text that was copied from a web page has no-break spaces between its attributes.
+    const spacedText = text.replaceAll("\u00a0", " ");
+    return parseXml(spacedText.replace(TEXT_ATTRIBUTE_PATTERN, escapeQuotes));
   } catch (error) {
     throw error instanceof XmlDepthError ? new OpmlError("tooDeep", error.message) : error;
   }

@@ -27,6 +27,7 @@ function createPost(id, parentId = null, overrides = {}) {
 function resolve(page, replies = {}, input = "ada.bsky.social") {
   const web = createWebWithReplies({
     [HANDLE_URL]: { did: AUTHOR.did },
+    [`${API}app.bsky.actor.getProfile?actor=${AUTHOR.did}`]: AUTHOR,
     [FEED_URL]: page,
     ...replies,
   });
@@ -42,6 +43,7 @@ test.each(["@Ada.bsky.social", "did:plc:ada", "bsky.app/profile/ada.bsky.social/
   async (input) => {
     expect(await resolve({ feed: [] }, {}, input)).toMatchObject({
       kind: "social",
+      title: "Ada Obi",
       url: "https://bsky.app/profile/did:plc:ada/rss",
       entries: [],
     });
@@ -103,6 +105,13 @@ test.each([
   };
   const blocks = await resolveBlocks(createPost(1, null, { embed }));
   expect(blocks.map((block) => block.type)).toEqual(expectedTypes);
+});
+
+test("a post with a warning label is titled with the author's name", async () => {
+  const post = createPost(1, null, { labels: [{ val: "graphic-media" }] });
+  expect((await resolve({ feed: [{ post }] })).entries).toMatchObject([
+    { title: "Ada Obi", contentWarning: "Sensitive content" },
+  ]);
 });
 
 test("an author who opted out is refused", async () => {

@@ -4,7 +4,13 @@ import { createListSchema, optionalText } from "@/domain/feeds/parseJson";
 import type { FetchResource } from "@/domain/fetching";
 import { SourceError, type SourceUpdate } from "@/domain/sources/types";
 
-import { convertPostView, hasOptedOut, type PostView, postViewSchema } from "./blueskyPosts";
+import {
+  authorSchema,
+  convertPostView,
+  hasOptedOut,
+  type PostView,
+  postViewSchema,
+} from "./blueskyPosts";
 import { BLUESKY_ORIGIN } from "./blueskyText";
 import { fetchDocument, fetchIfChanged, ignoreErrors, readJson } from "./requests";
 import { buildThreads, createThreadEntries, findOrphanedPosts } from "./threads";
@@ -114,9 +120,7 @@ async function loadPostViews(firstPage: Page, feedQuery: string, fetchResource: 
   }
 
   const views = items.map((item) => item.post);
-  if (views.some((view) => hasOptedOut(view.author))) {
-    throw new SourceError("optedOut", "The author has the label !no-unauthenticated.");
-  }
+
   const rootUris = findIncompleteRootUris(items, firstPageCount);
   for (const uri of rootUris.slice(0, MAX_THREAD_REQUEST_COUNT)) {
     const query = `uri=${encodeURIComponent(uri)}&depth=100&parentHeight=0`;
@@ -128,16 +132,26 @@ async function loadPostViews(firstPage: Page, feedQuery: string, fetchResource: 
   return views;
 }
 
+async function fetchProfile(actor: string, fetchResource: FetchResource) {
+  const request = createRequest(`app.bsky.actor.getProfile?actor=${actor}`);
+  return readJson(await fetchDocument(request, fetchResource), authorSchema);
+}
+
 function fetchUpdate(target: FetchTarget, fetchResource: FetchResource): Promise<SourceUpdate> {
   const actor = getActor(new URL(target.fetchUrl)) ?? "";
   const feedQuery = `app.bsky.feed.getAuthorFeed?actor=${actor}&filter=posts_and_author_threads&limit=100`;
   const request = { ...createRequest(feedQuery), validators: target.validators };
   return fetchIfChanged(request, fetchResource, async (document) => {
-    const views = await loadPostViews(readJson(document, pageSchema), feedQuery, fetchResource);
-    const author = views[0]?.author;
+    const firstPage = readJson(document, pageSchema);
+    const author =
+      getOwnItems(firstPage)[0]?.post.author ?? (await fetchProfile(actor, fetchResource));
+    if (hasOptedOut(author)) {
+      throw new SourceError("optedOut", "The author has the label !no-unauthenticated.");
+    }
+    const views = await loadPostViews(firstPage, feedQuery, fetchResource);
     const account = {
-      name: author?.displayName.trim() || author?.handle || "",
-      url: `${BLUESKY_ORIGIN}/profile/${author?.did ?? actor}`,
+      name: author.displayName.trim() || author.handle,
+      url: `${BLUESKY_ORIGIN}/profile/${author.did}`,
     };
     return {
       status: "changed",

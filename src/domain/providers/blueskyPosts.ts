@@ -17,7 +17,7 @@ const WARNING_LABELS = ["!warn", "porn", "sexual", "nudity", "graphic-media"];
 const labelsSchema = createListSchema(z.object({ val: z.string() }))
   .catch([])
   .transform((labels) => labels.map((label) => label.val));
-const authorSchema = z.object({
+export const authorSchema = z.object({
   did: z.string(),
   handle: optionalText,
   displayName: optionalText,

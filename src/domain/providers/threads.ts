@@ -49,6 +49,12 @@ export function buildThreads(posts: Post[]): Thread[] {
   return (postsByParentId.get(null) ?? []).map((root) => [root, ...listReplies(root)]);
 }
 
+/** A card must not show the text that a warning covers. */
+function getTitle({ contentWarning, blocks }: Post): string {
+  if (contentWarning === null) return deriveTitle(getPlainText(blocks));
+  return contentWarning === UNSPECIFIED_CONTENT_WARNING ? "" : contentWarning;
+}
+
 /** Creates one entry per thread. Its id comes from the root post, so a longer thread updates it. */
 export function createThreadEntries(posts: Post[], account: Account): SourceEntry[] {
   return buildThreads(posts).flatMap((thread) => {
@@ -56,14 +62,13 @@ export function createThreadEntries(posts: Post[], account: Account): SourceEntr
     const blocks = thread.flatMap((post) => post.blocks);
     if (blocks.length === 0) return [];
     const contentWarning = thread.find((post) => post.contentWarning)?.contentWarning ?? null;
-    // A card shows neither the text nor the image that a warning covers.
-    const title = root.contentWarning ?? deriveTitle(getPlainText(root.blocks));
+
     const imageUrl = contentWarning === null ? (getImageUrls(blocks)[0] ?? null) : null;
     return {
       id: createItemId(root.url),
       kind: "post",
       url: root.url,
-      title: title || account.name,
+      title: getTitle(root) || account.name,
       author: account.name,
       publishedAt: root.publishedAt,
       declaredLanguage: root.language,
