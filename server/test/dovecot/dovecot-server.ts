@@ -11,6 +11,8 @@ export const DOVECOT_PASSWORD = "correct horse";
 const START_TIMEOUT_MS = 20_000;
 
 export interface DovecotOptions {
+  /** "mdbox" is indexed. With "maildir", the default, Dovecot reads a list of all files per login. */
+  mailFormat?: "maildir" | "mdbox";
   /** Replaces the advertised capability list. */
   capabilities?: string;
   /** Mailboxes beside INBOX, each with its special-use attribute or null. */
@@ -20,7 +22,7 @@ export interface DovecotOptions {
 export interface DovecotServer {
   port: number;
   certificate: string;
-  /** Writes messages into the user's Maildir, which is much faster than APPEND. */
+  /** Writes messages to the user's inbox as files, which is much faster than APPEND. */
   deliverMessages(username: string, messages: { source: string; receivedAt: Date }[]): void;
   /** Empties the user's mailboxes. The recreated INBOX has a new UIDVALIDITY. */
   recreateMailboxes(username: string): void;
@@ -80,7 +82,7 @@ function createConfiguration(directory: string, port: number, options: DovecotOp
     ssl_cert = <${directory}/certificate.pem
     ssl_key = <${directory}/key.pem
     auth_failure_delay = 0
-    mail_location = maildir:${directory}/mail/%u
+    mail_location = ${options.mailFormat ?? "maildir"}:${directory}/mail/%u
     mail_fsync = never
     imap_capability = ${options.capabilities ?? ""}
     passdb {
@@ -146,8 +148,11 @@ export async function startDovecot(options: DovecotOptions = {}): Promise<Doveco
     port,
     certificate: fs.readFileSync(join(directory, "certificate.pem"), "utf8"),
     deliverMessages(username, messages) {
-      for (const name of ["", "cur", "tmp"]) createMailDirectory(username, name);
-      const newDirectory = createMailDirectory(username, "new");
+      const needsImport = options.mailFormat === "mdbox";
+      const maildirName = needsImport ? `import-${deliveryCount}` : username;
+      const maildir = createMailDirectory(maildirName);
+      for (const name of ["cur", "tmp"]) createMailDirectory(maildirName, name);
+      const newDirectory = createMailDirectory(maildirName, "new");
       for (const { source, receivedAt } of messages) {
         // Dovecot assigns UIDs in the order of the file names' numeric prefixes.
         const path = join(newDirectory, `${1_000_000_000 + deliveryCount++}.M0.test`);
@@ -155,6 +160,9 @@ export async function startDovecot(options: DovecotOptions = {}): Promise<Doveco
         fs.chownSync(path, uid, gid);
         fs.utimesSync(path, receivedAt, receivedAt);
       }
+      if (!needsImport) return;
+      const importArguments = ["import", "-u", username, `maildir:${maildir}`, "", "all"];
+      execFileSync("doveadm", ["-c", configurationPath, ...importArguments]);
     },
     recreateMailboxes(username) {
       const maildir = createMailDirectory(username);
