@@ -1,15 +1,12 @@
 import { escapeText } from "entities/escape";
 import { Parser } from "htmlparser2";
 
+import { collapseWhitespace } from "@/domain/text/collapseWhitespace";
 import { truncateText } from "@/domain/text/truncateText";
 
 const MAX_DERIVED_TITLE_LENGTH = 120;
 const INLINE_TAG_PATTERN = /^(?:a|abbr|b|cite|code|em|font|i|mark|s|small|span|strong|su[bp]|u)$/;
 const WEB_ADDRESS_PATTERN = /https?:\/\/[^\s<>"]*[^\s<>".,;:!?)]/g;
-
-export function collapseWhitespace(text: string): string {
-  return text.replace(/\s{2,}|[^\S ]/g, " ").trim();
-}
 
 /** Returns the visible text of an HTML fragment on one line. */
 export function convertHtmlToText(html: string): string {

@@ -1,8 +1,9 @@
 import { z } from "zod";
 
+import { collapseWhitespace } from "@/domain/text/collapseWhitespace";
 import { resolveUrl } from "@/domain/urls";
 
-import { collapseWhitespace, convertTextToHtml, parseLanguageTag } from "./feedText";
+import { convertTextToHtml, parseLanguageTag } from "./feedText";
 import { createListSchema, optionalText, parseJson } from "./parseJson";
 import { parseDate } from "./parseDate";
 import { decodeEntities } from "./parseXml";

@@ -44,7 +44,11 @@ export function parseXml(source: string, opaqueNames?: ReadonlySet<string>): Xml
 
 /** Decodes XML and HTML entities. A semicolon is required, so "&region=1" in a URL is preserved. */
 export function decodeEntities(text: string): string {
-  return text.includes("&") ? decodeHTMLStrict(text) : text;
+  if (!text.includes("&")) return text;
+  // Escaped HTML consists mostly of these three, and a native replacement is faster without a JIT.
+  return decodeHTMLStrict(
+    text.replaceAll("&lt;", "<").replaceAll("&gt;", ">").replaceAll("&quot;", '"'),
+  );
 }
 
 function createElement(name: string): XmlElement {

@@ -1,4 +1,6 @@
-import { collapseWhitespace, convertHtmlToText, convertTextToHtml } from "./feedText";
+import { collapseWhitespace } from "@/domain/text/collapseWhitespace";
+
+import { convertHtmlToText, convertTextToHtml } from "./feedText";
 import { decodeEntities, type XmlElement } from "./parseXml";
 
 const CDATA_START = "<![CDATA[";

@@ -1,10 +1,10 @@
 import { TextDecoder } from "@exodus/bytes/encoding.js";
 import { getEncoding } from "encoding-sniffer/sniffer";
 
-import { collapseWhitespace } from "@/domain/feeds/feedText";
 import { parseXml, XmlDepthError, type XmlElement } from "@/domain/feeds/parseXml";
 import { limitUrl } from "@/domain/providers/limitContent";
 import { MAX_NAME_LENGTH } from "@/domain/records/schemas";
+import { collapseWhitespace } from "@/domain/text/collapseWhitespace";
 import { truncateText } from "@/domain/text/truncateText";
 import { getUrlKey, normalizeAddress, resolveUrl } from "@/domain/urls";
 
