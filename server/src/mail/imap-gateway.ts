@@ -7,6 +7,9 @@ import { MAX_MESSAGE_BYTES, type MailLogin } from "./mail.schemas.js";
 
 const STARTTLS_PORT = 143;
 const MAX_LINE_BYTES = 2 * 1024 * 1024;
+/** Bounds the memory that a hostile server can occupy with endless responses. */
+const MAX_SESSION_BYTES = 3 * MAX_MESSAGE_BYTES;
+const LIMIT_CHECK_INTERVAL_MS = 100;
 const MAX_SERVER_MESSAGE_LENGTH = 500;
 const TLS_ERROR_CODE_PATTERN = /CERT|^ERR_(TLS|SSL)_|^UNABLE_TO_/;
 /** RFC 5530 codes with which a server refuses a login for a reason other than its credentials. */
@@ -52,10 +55,13 @@ export class ImapGateway implements MailGateway {
     // imapflow emits the cause of a lost connection, and rejects the command with a generic error.
     let connectionError: unknown;
     client.on("error", (error) => (connectionError ??= error));
-    const timer = setTimeout(() => {
-      connectionError ??= new MailError("timeout");
+    const deadline = performance.now() + this.timeouts.sessionMs;
+    const timer = setInterval(() => {
+      const isExpired = performance.now() > deadline;
+      if (!isExpired && client.stats().received <= MAX_SESSION_BYTES) return;
+      connectionError ??= new MailError(isExpired ? "timeout" : "connectionFailed");
       client.close();
-    }, this.timeouts.sessionMs);
+    }, LIMIT_CHECK_INTERVAL_MS);
     try {
       // `lookup` checks a hostname at connection time, but is not called for an IP literal.
       if (isIP(login.host)) await this.networkPolicy.resolveAllowedAddresses(login.host);
@@ -67,7 +73,7 @@ export class ImapGateway implements MailGateway {
     } catch (error) {
       throw toMailError(connectionError ?? error);
     } finally {
-      clearTimeout(timer);
+      clearInterval(timer);
       client.close();
     }
   }

@@ -9,8 +9,6 @@ import {
 } from "./mail-gateway.js";
 import { MAX_MESSAGE_BYTES } from "./mail.schemas.js";
 
-const MAX_HEADER_PAGE_BYTES = 16 * 1024 * 1024;
-
 /** imapflow fetches with BODY.PEEK, so no method marks a message as seen. */
 export class ImapSession implements MailSession {
   constructor(private readonly client: ImapFlow) {}
@@ -34,12 +32,9 @@ export class ImapSession implements MailSession {
   async fetchHeaders(uids: number[], fieldNames: string[]): Promise<RawHeader[]> {
     const query = { uid: true, size: true, internalDate: true, headers: fieldNames };
     const headersByUid = new Map<number, RawHeader>();
-    let totalBytes = 0;
     for await (const message of this.client.fetch(uids, query, { uid: true })) {
       // An unsolicited flag update arrives as a FETCH response without headers.
       if (!message.headers) continue;
-      totalBytes += message.headers.length;
-      if (totalBytes > MAX_HEADER_PAGE_BYTES) throw new MailError("connectionFailed");
       headersByUid.set(message.uid, {
         uid: message.uid,
         sizeBytes: message.size ?? 0,
