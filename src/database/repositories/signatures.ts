@@ -17,8 +17,12 @@ export interface ItemText {
   text: string;
 }
 
-interface SignatureRow extends Omit<GroupingItem, "hasFullText" | "sketch" | "embedding"> {
+interface SignatureRow extends Omit<
+  GroupingItem,
+  "isDuplicate" | "hasFullText" | "sketch" | "embedding"
+> {
   sequence: number;
+  isDuplicate: number;
   hasFullText: number;
   shingleCount: number;
   shingleHashes: Uint8Array;
@@ -147,6 +151,7 @@ function parseSignatureRow(row: SignatureRow): GroupingItem {
     newsroomKey,
     publishedAt,
     language,
+    isDuplicate: row.isDuplicate === 1,
     hasFullText: row.hasFullText === 1,
     sketch: { hashes: decodeIntegers(row.shingleHashes), shingleCount: row.shingleCount },
     embedding: bodyVector && {
@@ -172,7 +177,8 @@ export async function getGroupingItems(
       `SELECT sequence, id, iif(needs_grouping, NULL, story_id) AS storyId, kind,
               items.newsroom_key AS newsroomKey, published_at AS publishedAt,
               item_signatures.language, has_full_text AS hasFullText,
-              shingle_count AS shingleCount, shingle_hashes AS shingleHashes,
+              is_duplicate AS isDuplicate, shingle_count AS shingleCount,
+              shingle_hashes AS shingleHashes,
               iif(model_version = ?1 AND published_at BETWEEN ?2 AND ?3, opening_vector, NULL)
                 AS openingVector,
               iif(model_version = ?1 AND published_at BETWEEN ?2 AND ?3, body_vector, NULL)

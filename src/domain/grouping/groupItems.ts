@@ -1,40 +1,59 @@
-import { appendToGroup } from "./appendToGroup";
-import { findCopyLinks, hasUnrelatedExcerpt } from "./copyDetection";
+import { mergeSimilarClusters } from "./averageLink";
+import { canMerge, createClusterSet, type Cluster } from "./clusters";
+import { findCopyLinks, hasUnrelatedExcerpt, isCopyOf } from "./copyDetection";
+import { isTranslationOf } from "./similarity";
 import type { GroupingItem, YieldControl } from "./types";
 
 export interface StoryGroup {
-  /** The existing story that `newItems` join, or null when they form a new story. */
+  /** The stored story that `newItems` join, or null when they form a new story. */
   storyId: string | null;
   newItems: { id: string; isDuplicate: boolean }[];
 }
 
+/** Orders members so that each can only be a duplicate of one before it. */
+function compareOriginality(left: GroupingItem, right: GroupingItem): number {
+  const getRank = (item: GroupingItem) => Number(item.storyId === null || item.isDuplicate);
+  return getRank(left) - getRank(right) || left.publishedAt - right.publishedAt;
+}
+
+async function describeCluster(cluster: Cluster, yieldControl: YieldControl): Promise<StoryGroup> {
+  const members = [...cluster.members].sort(compareOriginality);
+  const newItems: StoryGroup["newItems"] = [];
+  for (const [index, item] of members.entries()) {
+    if (item.storyId !== null) continue;
+    const isDuplicate = members
+      .slice(0, index)
+      .some((earlier) => isTranslationOf(item, earlier) || isCopyOf(item, earlier));
+    newItems.push({ id: item.id, isDuplicate });
+    await yieldControl();
+  }
+  return { storyId: cluster.storyId, newItems };
+}
+
+/**
+ * Finds a story for each of `items` whose `storyId` is null: first by shingles, then by the
+ * average similarity of embeddings. The other items keep their stories.
+ */
 export async function groupItems(
   items: GroupingItem[],
   yieldControl: YieldControl,
 ): Promise<StoryGroup[]> {
   const newItems = items.filter((item) => item.storyId === null);
   const groupedItems = items.filter((item) => item.storyId !== null);
-  const stories = new Map<string, GroupingItem[]>();
-  for (const item of items) appendToGroup(stories, item.storyId ?? `new:${item.id}`, item);
-  const clusters = new Map(
-    [...stories.values()].flatMap((members) => members.map((item) => [item, members] as const)),
-  );
-  const getStoryId = (members: GroupingItem[]) =>
-    members.find((item) => item.storyId !== null)?.storyId ?? null;
+  const clusters = createClusterSet(items);
+
   for (const link of await findCopyLinks(newItems, groupedItems, yieldControl)) {
-    const [left, right] = [clusters.get(link.longer)!, clusters.get(link.shorter)!];
-    if (left === right || (getStoryId(left) !== null && getStoryId(right) !== null)) continue;
-    if (link.isExcerpt && hasUnrelatedExcerpt(link, left)) continue;
-    left.push(...right);
-    for (const item of right) clusters.set(item, left);
+    const [longer, shorter] = [clusters.getCluster(link.longer), clusters.getCluster(link.shorter)];
+    if (!canMerge(longer, shorter)) continue;
+    if (link.isExcerpt && hasUnrelatedExcerpt(link, longer.members)) continue;
+    clusters.mergeClusters(longer, shorter, Math.max(longer.reportCount, shorter.reportCount));
+    await yieldControl();
   }
-  return [...new Set(newItems.map((item) => clusters.get(item)!))].map((members) => ({
-    storyId: getStoryId(members),
-    newItems: members
-      .filter((item) => item.storyId === null)
-      .map((item, index) => ({
-        id: item.id,
-        isDuplicate: index > 0 || getStoryId(members) !== null,
-      })),
-  }));
+  await mergeSimilarClusters(items, clusters, yieldControl);
+
+  const groups: StoryGroup[] = [];
+  for (const cluster of new Set(newItems.map(clusters.getCluster))) {
+    groups.push(await describeCluster(cluster, yieldControl));
+  }
+  return groups;
 }

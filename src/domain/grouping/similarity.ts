@@ -1,3 +1,63 @@
 import { HOUR } from "@/domain/time";
 
+import { getCosine } from "./sparseVector";
+import type { GroupingItem } from "./types";
+
 export const SIMILARITY_WINDOW = 48 * HOUR;
+/** The calibrated cosine at which reports belong to one story. */
+export const MIN_STORY_COSINE = 0.85;
+/** The raw similarity that calibration maps to `MIN_STORY_COSINE`. */
+export const RAW_BOUNDARY = 0.32;
+
+const MIN_TRANSLATION_SIMILARITY = 0.55;
+const OPENING_SHARE = 0.2;
+/**
+ * Translation through the lexicon loses features, which lowers the cosine between languages.
+ * These factors undo that loss. Distant languages have a thin lexicon or share few spellings.
+ */
+const TRANSLATION_FACTORS = { close: 1.2, distant: 1.68 };
+const DISTANT_LANGUAGES = new Set(["am", "ar", "hi", "ja", "ru", "yo", "zh"]);
+export const MAX_LANGUAGE_FACTOR = TRANSLATION_FACTORS.distant ** 2;
+
+function getTranslationFactor(language: string | null): number {
+  if (language === "en" || language === null) return 1;
+  return TRANSLATION_FACTORS[DISTANT_LANGUAGES.has(language) ? "distant" : "close"];
+}
+
+/** Combines the cosines of two items' vectors into their raw similarity. */
+export function combineCosines(
+  left: GroupingItem,
+  right: GroupingItem,
+  openingCosine: number,
+  bodyCosine: number,
+): number {
+  const cosine =
+    left.hasFullText && right.hasFullText
+      ? OPENING_SHARE * openingCosine + (1 - OPENING_SHARE) * bodyCosine
+      : openingCosine;
+  if (left.language === right.language) return cosine;
+  return cosine * getTranslationFactor(left.language) * getTranslationFactor(right.language);
+}
+
+/** Returns null when an embedding is missing or the items are more than 48 hours apart. */
+export function getRawSimilarity(left: GroupingItem, right: GroupingItem): number | null {
+  if (!left.embedding || !right.embedding) return null;
+  if (Math.abs(left.publishedAt - right.publishedAt) > SIMILARITY_WINDOW) return null;
+  return combineCosines(
+    left,
+    right,
+    getCosine(left.embedding.opening, right.embedding.opening),
+    getCosine(left.embedding.body, right.embedding.body),
+  );
+}
+
+/** Rescales as if every vector had one more component in common, which keeps 1 at 1. */
+export function calibrateSimilarity(rawSimilarity: number): number {
+  return 1 - ((1 - rawSimilarity) * (1 - MIN_STORY_COSINE)) / (1 - RAW_BOUNDARY);
+}
+
+/** Independent reports of one event rarely come this close across languages. */
+export function isTranslationOf(item: GroupingItem, original: GroupingItem): boolean {
+  if (item.language === original.language) return false;
+  return (getRawSimilarity(item, original) ?? 0) >= MIN_TRANSLATION_SIMILARITY;
+}

@@ -1,10 +1,6 @@
 import type { ItemKind } from "@/domain/items/types";
 
-/**
- * A sparse vector. Each element packs a feature id (upper 24 bits) and its quantised weight
- * (lower 8 bits). Elements are sorted by feature id.
- */
-export type SparseVector = Uint32Array;
+import type { SparseVector } from "./sparseVector";
 
 export interface TextEmbedding {
   /** The opening words, which are all that an item without full text can be compared by. */
@@ -23,6 +19,8 @@ export interface GroupingItem {
   id: string;
   /** Null for an item that needs a story. */
   storyId: string | null;
+  /** Meaningful only for an item that has a story. */
+  isDuplicate: boolean;
   kind: ItemKind;
   newsroomKey: string;
   publishedAt: number;

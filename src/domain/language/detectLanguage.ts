@@ -1,6 +1,8 @@
 import { francAll } from "franc";
 
-const SAMPLE_LENGTH = 400;
+import { foldText } from "@/domain/text/foldText";
+
+const SAMPLE_LENGTH = 500;
 const MIN_SAMPLE_LENGTH = 24;
 /** The declared language is kept when its trigram score is this close to the best score. */
 const DECLARED_SCORE_MARGIN = { shortSample: 0.2, longSample: 0.04 };
@@ -16,10 +18,19 @@ const LANGUAGE_CODES: Record<string, string> = {
   mal: "ml", mar: "mr", mya: "my", nld: "nl", nob: "no", npi: "ne", pan: "pa", pes: "fa",
   plt: "mg", pol: "pl", por: "pt", ron: "ro", rus: "ru", sin: "si", slk: "sk", slv: "sl",
   sna: "sn", som: "so", spa: "es", srp: "sr", swe: "sv", swh: "sw", tam: "ta", tel: "te",
-  tgl: "tl", tha: "th", tir: "ti", tur: "tr", ukr: "uk", urd: "ur", vie: "vi", wol: "wo",
+  tgl: "tl", tha: "th", tur: "tr", ukr: "uk", urd: "ur", vie: "vi", wol: "wo",
   yor: "yo", zul: "zu",
 };
 const CANDIDATES = Object.keys(LANGUAGE_CODES);
+const DETECTABLE_CODES = new Set(Object.values(LANGUAGE_CODES));
+
+/** News in Yoruba often omits the tone marks that franc's trigrams depend on. */
+const YORUBA_WORD_PATTERN = /\b(?:awon|lati|ninu|nitori|sugbon|lori|yii|eyi|naa|pelu|ti o|wipe)\b/g;
+const MIN_YORUBA_WORD_COUNT = 3;
+
+function isYoruba(sample: string): boolean {
+  return new Set(foldText(sample).match(YORUBA_WORD_PATTERN)).size >= MIN_YORUBA_WORD_COUNT;
+}
 
 function parseLanguageTag(tag: string | null): string | null {
   return /^\s*([a-z]{2})(?![a-z])/.exec(tag?.toLowerCase() ?? "")?.[1] ?? null;
@@ -32,9 +43,14 @@ function parseLanguageTag(tag: string | null): string | null {
 export function detectLanguage(text: string, declaredLanguage: string | null): string | null {
   const declaredCode = parseLanguageTag(declaredLanguage);
   const sample = text.slice(0, SAMPLE_LENGTH);
+  if (isYoruba(sample)) return "yo";
   const scores = francAll(sample, { only: CANDIDATES, minLength: MIN_SAMPLE_LENGTH });
   const bestCode = LANGUAGE_CODES[scores[0]?.[0] ?? ""];
   if (bestCode === undefined) return declaredCode;
+  if (declaredCode !== null && !DETECTABLE_CODES.has(declaredCode)) {
+    // Such text resembles some unrelated candidate, but not English.
+    return bestCode === "en" ? bestCode : declaredCode;
+  }
 
   const declaredScore = scores.find(([code]) => LANGUAGE_CODES[code] === declaredCode)?.[1] ?? 0;
   const margin =

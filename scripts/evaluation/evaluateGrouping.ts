@@ -1,0 +1,33 @@
+import { createTestDatabase } from "@test/createTestDatabase";
+import { loadTestEmbedder } from "@test/loadTestEmbedder";
+
+import { selectItems } from "@/database/repositories/items";
+import { appendToGroup } from "@/domain/grouping/appendToGroup";
+import { createStoryGrouper } from "@/services/grouping/storyGrouper";
+
+import { readJsonLines, saveDocuments, type GroupingDocument } from "./groupingDocuments";
+
+/** Groups each pool of documents in a database of its own and prints `{id, storyId}` lines. */
+async function evaluateGrouping(documentsPath: string): Promise<void> {
+  // The grouper would fall back to shingles silently; an evaluation has to fail instead.
+  await loadTestEmbedder();
+  const pools = new Map<string, GroupingDocument[]>();
+  for (const document of readJsonLines<GroupingDocument & { pool: string }>(documentsPath)) {
+    appendToGroup(pools, document.pool, document);
+  }
+  for (const documents of pools.values()) {
+    const database = createTestDatabase();
+    await saveDocuments(database, documents);
+    await createStoryGrouper({ database, loadEmbedder: loadTestEmbedder }).groupPendingItems();
+    for (const { id, storyId } of await selectItems(database, "", [])) {
+      console.log(JSON.stringify({ id, storyId }));
+    }
+  }
+}
+
+const [documentsPath] = process.argv.slice(2);
+if (documentsPath === undefined) {
+  console.error("Usage: npm run -s evaluate:grouping -- <documents.jsonl>");
+  process.exit(2);
+}
+void evaluateGrouping(documentsPath);

@@ -1,0 +1,116 @@
+import PriorityQueue from "tinyqueue";
+
+import { canMerge, type Cluster, type ClusterSet } from "./clusters";
+import {
+  calibrateSimilarity,
+  getRawSimilarity,
+  MIN_STORY_COSINE,
+  RAW_BOUNDARY,
+} from "./similarity";
+import { visitSimilarPairs } from "./similarPairs";
+import type { GroupingItem, YieldControl } from "./types";
+
+/**
+ * An average over many reports is more certain than one comparison, and lower, since reports
+ * cover different sides of an event. It is raised by a power of the ratio of the cluster sizes.
+ */
+const SIZE_RATIO_EXPONENT = 0.2;
+const MAX_SIZE_RATIO = 4;
+
+/** Totals over the member pairs of two clusters. */
+interface Link {
+  similaritySum: number;
+  pairCount: number;
+  /** Within one newsroom, only copies share a story. */
+  sharesNewsroom: boolean;
+}
+
+interface Candidate {
+  left: Cluster;
+  right: Cluster;
+  cosine: number;
+}
+
+function measureLink(left: Cluster, right: Cluster): Link {
+  const link = { similaritySum: 0, pairCount: 0, sharesNewsroom: false };
+  for (const leftItem of left.members) {
+    for (const rightItem of right.members) {
+      if (leftItem.newsroomKey === rightItem.newsroomKey) return { ...link, sharesNewsroom: true };
+      const similarity = getRawSimilarity(leftItem, rightItem);
+      if (similarity === null) continue;
+      link.similaritySum += similarity;
+      link.pairCount++;
+    }
+  }
+  return link;
+}
+
+function addLinks(left: Link, right: Link): Link {
+  return {
+    similaritySum: left.similaritySum + right.similaritySum,
+    pairCount: left.pairCount + right.pairCount,
+    sharesNewsroom: left.sharesNewsroom || right.sharesNewsroom,
+  };
+}
+
+function getAverageCosine(left: Cluster, right: Cluster, link: Link): number {
+  const counts = [left.reportCount, right.reportCount];
+  const sizeRatio = Math.min(MAX_SIZE_RATIO, Math.max(...counts) / Math.min(...counts));
+  const average = link.similaritySum / link.pairCount;
+  return calibrateSimilarity(average * sizeRatio ** SIZE_RATIO_EXPONENT);
+}
+
+/** Merges the most similar clusters first, for as long as an average reaches the boundary. */
+export async function mergeSimilarClusters(
+  items: GroupingItem[],
+  clusters: ClusterSet,
+  yieldControl: YieldControl,
+): Promise<void> {
+  const linksByCluster = new Map<Cluster, Map<Cluster, Link>>();
+  const candidates = new PriorityQueue<Candidate>([], (left, right) => right.cosine - left.cosine);
+
+  function getLinks(cluster: Cluster): Map<Cluster, Link> {
+    if (!linksByCluster.has(cluster)) linksByCluster.set(cluster, new Map());
+    return linksByCluster.get(cluster)!;
+  }
+
+  function getLink(left: Cluster, right: Cluster): Link {
+    return getLinks(left).get(right) ?? measureLink(left, right);
+  }
+
+  function storeLink(left: Cluster, right: Cluster, link: Link): void {
+    getLinks(left).set(right, link);
+    getLinks(right).set(left, link);
+    if (link.sharesNewsroom || link.pairCount === 0) return;
+    const cosine = getAverageCosine(left, right, link);
+    if (cosine >= MIN_STORY_COSINE) candidates.push({ left, right, cosine });
+  }
+
+  function linkItems(leftItem: GroupingItem, rightItem: GroupingItem): void {
+    const [left, right] = [clusters.getCluster(leftItem), clusters.getCluster(rightItem)];
+    if (canMerge(left, right) && !getLinks(left).has(right)) {
+      storeLink(left, right, measureLink(left, right));
+    }
+  }
+
+  // No average can reach the boundary unless one pair reaches this similarity.
+  const minPairSimilarity = RAW_BOUNDARY / MAX_SIZE_RATIO ** SIZE_RATIO_EXPONENT;
+  await visitSimilarPairs(items, minPairSimilarity, linkItems, yieldControl);
+
+  for (let candidate = candidates.pop(); candidate; candidate = candidates.pop()) {
+    const { left, right } = candidate;
+    if (!linksByCluster.has(left) || !linksByCluster.has(right)) continue;
+    const merged = clusters.mergeClusters(left, right, left.reportCount + right.reportCount);
+    for (const neighbor of new Set([...getLinks(left).keys(), ...getLinks(right).keys()])) {
+      if (neighbor === left || neighbor === right) continue;
+      if (canMerge(merged, neighbor)) {
+        storeLink(merged, neighbor, addLinks(getLink(left, neighbor), getLink(right, neighbor)));
+      }
+      getLinks(neighbor).delete(left);
+      getLinks(neighbor).delete(right);
+    }
+    linksByCluster.delete(left);
+    linksByCluster.delete(right);
+    await yieldControl();
+  }
+}

@@ -1,0 +1,51 @@
+import { appendToGroup } from "./appendToGroup";
+
+/**
+ * A unit vector. Each element packs a feature id (upper bits) and its weight (lower 8 bits), and
+ * elements are sorted.
+ */
+export type SparseVector = Uint32Array;
+
+const WEIGHT_BIT_COUNT = 8;
+export const MAX_WEIGHT = 2 ** WEIGHT_BIT_COUNT - 1;
+
+export function getCosine(left: SparseVector, right: SparseVector): number {
+  let sum = 0;
+  let rightIndex = 0;
+  for (let leftIndex = 0; leftIndex < left.length; leftIndex++) {
+    const element = left[leftIndex]!;
+    const featureStart = element & ~MAX_WEIGHT;
+    while (rightIndex < right.length && right[rightIndex]! < featureStart) rightIndex++;
+    const rightWeight = (right[rightIndex] ?? Infinity) - featureStart;
+    if (rightWeight <= MAX_WEIGHT) sum += (element & MAX_WEIGHT) * rightWeight;
+  }
+  return sum / MAX_WEIGHT ** 2;
+}
+
+/** An inverted index: a query visits only the vectors that share a feature with it. */
+export function createVectorIndex() {
+  /** Feature id to elements that pack a vector's position and its weight. */
+  const postingsByFeature = new Map<number, number[]>();
+
+  function addVector(position: number, vector: SparseVector): void {
+    for (const element of vector) {
+      const posting = (position << WEIGHT_BIT_COUNT) | (element & MAX_WEIGHT);
+      appendToGroup(postingsByFeature, element >>> WEIGHT_BIT_COUNT, posting);
+    }
+  }
+
+  /** Writes the cosine of `vector` and each indexed vector to that vector's position. */
+  function writeCosines(vector: SparseVector, cosines: Float32Array): void {
+    cosines.fill(0);
+    for (const element of vector) {
+      const postings = postingsByFeature.get(element >>> WEIGHT_BIT_COUNT) ?? [];
+      const weight = (element & MAX_WEIGHT) / MAX_WEIGHT ** 2;
+      for (let index = 0; index < postings.length; index++) {
+        const posting = postings[index]!;
+        cosines[posting >>> WEIGHT_BIT_COUNT]! += weight * (posting & MAX_WEIGHT);
+      }
+    }
+  }
+
+  return { addVector, writeCosines };
+}
