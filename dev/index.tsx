@@ -1,19 +1,13 @@
 import "@expo/metro-runtime";
 
-import Constants from "expo-constants";
-import { Platform } from "react-native";
-
 import { registerApp } from "@/app/registerApp";
 
 import { createDevBilling } from "./fakeBilling";
 import { createSamplePaper } from "./samplePaper";
 
-/** The machine that serves the bundle also runs the server, so a phone needs no configuration. */
-const hostname =
-  Platform.OS === "web"
-    ? location.hostname
-    : new URL(`http://${Constants.expoConfig?.hostUri ?? "localhost"}`).hostname;
-const serverUrl = `http://${hostname}:${process.env.EXPO_PUBLIC_SERVER_PORT}`;
+// The machine that serves the bundle also runs the server, so a phone needs no configuration.
+// On a phone, @expo/metro-runtime sets `location` to the bundler's address.
+const serverUrl = `http://${location.hostname}:${process.env.EXPO_PUBLIC_SERVER_PORT}`;
 
 registerApp({
   serverUrl,
