@@ -1,12 +1,26 @@
 import { expect, type Page } from "@playwright/test";
 
+export function getAddressField(page: Page) {
+  return page.getByRole("searchbox", { name: "Search, or paste an address" });
+}
+
+/** Submits `address` on the Add sources screen. */
+export async function lookUpAddress(page: Page, address: string): Promise<void> {
+  await getAddressField(page).fill(address);
+  await getAddressField(page).press("Enter");
+}
+
+/** Follows `address` on the Add sources screen, and stays there. */
+export async function followAddress(page: Page, address: string): Promise<void> {
+  await lookUpAddress(page, address);
+  await page.getByRole("button", { name: "Follow", exact: true }).click();
+  await expect(getAddressField(page)).toHaveValue("");
+}
+
 /** Follows the site's feed in the default paper, and ends on the Paper screen. */
 export async function followSite(page: Page, site: { feedUrl: string }): Promise<void> {
   await page.goto("/add");
-  const field = page.getByRole("searchbox", { name: "Search, or paste an address" });
-  await field.fill(site.feedUrl);
-  await field.press("Enter");
-  await expect(field).toHaveValue("");
+  await followAddress(page, site.feedUrl);
   await page.getByRole("button", { name: "Done" }).click();
   await expect(page.getByRole("button", { name: /switch paper/ })).toBeVisible();
 }
@@ -15,5 +29,6 @@ export async function followSite(page: Page, site: { feedUrl: string }): Promise
 export async function startSamplePaper(page: Page): Promise<void> {
   await page.goto("/add");
   await page.getByRole("button", { name: /^Sample paper/ }).click();
+  await page.getByRole("button", { name: "Start reading" }).click();
   await expect(page.getByRole("button", { name: /switch paper/ })).toBeVisible();
 }

@@ -4,7 +4,7 @@ import { DEFAULT_PAPER_DATA, DEFAULT_PAPER_ID, type Paper } from "@/domain/paper
 import type { RecordData } from "@/domain/records/schemas";
 
 import { getEntitlement } from "./entitlement";
-import { deleteRecords, getRecords, putRecords } from "./records";
+import { deleteRecords, getRecord, getRecords, putRecords, type StoredRecord } from "./records";
 
 export const PAPER_TOPICS: ChangeTopic[] = ["paper", "paperSource", "source", "entitlement"];
 
@@ -12,6 +12,11 @@ export type Membership = RecordData<"paperSource">;
 
 function getMembershipId({ paperId, sourceId }: Membership): string {
   return `${paperId}:${sourceId}`;
+}
+
+/** Pairs every paper with every source. */
+export function createMemberships(paperIds: string[], sourceIds: string[]): Membership[] {
+  return paperIds.flatMap((paperId) => sourceIds.map((sourceId) => ({ paperId, sourceId })));
 }
 
 /** A membership can outlive its source when another device deleted the source. */
@@ -65,4 +70,69 @@ export function addMemberships(database: Database, memberships: Membership[]): P
 
 export function removeMemberships(database: Database, memberships: Membership[]): Promise<void> {
   return deleteRecords(database, "paperSource", memberships.map(getMembershipId));
+}
+
+/** Removes the memberships that `isMatch` accepts, and returns them. */
+export async function removeMatchingMemberships(
+  database: Database,
+  isMatch: (membership: Membership) => boolean,
+): Promise<Membership[]> {
+  const memberships = (await getRecords(database, "paperSource")).filter(isMatch);
+  await removeMemberships(database, memberships);
+  return memberships;
+}
+
+/** Stores a themed paper after the existing ones. */
+export function createPaper(
+  database: Database,
+  paper: Omit<StoredRecord<"paper">, "order" | "createdAt">,
+): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const records = await getRecords(transaction, "paper");
+    const order = Math.max(DEFAULT_PAPER_DATA.order, ...records.map((record) => record.order)) + 1;
+    await putRecords(transaction, "paper", [{ ...paper, order, createdAt: Date.now() }]);
+  });
+}
+
+/** Creates the default paper's record at its first change. Ignores a deleted paper. */
+export function updatePaper(
+  database: Database,
+  id: string,
+  changes: Partial<RecordData<"paper">>,
+): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const fallback = id === DEFAULT_PAPER_ID ? DEFAULT_PAPER_DATA : null;
+    const record = (await getRecord(transaction, "paper", id)) ?? fallback;
+    if (record) await putRecords(transaction, "paper", [{ ...record, ...changes, id }]);
+  });
+}
+
+/** Moves a paper by `offset` positions, and writes only the papers whose order changes. */
+export function movePaper(database: Database, paperId: string, offset: number): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const papers = await getPapers(transaction);
+    const index = papers.findIndex((paper) => paper.id === paperId);
+    if (index === -1) return;
+    papers.splice(Math.max(index + offset, 0), 0, ...papers.splice(index, 1));
+    for (const [order, paper] of papers.entries()) {
+      if (paper.order !== order) await updatePaper(transaction, paper.id, { order });
+    }
+  });
+}
+
+/** Deletes a themed paper with its memberships. Its sources and past editions stay. */
+export async function deletePaper(database: Database, paperId: string): Promise<void> {
+  if (paperId === DEFAULT_PAPER_ID) throw new Error("paperId must not be DEFAULT_PAPER_ID.");
+  await database.transaction(async (transaction) => {
+    await removeMatchingMemberships(transaction, (membership) => membership.paperId === paperId);
+    await deleteRecords(transaction, "paper", [paperId]);
+  });
+}
+
+/** Reverts `deletePaper`. */
+export function restorePaper(database: Database, paper: Paper): Promise<void> {
+  return database.transaction(async (transaction) => {
+    await putRecords(transaction, "paper", [paper]);
+    await addMemberships(transaction, createMemberships([paper.id], paper.sourceIds));
+  });
 }

@@ -3,7 +3,13 @@ import { findOverLimitIds, FREE_SOURCE_LIMIT } from "@/domain/entitlements/polic
 import type { Source, SourceErrorCode } from "@/domain/sources/types";
 
 import { getEntitlement } from "./entitlement";
-import { addMemberships, removeMemberships } from "./papers";
+import { renameSourceItems } from "./items";
+import {
+  addMemberships,
+  createMemberships,
+  type Membership,
+  removeMatchingMemberships,
+} from "./papers";
 import {
   deleteRecords,
   getRecords,
@@ -11,6 +17,7 @@ import {
   putRecords,
   type RecordRow,
   type StoredRecord,
+  updateRecord,
 } from "./records";
 
 export const SOURCE_TOPICS: ChangeTopic[] = ["source", "sourceStates", "entitlement"];
@@ -49,22 +56,49 @@ export function addSources(
 ): Promise<void> {
   return database.transaction(async (transaction) => {
     await putRecords(transaction, "source", sources);
-    await addMemberships(
-      transaction,
-      paperIds.flatMap((paperId) => sources.map(({ id }) => ({ paperId, sourceId: id }))),
-    );
+    const sourceIds = sources.map((source) => source.id);
+    await addMemberships(transaction, createMemberships(paperIds, sourceIds));
   });
 }
 
-/** Deletes the source with its memberships. Its items stay in past editions and the library. */
-export function deleteSource(database: Database, sourceId: string): Promise<void> {
+/** Also renames the source on the pills of its stored items. */
+export function renameSource(database: Database, sourceId: string, title: string): Promise<void> {
   return database.transaction(async (transaction) => {
-    const memberships = await getRecords(transaction, "paperSource");
-    await removeMemberships(
-      transaction,
-      memberships.filter((membership) => membership.sourceId === sourceId),
+    await updateRecord(transaction, "source", sourceId, { title });
+    await renameSourceItems(transaction, sourceId, title);
+  });
+}
+
+export interface DeletedSources {
+  sources: StoredRecord<"source">[];
+  memberships: Membership[];
+}
+
+/** Deletes sources with their memberships. Their items stay in past editions and the library. */
+export function deleteSources(database: Database, sourceIds: string[]): Promise<DeletedSources> {
+  const idSet = new Set(sourceIds);
+  return database.transaction(async (transaction) => {
+    const sources = (await getRecords(transaction, "source")).filter(({ id }) => idSet.has(id));
+    const memberships = await removeMatchingMemberships(transaction, ({ sourceId }) =>
+      idSet.has(sourceId),
     );
-    await deleteRecords(transaction, "source", [sourceId]);
-    await transaction.run("DELETE FROM source_states WHERE source_id = ?", [sourceId]);
+    await deleteRecords(transaction, "source", sourceIds);
+    await transaction.run(
+      "DELETE FROM source_states WHERE source_id IN (SELECT value FROM json_each(?))",
+      [JSON.stringify(sourceIds)],
+    );
+    return { sources, memberships };
+  });
+}
+
+export async function deleteSource(database: Database, sourceId: string): Promise<void> {
+  await deleteSources(database, [sourceId]);
+}
+
+/** Reverts `deleteSources`. The fetch state is not restored, so the next refresh fetches them. */
+export function restoreSources(database: Database, deleted: DeletedSources): Promise<void> {
+  return database.transaction(async (transaction) => {
+    await putRecords(transaction, "source", deleted.sources);
+    await addMemberships(transaction, deleted.memberships);
   });
 }

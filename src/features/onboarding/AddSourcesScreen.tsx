@@ -1,51 +1,153 @@
-import { useState } from "react";
+import Search from "lucide-react-native/icons/search";
+import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard, View } from "react-native";
 
-import { Button, ErrorText, ListRow, Screen, SearchField } from "@/components";
+import { Button, EmptyState, FilterTabs, Screen, SearchField } from "@/components";
+import type { DirectoryFilter } from "@/domain/directory/directory";
 import type { ReadyMadePaper } from "@/domain/directory/readyMadePapers";
-import { DEFAULT_PAPER_ID } from "@/domain/papers/paper";
-import { resolveSource } from "@/domain/providers/resolveSource";
-import { openTab } from "@/features/navigation/navigationRef";
-import { useAction } from "@/services/query/useAction";
-import { useServices } from "@/services/ServicesContext";
+import { REGIONS } from "@/domain/directory/regions";
+import type { ScreenProps } from "@/features/navigation/routes";
 import {
-  createSourceDraft,
-  followResolvedSource,
-  followSources,
-} from "@/services/sources/followSources";
+  SourcesAndPapersLoader,
+  type SourcesAndPapers,
+} from "@/features/sources/SourcesAndPapersLoader";
+import { isAddress } from "@/services/sources/lookUpAddress";
 
-export function AddSourcesScreen() {
+import { AddressLookup, useAddressLookup } from "./AddressLookup";
+import { DirectoryFilters } from "./DirectoryFilters";
+import { DirectoryList } from "./DirectoryList";
+import { createDirectoryRows, getSuggestedRegion } from "./directoryRows";
+import { OtherWaysList, OtherWaysMenu } from "./OtherWaysToAdd";
+import { ReadyMadeGrid } from "./ReadyMadeGrid";
+import { ReadyMadeSheet } from "./ReadyMadeSheet";
+import { SourcePreviewSheet } from "./SourcePreviewSheet";
+
+type AddSourcesProps = ScreenProps<"AddSources">;
+
+export function AddSourcesScreen(props: AddSourcesProps) {
   const { t } = useTranslation();
-  const [text, setText] = useState("");
-  const { extraReadyMadePapers } = useServices();
-  const followAddress = useAction(
-    async ({ api, database }) =>
-      followResolvedSource(database, await resolveSource(text, api.fetchResource), [
-        DEFAULT_PAPER_ID,
-      ]),
-    { onSuccess: () => setText(""), onError: () => undefined },
+  return (
+    <SourcesAndPapersLoader title={t("onboarding.title")}>
+      {(data) => <AddSourcesView key={props.route.params?.address} {...props} {...data} />}
+    </SourcesAndPapersLoader>
   );
-  const startPaper = useAction(
-    ({ database }, paper: ReadyMadePaper) =>
-      followSources(database, paper.sources.map(createSourceDraft), [DEFAULT_PAPER_ID]),
-    { onSuccess: () => openTab("Paper") },
+}
+
+function AddSourcesView(props: AddSourcesProps & SourcesAndPapers) {
+  const { sources, papers, defaultPaper, navigation } = props;
+  const { address, paperId, section } = props.route.params ?? {};
+  const { t } = useTranslation();
+  const [text, setText] = useState(address ?? "");
+  const [suggestedRegion] = useState(getSuggestedRegion);
+  const [filter, setFilter] = useState<DirectoryFilter>({ region: suggestedRegion });
+  const [readyMadePaper, setReadyMadePaper] = useState<ReadyMadePaper | null>(null);
+  const lookup = useAddressLookup();
+  const { mutate: startLookup } = lookup;
+
+  const targetPaper = papers.find((paper) => paper.id === paperId) ?? defaultPaper;
+  const region = filter.region ?? suggestedRegion;
+  const query = text.trim();
+  const isBrowsing = query === "";
+  const rows = useMemo(() => createDirectoryRows(query, filter), [query, filter]);
+  const hasNoMatch = rows.length === 0 && !isAddress(query);
+
+  useEffect(() => {
+    if (address) startLookup(address);
+  }, [address, startLookup]);
+
+  function changeText(nextText: string) {
+    setText(nextText);
+    lookup.reset();
+  }
+
+  function submitText() {
+    Keyboard.dismiss();
+    if (isAddress(query) || hasNoMatch) startLookup(query);
+  }
+
+  const header = isBrowsing ? (
+    <View>
+      <ReadyMadeGrid
+        region={region}
+        isInitiallyExpanded={section === "readyMade"}
+        onSelect={setReadyMadePaper}
+      />
+      <DirectoryFilters filter={filter} onChange={setFilter} />
+    </View>
+  ) : (
+    <View>
+      <AddressLookup
+        text={query}
+        lookup={lookup}
+        onSubmit={submitText}
+        onFinished={() => changeText("")}
+      />
+      {hasNoMatch && (
+        <EmptyState
+          icon={Search}
+          title={t("onboarding.noMatch.title")}
+          message={t("onboarding.noMatch.message")}
+        />
+      )}
+    </View>
   );
+
   return (
     <Screen
       title={t("onboarding.title")}
-      isScrollable
-      actions={<Button label={t("common.done")} variant="text" onPress={() => openTab("Paper")} />}
+      actions={
+        <>
+          <OtherWaysMenu />
+          <Button label={t("common.done")} variant="text" onPress={() => navigation.goBack()} />
+        </>
+      }
+      subheader={
+        <>
+          <SearchField
+            label={t("onboarding.search")}
+            value={text}
+            isInvalid={lookup.data?.status === "failed"}
+            keyboardType="web-search"
+            onChangeText={changeText}
+            onSubmitEditing={submitText}
+          />
+          {isBrowsing && (
+            <FilterTabs
+              label={t("onboarding.regionsLabel")}
+              options={[...new Set([suggestedRegion, ...REGIONS])].map((value) => ({
+                value,
+                label: t(`onboarding.regions.${value}`),
+              }))}
+              value={region}
+              onChange={(value) => setFilter({ region: value })}
+            />
+          )}
+        </>
+      }
     >
-      <SearchField
-        label={t("onboarding.search")}
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={() => followAddress.mutate()}
+      <DirectoryList
+        key={isBrowsing ? region : "search"}
+        rows={rows}
+        sources={sources}
+        paper={targetPaper}
+        showsCountry={!isBrowsing}
+        header={header}
+        footer={isBrowsing ? <OtherWaysList /> : null}
       />
-      {followAddress.isError && <ErrorText message={t("sources.errors.noFeed")} />}
-      {extraReadyMadePapers.map((paper) => (
-        <ListRow key={paper.id} title={paper.name} onPress={() => startPaper.mutate(paper)} />
-      ))}
+      <ReadyMadeSheet
+        readyMadePaper={readyMadePaper}
+        papers={papers}
+        targetPaper={targetPaper}
+        onClose={() => setReadyMadePaper(null)}
+      />
+      <SourcePreviewSheet
+        source={lookup.data?.status === "found" ? lookup.data.source : null}
+        papers={papers}
+        initialPaperId={targetPaper.id}
+        onClose={lookup.reset}
+        onFollowed={() => changeText("")}
+      />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import type { Database } from "@/database/database";
-import { addMemberships } from "@/database/repositories/papers";
+import { addMemberships, createMemberships } from "@/database/repositories/papers";
 import { putRecords, type StoredRecord } from "@/database/repositories/records";
 import { getSources } from "@/database/repositories/sources";
 import { describeSource } from "@/domain/providers/describeSource";
@@ -10,7 +10,7 @@ import { ingestSourceContent } from "@/services/refresh/ingestEntries";
 
 export type SourceDraft = Omit<StoredRecord<"source">, "isPaused" | "createdAt">;
 
-export interface KnownFeed {
+interface KnownFeed {
   title: string | null;
   feedUrl: string;
   siteUrl?: string | null;
@@ -59,10 +59,7 @@ export function followSources(
     const newDrafts = drafts.filter((draft) => !findSource(draft.url));
     await putRecords(transaction, "source", createSourceRecords(newDrafts, sources));
     const sourceIds = drafts.map((draft) => (findSource(draft.url) ?? draft).id);
-    await addMemberships(
-      transaction,
-      paperIds.flatMap((paperId) => sourceIds.map((sourceId) => ({ paperId, sourceId }))),
-    );
+    await addMemberships(transaction, createMemberships(paperIds, sourceIds));
   });
 }
 

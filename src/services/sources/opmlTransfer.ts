@@ -1,0 +1,96 @@
+import type { Database } from "@/database/database";
+import { addSources, getSources } from "@/database/repositories/sources";
+import { type OpmlFeed, parseOpml } from "@/domain/opml/parseOpml";
+import { serializeOpml } from "@/domain/opml/serializeOpml";
+import { DEFAULT_PAPER_ID } from "@/domain/papers/paper";
+import { MAX_URL_LENGTH } from "@/domain/records/schemas";
+import { createYielder, yieldToEventLoop } from "@/services/scheduling";
+
+import {
+  createSourceDraft,
+  createSourceFinder,
+  createSourceRecords,
+  type SourceDraft,
+} from "./followSources";
+
+const WRITE_BATCH_SIZE = 100;
+
+export interface ImportSummary {
+  /** New sources that are fetched. */
+  addedCount: number;
+  /** New sources that the free tier's limit pauses: the last ones in the file. */
+  pausedCount: number;
+  followedCount: number;
+  /** Outlines whose address is unusable or repeats an earlier one. */
+  skippedCount: number;
+}
+
+export interface ImportProgress {
+  completedCount: number;
+  totalCount: number;
+}
+
+function createImportDraft(feed: OpmlFeed): SourceDraft {
+  const draft = createSourceDraft(feed);
+  return feed.isSite && draft.kind === "feed" ? { ...draft, kind: "site" } : draft;
+}
+
+/**
+ * Adds the feeds of an OPML file to the default paper, without a request. Rejects with `OpmlError`
+ * before it stores anything. An interrupted import can be repeated.
+ */
+export async function importOpml(
+  database: Database,
+  bytes: Uint8Array,
+  onProgress?: (progress: ImportProgress) => void,
+): Promise<ImportSummary> {
+  const sources = await getSources(database);
+  const findSource = createSourceFinder(sources);
+  await yieldToEventLoop();
+  const yieldIfBusy = createYielder();
+  const feeds = parseOpml(bytes);
+
+  const newDrafts = new Map<string, SourceDraft>();
+  const followedIds = new Set<string>();
+  for (const feed of feeds) {
+    await yieldIfBusy();
+    const draft = createImportDraft(feed);
+    const followedSource = findSource(draft.url);
+    if (followedSource) followedIds.add(followedSource.id);
+    else if (!newDrafts.has(draft.id) && draft.url.length <= MAX_URL_LENGTH) {
+      newDrafts.set(draft.id, draft);
+    }
+  }
+
+  const records = createSourceRecords([...newDrafts.values()], sources);
+  for (let index = 0; index < records.length; index += WRITE_BATCH_SIZE) {
+    onProgress?.({ completedCount: index, totalCount: records.length });
+    await addSources(database, records.slice(index, index + WRITE_BATCH_SIZE), [DEFAULT_PAPER_ID]);
+    await yieldToEventLoop();
+  }
+
+  const pausedCount = (await getSources(database)).filter(
+    (source) => source.isOverLimit && newDrafts.has(source.id),
+  ).length;
+  return {
+    addedCount: records.length - pausedCount,
+    pausedCount,
+    followedCount: followedIds.size,
+    skippedCount: feeds.length - records.length - followedIds.size,
+  };
+}
+
+/** Lists the oldest source first, so that an import on the free tier keeps the same ones active. */
+export async function exportOpml(database: Database, title: string): Promise<string> {
+  const feeds = (await getSources(database))
+    .filter((source) => source.kind !== "newsletter")
+    .sort((first, second) => first.createdAt - second.createdAt)
+    .map((source) => ({
+      title: source.title || null,
+      feedUrl: source.fetchUrl,
+      siteUrl: source.siteUrl,
+      groupName: null,
+      isSite: source.kind === "site",
+    }));
+  return serializeOpml(title, feeds);
+}
