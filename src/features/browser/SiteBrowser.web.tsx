@@ -1,7 +1,8 @@
-import { openURL } from "expo-linking";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import KeyRound from "lucide-react-native/icons/key-round";
 import { useTranslation } from "react-i18next";
+// expo-linking would replace the application's own tab.
+import { Linking } from "react-native";
 
 import { Button, EmptyState, Screen } from "@/components";
 import { getDisplayHost } from "@/domain/urls";
@@ -19,7 +20,7 @@ export function SiteBrowser({ articleUrl }: { articleUrl: string }) {
         <Button
           label={t("browser.openInBrowser")}
           icon={ExternalLink}
-          onPress={() => void openURL(articleUrl)}
+          onPress={() => void Linking.openURL(articleUrl)}
         />
       </EmptyState>
     </Screen>
