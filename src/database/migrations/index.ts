@@ -2,6 +2,7 @@ import { CREATE_CORE_TABLES } from "./001CoreTables";
 import { CREATE_GROUPING_TABLES } from "./002GroupingTables";
 import { CREATE_MAIL_TABLES } from "./003MailTables";
 import { CREATE_SITE_SESSION_TABLES } from "./004SiteSessionTables";
+import { CREATE_LIBRARY_TABLES } from "./005LibraryTables";
 
 /** The index plus one is the schema version. Append only: a released migration never changes. */
 export const MIGRATIONS = [
@@ -9,4 +10,5 @@ export const MIGRATIONS = [
   CREATE_GROUPING_TABLES,
   CREATE_MAIL_TABLES,
   CREATE_SITE_SESSION_TABLES,
+  CREATE_LIBRARY_TABLES,
 ];

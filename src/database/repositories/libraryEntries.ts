@@ -1,9 +1,54 @@
-import type { Database } from "@/database/database";
+import type { SqlValue } from "@/database/adapter/connection";
+import type { ChangeTopic, Database } from "@/database/database";
 import type { Item } from "@/domain/items/types";
-import { getLibraryEntryId, getLibraryKind, READ_LATER_SHELF_ID } from "@/domain/library";
+import {
+  getLibraryEntryId,
+  getLibraryKind,
+  READ_LATER_SHELF_ID,
+  SAVED_SHELF_ID,
+  type LibraryKind,
+} from "@/domain/library";
 
-import { deleteRecords, putRecords } from "./records";
+import { getItems, ITEM_TOPICS } from "./items";
+import {
+  deleteRecords,
+  parseRecordRow,
+  putRecords,
+  type RecordRow,
+  type StoredRecord,
+} from "./records";
 import { createAddressReference, ensureItem, getItemReference } from "./referencedItems";
+
+export const SHELF_CONTENT_TOPICS: ChangeTopic[] = ["libraryEntry", "shelf", ...ITEM_TOPICS];
+
+const IS_ENTRY_SQL = "kind = 'libraryEntry' AND data IS NOT NULL";
+/** Saved also shows the entries of shelves that were deleted, here or on another device. */
+const IS_IN_SAVED_SQL = `data ->> 'shelfId' NOT IN (
+  SELECT '${READ_LATER_SHELF_ID}'
+  UNION ALL SELECT id FROM records WHERE kind = 'shelf' AND data IS NOT NULL)`;
+
+export type LibraryEntry = StoredRecord<"libraryEntry">;
+
+/** An entry with its item, which is null until this device has stored it. */
+export interface ShelfEntry extends LibraryEntry {
+  item: Item | null;
+}
+
+export interface ShelfFilter {
+  shelfId: string;
+  kind?: LibraryKind;
+}
+
+export interface ShelfPage {
+  entries: ShelfEntry[];
+  hasMore: boolean;
+}
+
+/** The entries that an edit created and deleted, from which `undoLibraryChange` reverts it. */
+export interface LibraryChange {
+  addedIds: string[];
+  removedEntries: LibraryEntry[];
+}
 
 export function addToShelf(database: Database, shelfId: string, item: Item): Promise<void> {
   return putRecords(database, "libraryEntry", [
@@ -17,37 +62,125 @@ export function addToShelf(database: Database, shelfId: string, item: Item): Pro
   ]);
 }
 
+async function getItemEntries(database: Database, itemId: string) {
+  const rows = await database.select<RecordRow & { isInSaved: number }>(
+    `SELECT id, data, ${IS_IN_SAVED_SQL} AS isInSaved FROM records INDEXED BY records_by_item
+     WHERE kind = 'libraryEntry' AND data ->> 'itemId' = ?`,
+    [itemId],
+  );
+  return rows.map((row) => {
+    const entry = parseRecordRow<"libraryEntry">(row);
+    return { entry, shelfId: row.isInSaved ? SAVED_SHELF_ID : entry.shelfId };
+  });
+}
+
+/** Returns the ids of the shelves that show the item. */
+export async function getItemShelfIds(database: Database, itemId: string): Promise<string[]> {
+  return [...new Set((await getItemEntries(database, itemId)).map(({ shelfId }) => shelfId))];
+}
+
 export function removeFromShelf(
   database: Database,
   shelfId: string,
   itemId: string,
-): Promise<void> {
-  return deleteRecords(database, "libraryEntry", [getLibraryEntryId(shelfId, itemId)]);
-}
-
-/** Keeps any address for later. It needs no connection: the page is fetched by the next refresh. */
-export function addAddressToReadLater(database: Database, url: string): Promise<void> {
+): Promise<LibraryChange> {
   return database.transaction(async (transaction) => {
-    const item = await ensureItem(transaction, createAddressReference(url));
-    if (item) await addToShelf(transaction, READ_LATER_SHELF_ID, item);
+    const removedEntries = (await getItemEntries(transaction, itemId))
+      .filter((itemEntry) => itemEntry.shelfId === shelfId)
+      .map(({ entry }) => entry);
+    const removedIds = removedEntries.map(({ id }) => id);
+    await deleteRecords(transaction, "libraryEntry", removedIds);
+    return { addedIds: [], removedEntries };
   });
 }
 
-/** Returns the ids of the shelves that hold the item. */
-export async function getItemShelfIds(database: Database, itemId: string): Promise<string[]> {
-  const rows = await database.select<{ shelfId: string }>(
-    `SELECT data ->> 'shelfId' AS shelfId FROM records INDEXED BY records_by_item
-     WHERE kind = 'libraryEntry' AND data ->> 'itemId' = ?`,
-    [itemId],
+export function moveToShelf(
+  database: Database,
+  itemId: string,
+  fromShelfId: string,
+  shelfId: string,
+): Promise<LibraryChange> {
+  return database.transaction(async (transaction) => {
+    const removal = await removeFromShelf(transaction, fromShelfId, itemId);
+    const [entry] = removal.removedEntries;
+    if (!entry || (await getItemShelfIds(transaction, itemId)).includes(shelfId)) return removal;
+    const id = getLibraryEntryId(shelfId, itemId);
+    await putRecords(transaction, "libraryEntry", [{ ...entry, id, shelfId, savedAt: Date.now() }]);
+    return { ...removal, addedIds: [id] };
+  });
+}
+
+export function undoLibraryChange(database: Database, change: LibraryChange): Promise<void> {
+  return database.transaction(async (transaction) => {
+    await deleteRecords(transaction, "libraryEntry", change.addedIds);
+    await putRecords(transaction, "libraryEntry", change.removedEntries);
+  });
+}
+
+/** Keeps any address for later. It needs no connection: the page is fetched by the next refresh. */
+export function addAddressToReadLater(database: Database, url: string): Promise<Item | null> {
+  return database.transaction(async (transaction) => {
+    const item = await ensureItem(transaction, createAddressReference(url));
+    if (item) await addToShelf(transaction, READ_LATER_SHELF_ID, item);
+    return item;
+  });
+}
+
+/** Returns the FROM and WHERE clauses that select the shelf's entries, with their parameters. */
+function createShelfClauses({ shelfId, kind }: ShelfFilter): [string, SqlValue[]] {
+  const byTime = `FROM records INDEXED BY library_entries_by_time WHERE ${IS_ENTRY_SQL}`;
+  if (shelfId === SAVED_SHELF_ID) return [`${byTime} AND ${IS_IN_SAVED_SQL}`, []];
+  if (!kind) return [`${byTime} AND data ->> 'shelfId' = ?`, [shelfId]];
+  return [
+    `FROM records INDEXED BY library_entries_by_shelf
+     WHERE ${IS_ENTRY_SQL} AND data ->> 'shelfId' = ? AND data ->> 'kind' = ?`,
+    [shelfId, kind],
+  ];
+}
+
+/** Returns at most `limit` of the shelf's entries, the most recently added first. */
+export async function getShelfPage(
+  database: Database,
+  filter: ShelfFilter,
+  limit: number,
+): Promise<ShelfPage> {
+  const [clauses, parameters] = createShelfClauses(filter);
+  const rows = await database.select<RecordRow>(
+    `SELECT id, data ${clauses} ORDER BY data ->> 'savedAt' DESC LIMIT ?`,
+    [...parameters, limit + 1],
   );
-  return rows.map((row) => row.shelfId);
+  const records = rows.slice(0, limit).map(parseRecordRow<"libraryEntry">);
+  const entriesByItemId = new Map(records.map((entry) => [entry.itemId, entry]));
+  const items = await getItems(database, [...entriesByItemId.keys()]);
+  const itemsById = new Map(items.map((item) => [item.id, item]));
+  return {
+    entries: [...entriesByItemId.values()].map((entry) => ({
+      ...entry,
+      item: itemsById.get(entry.itemId) ?? null,
+    })),
+    hasMore: rows.length > limit,
+  };
+}
+
+export async function countReadLaterEntries(
+  database: Database,
+): Promise<Record<LibraryKind, number>> {
+  const rows = await database.select<{ libraryKind: LibraryKind; entryCount: number }>(
+    `SELECT data ->> 'kind' AS libraryKind, count(*) AS entryCount
+     FROM records INDEXED BY library_entries_by_shelf
+     WHERE ${IS_ENTRY_SQL} AND data ->> 'shelfId' = ? GROUP BY libraryKind`,
+    [READ_LATER_SHELF_ID],
+  );
+  const counts = { article: 0, webpage: 0, video: 0 };
+  for (const { libraryKind, entryCount } of rows) counts[libraryKind] = entryCount;
+  return counts;
 }
 
 export async function countShelfEntries(database: Database, shelfId: string): Promise<number> {
+  const [clauses, parameters] = createShelfClauses({ shelfId });
   const [row] = await database.select<{ entryCount: number }>(
-    `SELECT count(*) AS entryCount FROM records
-     WHERE kind = 'libraryEntry' AND data ->> 'shelfId' = ?`,
-    [shelfId],
+    `SELECT count(*) AS entryCount ${clauses}`,
+    parameters,
   );
   return row?.entryCount ?? 0;
 }
