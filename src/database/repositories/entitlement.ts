@@ -6,9 +6,18 @@ import { getDeviceValue, setDeviceValue } from "./deviceValues";
 /** The two grants are stored apart, so that a pull never removes what `Billing` granted. */
 const ORIGINS = ["billing", "sync"] as const;
 
+type Origin = (typeof ORIGINS)[number];
+
+export function getOriginEntitlement(
+  database: Database,
+  origin: Origin,
+): Promise<Entitlement | null> {
+  return getDeviceValue<Entitlement>(database, `entitlement.${origin}`);
+}
+
 export async function getEntitlement(database: Database): Promise<Entitlement> {
   for (const origin of ORIGINS) {
-    const entitlement = await getDeviceValue<Entitlement>(database, `entitlement.${origin}`);
+    const entitlement = await getOriginEntitlement(database, origin);
     if (entitlement?.unlocked) return entitlement;
   }
   return FREE_ENTITLEMENT;
@@ -16,7 +25,7 @@ export async function getEntitlement(database: Database): Promise<Entitlement> {
 
 export async function setEntitlement(
   database: Database,
-  origin: (typeof ORIGINS)[number],
+  origin: Origin,
   entitlement: Entitlement,
 ): Promise<void> {
   await setDeviceValue(database, `entitlement.${origin}`, entitlement);

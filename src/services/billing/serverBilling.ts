@@ -15,6 +15,7 @@ export function createServerBilling({ client }: Api): Billing {
         return getResponseData(await client.POST("/entitlement/redeem", { body: { code } }));
       } catch (error) {
         if (!(error instanceof ApiError)) throw error;
+        if (error.code === "codeInUse") throw new BillingError("refused");
         throw new BillingError(error.code === "rateLimited" ? "rateLimited" : "invalidCode");
       }
     },
