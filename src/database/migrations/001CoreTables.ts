@@ -77,9 +77,10 @@ export const CREATE_CORE_TABLES = `
     text_offset INTEGER NOT NULL
   ) WITHOUT ROWID;
 
-  -- The rowid is items.sequence. Text is stored folded, and only as an index.
+  -- The rowid is items.sequence. Text is stored folded, and only as an index. Without the prefix
+  -- indexes, a query of one to three letters would merge the postings of thousands of words.
   CREATE VIRTUAL TABLE item_search USING fts5 (
-    title, body, content = '', contentless_delete = 1, tokenize = 'ascii'
+    title, body, content = '', contentless_delete = 1, tokenize = 'ascii', prefix = '1 2 3'
   );
   CREATE TRIGGER remove_item_from_search AFTER DELETE ON items BEGIN
     DELETE FROM item_search WHERE rowid = OLD.sequence;
