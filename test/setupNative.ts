@@ -20,3 +20,9 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+// Its worklets need the UI runtime. Tests fire its callbacks as events.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () => ({
+  __esModule: true,
+  default: "Swipeable",
+  SwipeDirection: { LEFT: "left", RIGHT: "right" },
+}));

@@ -1,8 +1,10 @@
 import Bookmark from "lucide-react-native/icons/bookmark";
 import CirclePlay from "lucide-react-native/icons/circle-play";
 import FileText from "lucide-react-native/icons/file-text";
+import Folder from "lucide-react-native/icons/folder";
 import Globe from "lucide-react-native/icons/globe";
 import Highlighter from "lucide-react-native/icons/highlighter";
+import Lock from "lucide-react-native/icons/lock";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import Rss from "lucide-react-native/icons/rss";
 import Search from "lucide-react-native/icons/search";
@@ -12,9 +14,15 @@ import { Platform, ScrollView, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { SectionHeader, Text } from "@/components";
+import { FREE_SOURCE_LIMIT } from "@/domain/entitlements/policy";
 import { HIGHLIGHTS_SHELF_ID, READ_LATER_SHELF_ID, SAVED_SHELF_ID } from "@/domain/library";
+import { useReadLaterCounts, useShelves } from "@/features/library/libraryQueries";
 import { navigationRef, openTab } from "@/features/navigation/navigationRef";
 import type { CurrentRoute } from "@/features/navigation/routes";
+import { usePaperName, usePapers, useUnreadCounts } from "@/features/papers/usePapers";
+import { useSources } from "@/features/sources/useSources";
+import { useFormatters } from "@/i18n/useFormatters";
+import { useIsUnlocked, useSettingsStore } from "@/stores/settingsStore";
 import { createStyles, SIDEBAR_WIDTH } from "@/theme";
 
 import { SidebarRow } from "./SidebarRow";
@@ -33,6 +41,13 @@ const SHELF_ROWS = [
 export function Sidebar({ route }: { route: CurrentRoute | undefined }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const readLaterCounts = useReadLaterCounts();
+  const { data: shelves = [] } = useShelves();
+  const shelfRows = [
+    ...SHELF_ROWS.map(({ labelKey, ...row }) => ({ ...row, label: t(labelKey) })),
+    ...shelves.map(({ id, name }) => ({ shelfId: id, icon: Folder, label: name })),
+  ];
+  const formatCount = useCountFormatter();
   const library =
     route?.name === "Library"
       ? { shelfId: route.params?.shelfId ?? SAVED_SHELF_ID, kind: route.params?.kind ?? "article" }
@@ -53,12 +68,7 @@ export function Sidebar({ route }: { route: CurrentRoute | undefined }) {
         />
 
         <SectionHeader title={t("navigation.papers")} style={styles.sectionHeader} />
-        <SidebarRow
-          icon={Newspaper}
-          label={t("navigation.paper")}
-          isSelected={route?.name === "Paper"}
-          onPress={() => openTab("Paper")}
-        />
+        <PaperRows isPaperShown={route?.name === "Paper"} />
 
         <SectionHeader title={t("navigation.readLater")} style={styles.sectionHeader} />
         {READ_LATER_ROWS.map(({ kind, icon, labelKey }) => (
@@ -66,29 +76,25 @@ export function Sidebar({ route }: { route: CurrentRoute | undefined }) {
             key={kind}
             icon={icon}
             label={t(labelKey)}
+            detail={formatCount(readLaterCounts[kind])}
             isSelected={library?.shelfId === READ_LATER_SHELF_ID && library.kind === kind}
             onPress={() => openTab("Library", { shelfId: READ_LATER_SHELF_ID, kind })}
           />
         ))}
 
         <SectionHeader title={t("navigation.library")} style={styles.sectionHeader} />
-        {SHELF_ROWS.map(({ shelfId, icon, labelKey }) => (
+        {shelfRows.map(({ shelfId, icon, label }) => (
           <SidebarRow
             key={shelfId}
             icon={icon}
-            label={t(labelKey)}
+            label={label}
             isSelected={library?.shelfId === shelfId}
             onPress={() => openTab("Library", { shelfId })}
           />
         ))}
 
         <View style={styles.spacer} />
-        <SidebarRow
-          icon={Rss}
-          label={t("navigation.sources")}
-          isSelected={route?.name === "Sources"}
-          onPress={() => navigationRef.navigate("Sources", undefined, { pop: true })}
-        />
+        <SourcesRow isSelected={route?.name === "Sources"} />
         <SidebarRow
           icon={Settings}
           label={t("navigation.settings")}
@@ -97,6 +103,49 @@ export function Sidebar({ route }: { route: CurrentRoute | undefined }) {
         />
       </ScrollView>
     </SafeAreaView>
+  );
+}
+
+function useCountFormatter(): (count?: number) => string | undefined {
+  const { formatNumber } = useFormatters();
+  return (count) => (count ? formatNumber(count) : undefined);
+}
+
+function PaperRows({ isPaperShown }: { isPaperShown: boolean }) {
+  const { data: papers = [] } = usePapers();
+  const selectedPaperId = useSettingsStore((state) => state.selectedPaperId);
+  const unreadCounts = useUnreadCounts();
+  const getPaperName = usePaperName();
+  const formatCount = useCountFormatter();
+  return papers.map((paper) => (
+    <SidebarRow
+      key={paper.id}
+      icon={paper.isOverLimit ? Lock : Newspaper}
+      label={getPaperName(paper)}
+      detail={formatCount(unreadCounts[paper.id])}
+      isSelected={isPaperShown && paper.id === selectedPaperId}
+      onPress={() => openTab("Paper", { paperId: paper.id })}
+    />
+  ));
+}
+
+function SourcesRow({ isSelected }: { isSelected: boolean }) {
+  const { t } = useTranslation();
+  const sourceCount = useSources().data?.length ?? 0;
+  const isUnlocked = useIsUnlocked();
+  const formatCount = useCountFormatter();
+  return (
+    <SidebarRow
+      icon={Rss}
+      label={t("navigation.sources")}
+      detail={
+        isUnlocked
+          ? formatCount(sourceCount)
+          : t("navigation.sourceUsage", { sourceCount, limit: FREE_SOURCE_LIMIT })
+      }
+      isSelected={isSelected}
+      onPress={() => navigationRef.navigate("Sources", undefined, { pop: true })}
+    />
   );
 }
 

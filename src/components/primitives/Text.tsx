@@ -67,6 +67,8 @@ export function Text(props: TextProps) {
         variant && theme.text[variant],
         tone && { color: getToneColor(theme, tone) },
         isCentered && { textAlign: "center" },
+        // A line limit clips at the tight line box, which would cut off descenders.
+        isLarge && rest.numberOfLines !== undefined && { paddingBottom: 4, marginBottom: -4 },
         style,
       ]}
     >

@@ -97,7 +97,7 @@ export function EditionList({ edition, view, onShowAll, refresh }: EditionListPr
 function CardRow({ row, width, actions }: { row: StoryRow; width: number; actions: CardActions }) {
   const styles = useStyles();
   const { variant, columnCount, cards } = row;
-  const gap = variant === "tile" ? SPACING.lg : SPACING.xl;
+  const gap = variant === "tile" ? SPACING.md : SPACING.xl;
   const cardWidth = Math.floor((width - gap * (columnCount - 1)) / columnCount);
   return (
     <View style={[styles.row, { gap }, variant === "tile" ? styles.tileRow : styles.ruledRow]}>

@@ -16,7 +16,7 @@ export function MarkRestButton({ cards }: { cards: StoryCard[] }) {
   const { t } = useTranslation();
   // A read newsletter moves to the trash, so only the reader's own choice marks one.
   const itemIds = cards
-    .filter((card) => !card.isRead && card.lead.kind !== "newsletter")
+    .filter((card) => !card.isRead && card.versions.every((item) => item.kind !== "newsletter"))
     .map((card) => card.lead.id);
   const undo = useAction(({ database }, ids: string[]) => setStoriesRead(database, ids, false));
   const markRest = useAction(async ({ database }) => {

@@ -139,7 +139,8 @@ export const StoryCardView = memo(function StoryCardView(props: StoryCardViewPro
 const useStyles = createStyles(({ spacing, radius }) => ({
   wideLead: { flexDirection: "row", alignItems: "center", gap: 28 },
   wideLeadText: { flex: 1 },
-  link: { gap: 10, borderRadius: radius.image, outlineOffset: 5 },
+  // The padding keeps the focus ring clear of the text.
+  link: { gap: 10, margin: -6, padding: 6, borderRadius: radius.tile },
   rowLink: { flexDirection: "row-reverse", gap: spacing.lg },
   footer: { flexDirection: "row", alignItems: "center", gap: spacing.xs, marginTop: spacing.sm },
   pills: { flex: 1 },

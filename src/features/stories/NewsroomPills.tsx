@@ -29,7 +29,7 @@ export function NewsroomPills({ versions, maxVisibleCount, onSelect, style }: Ne
   const hiddenCount = versions.length - visibleVersions.length;
 
   return (
-    <View style={[styles.pills, style]}>
+    <View style={[styles.pills, hiddenCount === 0 && styles.wrapped, style]}>
       {visibleVersions.map((version, index) => (
         <Touchable
           key={version.id}
@@ -72,21 +72,28 @@ export function NewsroomPills({ versions, maxVisibleCount, onSelect, style }: Ne
 }
 
 const useStyles = createStyles(({ colors, radius }) => ({
-  pills: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6 },
+  pills: { flexDirection: "row", alignItems: "center", gap: 6 },
+  wrapped: { flexWrap: "wrap" },
   pill: {
     minHeight: 28,
-    maxWidth: "100%",
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
-    gap: 6,
+    gap: 5,
     paddingStart: 4,
-    paddingEnd: 10,
+    paddingEnd: 9,
     borderRadius: radius.full,
     borderWidth: 1,
     borderColor: colors.rule,
   },
   firstPill: { borderColor: colors.outline, backgroundColor: colors.fill },
-  countPill: { minWidth: 38, justifyContent: "center", paddingStart: 10 },
+  countPill: {
+    flexShrink: 0,
+    minWidth: 34,
+    justifyContent: "center",
+    paddingStart: 6,
+    paddingEnd: 6,
+  },
   name: { flexShrink: 1, maxWidth: 170 },
   languageCode: { fontSize: 10 },
 }));

@@ -7,7 +7,7 @@ import type { Item } from "@/domain/items/types";
 import { useImage } from "@/services/images/useImage";
 import { createStyles } from "@/theme";
 
-const MAX_THUMBNAIL_PIXEL_WIDTH = 560;
+const MAX_THUMBNAIL_PIXEL_WIDTH = 480;
 const FADE_MILLISECONDS = 120;
 
 interface StoryImageProps {
