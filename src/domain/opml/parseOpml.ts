@@ -6,7 +6,7 @@ import { limitUrl } from "@/domain/providers/limitContent";
 import { MAX_NAME_LENGTH } from "@/domain/records/schemas";
 import { collapseWhitespace } from "@/domain/text/collapseWhitespace";
 import { truncateText } from "@/domain/text/truncateText";
-import { getUrlKey, normalizeAddress, resolveUrl } from "@/domain/urls";
+import { normalizeAddress, resolveUrl } from "@/domain/urls";
 
 export const MAX_OPML_BYTES = 5 * 1024 * 1024;
 export const MAX_OPML_FEED_COUNT = 5_000;
@@ -39,8 +39,11 @@ export class OpmlError extends Error {
   }
 }
 
-/** Returns the distinct feeds of an OPML file in document order. Throws `OpmlError`. */
-export function parseOpml(bytes: Uint8Array): OpmlFeed[] {
+/**
+ * Returns the feeds of an OPML file in document order, repeats included, and calls `onSkip` for
+ * each feed outline without a usable address. Throws `OpmlError`.
+ */
+export function parseOpml(bytes: Uint8Array, onSkip?: () => void): OpmlFeed[] {
   if (bytes.length > MAX_OPML_BYTES) {
     throw new OpmlError("tooLarge", `bytes.length ${bytes.length} exceeds ${MAX_OPML_BYTES}.`);
   }
@@ -49,9 +52,9 @@ export function parseOpml(bytes: Uint8Array): OpmlFeed[] {
   if (!/<(?:opml|outline)[\s>]/i.test(text)) {
     throw new OpmlError("notOpml", "The document has no opml or outline element.");
   }
-  const feeds = new Map<string, OpmlFeed>();
-  collectFeeds(parseElements(text), null, feeds);
-  return [...feeds.values()];
+  const feeds: OpmlFeed[] = [];
+  collectFeeds(parseElements(text), null, feeds, onSkip);
+  return feeds;
 }
 
 function parseElements(text: string): XmlElement[] {
@@ -72,20 +75,22 @@ function escapeQuotes(_match: string, prefix: string, value: string): string {
 function collectFeeds(
   elements: XmlElement[],
   groupName: string | null,
-  feeds: Map<string, OpmlFeed>,
+  feeds: OpmlFeed[],
+  onSkip?: () => void,
 ): void {
   for (const { name, attributes, children } of elements) {
     const isOutline = name === "outline";
     const title = isOutline ? (readName(attributes.title) ?? readName(attributes.text)) : null;
     const isFeedType = /^(?:rss|atom)$/i.test(attributes.type ?? "");
-    const feedUrl = isOutline
-      ? readUrl(attributes.xmlurl ?? (isFeedType ? attributes.url : ""))
-      : null;
-    if (feedUrl !== null && !feeds.has(getUrlKey(feedUrl))) {
-      if (feeds.size === MAX_OPML_FEED_COUNT) {
+    const address = isOutline ? (attributes.xmlurl ?? (isFeedType ? attributes.url : "")) : "";
+    const feedUrl = readUrl(address);
+    if (feedUrl === null) {
+      if (address || (isFeedType && children.length === 0)) onSkip?.();
+    } else {
+      if (feeds.length === MAX_OPML_FEED_COUNT) {
         throw new OpmlError("tooManyFeeds", `The feed count exceeds ${MAX_OPML_FEED_COUNT}.`);
       }
-      feeds.set(getUrlKey(feedUrl), {
+      feeds.push({
         title: title === feedUrl ? null : title,
         feedUrl,
         siteUrl: readUrl(attributes.htmlurl),
@@ -93,7 +98,7 @@ function collectFeeds(
         isSite: attributes["endpaper:kind"] === "site",
       });
     }
-    collectFeeds(children, feedUrl === null ? (title ?? groupName) : groupName, feeds);
+    collectFeeds(children, feedUrl === null ? (title ?? groupName) : groupName, feeds, onSkip);
   }
 }
 

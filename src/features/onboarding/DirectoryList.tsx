@@ -1,17 +1,15 @@
 import { FlashList } from "@shopify/flash-list";
-import Check from "lucide-react-native/icons/check";
-import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { Icon, ListRow, SectionHeader, useContentInsets } from "@/components";
+import { SectionHeader, useContentInsets } from "@/components";
 import { removeMemberships } from "@/database/repositories/papers";
 import type { DirectoryEntry } from "@/domain/directory/directory";
 import type { Paper } from "@/domain/papers/paper";
 import type { Source } from "@/domain/sources/types";
 import { requestSourceCapacity } from "@/features/sources/requestSourceCapacity";
-import { SOURCE_ICONS } from "@/features/sources/sourceKinds";
+import { SEARCHABLE_LIST_PROPS } from "@/features/sources/searchableListProps";
+import { SourceToggleRow } from "@/features/sources/SourceToggleRow";
 import { useDeleteSources } from "@/features/sources/useSourceActions";
 import { useFormatters } from "@/i18n/useFormatters";
 import { useAction } from "@/services/query/useAction";
@@ -21,7 +19,6 @@ import {
   followSources,
   type SourceDraft,
 } from "@/services/sources/followSources";
-import { createStyles } from "@/theme";
 
 import { type DirectoryRow, getCountryName } from "./directoryRows";
 import { getLanguageName } from "./languageNames";
@@ -39,7 +36,6 @@ interface DirectoryListProps {
 export function DirectoryList(props: DirectoryListProps) {
   const { rows, sources, paper, showsCountry } = props;
   const { t } = useTranslation();
-  const styles = useStyles();
   const { formatMetadata } = useFormatters();
   const findSource = useMemo(() => createSourceFinder(sources), [sources]);
   const follow = useAction(async ({ database }, draft: SourceDraft) => {
@@ -65,21 +61,15 @@ export function DirectoryList(props: DirectoryListProps) {
     }
 
     return (
-      <ListRow
-        role="checkbox"
-        aria-checked={isAdded}
-        icon={SOURCE_ICONS[draft.kind]}
+      <SourceToggleRow
+        kind={draft.kind}
+        isChecked={isAdded}
         title={entry.title}
         subtitle={formatMetadata([
           showsCountry && getCountryName(entry.countryCode),
           t(`onboarding.topics.${entry.topic}`),
           getLanguageName(entry.language),
         ])}
-        accessory={
-          <View style={[styles.disc, isAdded && styles.addedDisc]}>
-            <Icon icon={isAdded ? Check : Plus} size={18} tone={isAdded ? "inverse" : "accent"} />
-          </View>
-        }
         onPress={toggleEntry}
       />
     );
@@ -95,25 +85,8 @@ export function DirectoryList(props: DirectoryListProps) {
       }
       ListHeaderComponent={props.header}
       ListFooterComponent={props.footer}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
+      {...SEARCHABLE_LIST_PROPS}
       contentContainerStyle={useContentInsets()}
     />
   );
 }
-
-const useStyles = createStyles(({ colors, radius }) => ({
-  disc: {
-    width: 32,
-    height: 32,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.full,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.fill,
-  },
-  addedDisc: { borderColor: colors.accent, backgroundColor: colors.accent },
-}));

@@ -2,14 +2,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, Icon, SectionHeader, Sheet, showToast, Text } from "@/components";
+import { Button, SectionHeader, Sheet, showToast, Text } from "@/components";
 import type { Paper } from "@/domain/papers/paper";
 import { getSourceTitle } from "@/domain/sources/title";
 import type { ResolvedSource } from "@/domain/sources/types";
-import { getDisplayHost } from "@/domain/urls";
 import { PaperPicker } from "@/features/papers/PaperPicker";
 import { requestSourceCapacity } from "@/features/sources/requestSourceCapacity";
-import { SOURCE_ICONS } from "@/features/sources/sourceKinds";
+import { SourceOrigin } from "@/features/sources/SourceOrigin";
 import { useFormatters } from "@/i18n/useFormatters";
 import { useAction } from "@/services/query/useAction";
 import { followResolvedSource } from "@/services/sources/followSources";
@@ -20,18 +19,13 @@ const HEADLINE_COUNT = 3;
 function SourcePreview({ source }: { source: ResolvedSource }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatMetadata, formatRelativeTime } = useFormatters();
+  const { formatRelativeTime } = useFormatters();
   const latestEntries = [...source.entries]
     .sort((first, second) => (second.publishedAt ?? 0) - (first.publishedAt ?? 0))
     .slice(0, HEADLINE_COUNT);
   return (
     <View>
-      <View style={styles.origin}>
-        <Icon icon={SOURCE_ICONS[source.kind]} size={16} tone="accent" />
-        <Text variant="control" tone="secondary" style={styles.originText}>
-          {formatMetadata([t(`sources.kinds.${source.kind}`), getDisplayHost(source.url)])}
-        </Text>
-      </View>
+      <SourceOrigin source={source} />
       <SectionHeader title={t("onboarding.preview.latest")} />
       {latestEntries.length === 0 && <Text tone="secondary">{t("onboarding.preview.empty")}</Text>}
       {latestEntries.map(({ id, title, contentWarning, publishedAt }) => (
@@ -102,7 +96,5 @@ export function SourcePreviewSheet(props: SourcePreviewSheetProps) {
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  origin: { flexDirection: "row", alignItems: "center", gap: 6 },
-  originText: { flex: 1 },
   entry: { gap: spacing.xs, paddingVertical: 10, borderBottomWidth: 1, borderColor: colors.rule },
 }));

@@ -20,8 +20,9 @@ export interface ImportSummary {
   addedCount: number;
   /** New sources that the free tier's limit pauses: the last ones in the file. */
   pausedCount: number;
+  /** Feeds that were followed before, or that repeat an earlier one in the file. */
   followedCount: number;
-  /** Outlines whose address is unusable or repeats an earlier one. */
+  /** Feeds without a usable address. */
   skippedCount: number;
 }
 
@@ -48,18 +49,15 @@ export async function importOpml(
   const findSource = createSourceFinder(sources);
   await yieldToEventLoop();
   const yieldIfBusy = createYielder();
-  const feeds = parseOpml(bytes);
-
+  let skippedCount = 0;
+  let followedCount = 0;
   const newDrafts = new Map<string, SourceDraft>();
-  const followedIds = new Set<string>();
-  for (const feed of feeds) {
+  for (const feed of parseOpml(bytes, () => skippedCount++)) {
     await yieldIfBusy();
     const draft = createImportDraft(feed);
-    const followedSource = findSource(draft.url);
-    if (followedSource) followedIds.add(followedSource.id);
-    else if (!newDrafts.has(draft.id) && draft.url.length <= MAX_URL_LENGTH) {
-      newDrafts.set(draft.id, draft);
-    }
+    if (draft.url.length > MAX_URL_LENGTH) skippedCount++;
+    else if (newDrafts.has(draft.id) || findSource(draft.url)) followedCount++;
+    else newDrafts.set(draft.id, draft);
   }
 
   const records = createSourceRecords([...newDrafts.values()], sources);
@@ -75,8 +73,8 @@ export async function importOpml(
   return {
     addedCount: records.length - pausedCount,
     pausedCount,
-    followedCount: followedIds.size,
-    skippedCount: feeds.length - records.length - followedIds.size,
+    followedCount,
+    skippedCount,
   };
 }
 
