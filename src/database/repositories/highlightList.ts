@@ -1,12 +1,11 @@
 import type { SqlValue } from "@/database/adapter/connection";
 import type { Database } from "@/database/database";
 
-import { parseRecordRow, type RecordRow, type StoredRecord } from "./records";
-
-export type ListedHighlight = StoredRecord<"highlight">;
+import type { Highlight } from "./highlights";
+import { parseRecordRow, type RecordRow } from "./records";
 
 export interface HighlightPage {
-  highlights: ListedHighlight[];
+  highlights: Highlight[];
   hasMore: boolean;
 }
 
@@ -38,6 +37,6 @@ export function getHighlightPage(database: Database, limit: number): Promise<Hig
   return selectHighlightPage(database, "true", [], limit);
 }
 
-export async function getAllHighlights(database: Database): Promise<ListedHighlight[]> {
+export async function getAllHighlights(database: Database): Promise<Highlight[]> {
   return (await getHighlightPage(database, Number.MAX_SAFE_INTEGER - 1)).highlights;
 }

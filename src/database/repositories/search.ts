@@ -1,0 +1,165 @@
+import type { SqlValue } from "@/database/adapter/connection";
+import type { ChangeTopic, Database } from "@/database/database";
+import { getPlainText, type Block } from "@/domain/content/blocks";
+import type { Item } from "@/domain/items/types";
+import { createMatchExpression, type SearchTerm } from "@/domain/search/searchQuery";
+import { foldText } from "@/domain/text/foldText";
+
+import { selectHighlightPage, type HighlightPage } from "./highlightList";
+import { CURRENT_ITEMS_SQL, IS_KEPT_SQL, LAST_EDITION_ID_SQL } from "./itemConditions";
+import { getItems } from "./items";
+
+export const SEARCH_TOPICS: ChangeTopic[] = ["items", "editions", "highlight", "libraryEntry"];
+
+const HIGHLIGHT_BATCH_SIZE = 100;
+/** A story has several versions, so a page of stories needs more rows than it shows. */
+const ROWS_PER_STORY = 4;
+
+export interface StoryResult {
+  item: Item;
+  text: string;
+  /** The latest edition that holds the story, or null for an item that is only in the library. */
+  editionId: number | null;
+  /** When that edition was built. Null for a current or kept item, which is never locked. */
+  archivedAt: number | null;
+}
+
+export interface StoryPage {
+  stories: StoryResult[];
+  hasMore: boolean;
+}
+
+interface MatchRow {
+  itemId: string;
+  storyId: string;
+  editionId: number | null;
+  isKept: number;
+  isLead: number;
+}
+
+export type StoryGroup = "today" | "past";
+
+const GROUP_CONDITIONS: Record<StoryGroup, string> = {
+  // The lower bound lets FTS5 stop at the oldest current item.
+  today: `item_search.rowid >= (SELECT min(sequence) FROM current_items)
+    AND story_id IN (SELECT story_id FROM current_items)`,
+  past: `story_id NOT IN (SELECT story_id FROM current_items) AND (editionId IS NOT NULL OR isKept)`,
+};
+
+function selectMatches(database: Database, group: StoryGroup, parameters: SqlValue[]) {
+  // FTS5 yields rows in rowid order without sorting, so the query ends once it has enough.
+  return database.select<MatchRow>(
+    `WITH current_items AS MATERIALIZED (${CURRENT_ITEMS_SQL})
+     SELECT items.id AS itemId, story_id AS storyId, ${LAST_EDITION_ID_SQL} AS editionId,
+            ${IS_KEPT_SQL} AS isKept,
+            EXISTS (SELECT 1 FROM edition_stories WHERE lead_item_id = items.id) AS isLead
+     FROM item_search CROSS JOIN items ON items.sequence = item_search.rowid
+     WHERE item_search MATCH ? AND ${GROUP_CONDITIONS[group]}
+     ORDER BY item_search.rowid DESC LIMIT ?`,
+    parameters,
+  );
+}
+
+/** Keeps one matching version of each story: a kept one, or else the lead, or else the first. */
+function selectVersions(rows: MatchRow[]): MatchRow[] {
+  const getRank = (row: MatchRow) => 2 * row.isKept + row.isLead;
+  const rowsByStory = new Map<string, MatchRow>();
+  for (const row of rows) {
+    const selected = rowsByStory.get(row.storyId);
+    if (!selected || getRank(row) > getRank(selected)) rowsByStory.set(row.storyId, row);
+  }
+  return [...rowsByStory.values()];
+}
+
+/** Returns more than `limit` stories if that many match: headline matches first, newest first. */
+async function findStories(
+  database: Database,
+  group: StoryGroup,
+  terms: SearchTerm[],
+  limit: number,
+): Promise<MatchRow[]> {
+  const expression = createMatchExpression(terms);
+  for (let rowLimit = (limit + 1) * ROWS_PER_STORY; ; rowLimit *= ROWS_PER_STORY) {
+    const titleRows = await selectMatches(database, group, [`title: (${expression})`, rowLimit]);
+    const isTitlePageFull = titleRows.length === rowLimit;
+    const rows = isTitlePageFull
+      ? []
+      : await selectMatches(database, group, [expression, rowLimit]);
+    const versions = selectVersions([...titleRows, ...rows]);
+    if (versions.length > limit || (!isTitlePageFull && rows.length < rowLimit)) return versions;
+  }
+}
+
+/** Searches the current editions ("today"), or earlier editions and the library ("past"). */
+export async function searchStories(
+  database: Database,
+  group: StoryGroup,
+  terms: SearchTerm[],
+  limit: number,
+): Promise<StoryPage> {
+  const allRows = await findStories(database, group, terms, limit);
+  const rows = allRows.slice(0, limit);
+  const items = await getItems(
+    database,
+    rows.map((row) => row.itemId),
+  );
+  const details = await database.select<{ blocks: string | null; builtAt: number | null }>(
+    `SELECT (SELECT blocks FROM item_bodies WHERE item_id = value ->> 'itemId') AS blocks,
+            (SELECT built_at FROM editions WHERE editions.id = value ->> 'editionId') AS builtAt
+     FROM json_each(?) ORDER BY key`,
+    [JSON.stringify(rows)],
+  );
+  const itemsById = new Map(items.map((item) => [item.id, item]));
+  const stories = rows.flatMap(({ itemId, editionId, isKept }, index) => {
+    const item = itemsById.get(itemId);
+    const { blocks, builtAt = null } = details[index] ?? {};
+    const text = getPlainText(JSON.parse(blocks ?? "[]") as Block[]);
+    const archivedAt = group === "today" || isKept ? null : builtAt;
+    return item ? [{ item, text, editionId, archivedAt }] : [];
+  });
+  return { stories, hasMore: allRows.length > limit };
+}
+
+/** Indexes one batch of new or edited highlights, and resolves to the size of that batch. */
+function indexHighlightBatch(database: Database): Promise<number> {
+  return database.transaction(async (transaction) => {
+    const rows = await transaction.select<{ sequence: number; text: string; note: string }>(
+      `SELECT sequence, data ->> 'text' AS text, data ->> 'note' AS note
+       FROM highlight_search_rows CROSS JOIN records ON kind = 'highlight' AND id = highlight_id
+       WHERE is_indexed = 0 LIMIT ?`,
+      [HIGHLIGHT_BATCH_SIZE],
+    );
+    if (rows.length === 0) return 0;
+    const rowsJson = JSON.stringify(
+      rows.map(({ sequence, text, note }) => [sequence, foldText(text), foldText(note)]),
+    );
+    await transaction.run(
+      `INSERT INTO highlight_search (rowid, text, note)
+       SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`,
+      [rowsJson],
+    );
+    await transaction.run(
+      `UPDATE highlight_search_rows SET is_indexed = 1
+       WHERE sequence IN (SELECT value ->> 0 FROM json_each(?))`,
+      [rowsJson],
+    );
+    return rows.length;
+  });
+}
+
+/** Searches the quotes and notes of highlights. */
+export async function searchHighlights(
+  database: Database,
+  terms: SearchTerm[],
+  limit: number,
+): Promise<HighlightPage> {
+  while ((await indexHighlightBatch(database)) === HIGHLIGHT_BATCH_SIZE);
+  return selectHighlightPage(
+    database,
+    `+id IN (SELECT highlight_id FROM highlight_search
+             CROSS JOIN highlight_search_rows ON sequence = highlight_search.rowid
+             WHERE highlight_search MATCH ?)`,
+    [createMatchExpression(terms)],
+    limit,
+  );
+}

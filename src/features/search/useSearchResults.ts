@@ -1,0 +1,81 @@
+import type { Database } from "@/database/database";
+import type { Highlight } from "@/database/repositories/highlights";
+import {
+  SEARCH_TOPICS,
+  searchHighlights,
+  searchStories,
+  type StoryGroup,
+  type StoryResult,
+} from "@/database/repositories/search";
+import { getSources, SOURCE_TOPICS } from "@/database/repositories/sources";
+import { matchesAllTerms, type SearchTerm } from "@/domain/search/searchQuery";
+import type { Source } from "@/domain/sources/types";
+import { getDisplayHost } from "@/domain/urls";
+import { usePagedQuery } from "@/features/library/usePagedQuery";
+
+const INITIAL_RESULT_LIMIT = 5;
+
+export type ResultGroup = StoryGroup | "highlights" | "sources";
+
+/** A result with the terms that found it, which may lag behind the field while the reader types. */
+export type SearchResult = { key: string; terms: SearchTerm[] } & (
+  | { type: "story"; story: StoryResult }
+  | { type: "highlight"; highlight: Highlight }
+  | { type: "source"; source: Source }
+);
+
+async function searchGroup(
+  database: Database,
+  group: ResultGroup,
+  terms: SearchTerm[],
+  limit: number,
+): Promise<{ results: SearchResult[]; hasMore: boolean }> {
+  const identifyResult = (id: string) => ({ key: `${group}:${id}`, terms });
+  if (group === "highlights") {
+    const { highlights, hasMore } = await searchHighlights(database, terms, limit);
+    const results = highlights.map((highlight): SearchResult => ({
+      ...identifyResult(highlight.id),
+      type: "highlight",
+      highlight,
+    }));
+    return { results, hasMore };
+  }
+  if (group === "sources") {
+    const results = (await getSources(database))
+      .filter(({ title, url, siteUrl }) =>
+        matchesAllTerms(`${title} ${getDisplayHost(siteUrl ?? url)}`, terms),
+      )
+      .map((source): SearchResult => ({ ...identifyResult(source.id), type: "source", source }));
+    return { results: results.slice(0, limit), hasMore: results.length > limit };
+  }
+  const { stories, hasMore } = await searchStories(database, group, terms, limit);
+  const results = stories.map((story): SearchResult => ({
+    ...identifyResult(story.item.id),
+    type: "story",
+    story,
+  }));
+  return { results, hasMore };
+}
+
+function useGroupQuery(group: ResultGroup, terms: SearchTerm[], isEnabled: boolean) {
+  const query = usePagedQuery({
+    queryKey: ["search", group, terms],
+    topics: group === "sources" ? SOURCE_TOPICS : SEARCH_TOPICS,
+    initialLimit: INITIAL_RESULT_LIMIT,
+    read: (database, limit) => searchGroup(database, group, terms, limit),
+    isEnabled: isEnabled && terms.length > 0,
+  });
+  return { group, ...query };
+}
+
+export type GroupQuery = ReturnType<typeof useGroupQuery>;
+
+/** Returns the query of each group, in the order in which they are shown. */
+export function useSearchResults(terms: SearchTerm[], isEnabled: boolean): GroupQuery[] {
+  return [
+    useGroupQuery("today", terms, isEnabled),
+    useGroupQuery("past", terms, isEnabled),
+    useGroupQuery("highlights", terms, isEnabled),
+    useGroupQuery("sources", terms, isEnabled),
+  ];
+}
