@@ -1,41 +1,44 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Screen, Text } from "@/components";
-import { getItem, getItemBlocks } from "@/database/repositories/items";
-import { setStoriesRead } from "@/database/repositories/readStates";
-import { getPlainText } from "@/domain/content/blocks";
+import { ErrorState, Screen } from "@/components";
 import type { ScreenProps } from "@/features/navigation/routes";
-import { useAction } from "@/services/query/useAction";
-import { useDatabaseQuery } from "@/services/query/useDatabaseQuery";
 
-export function ArticleScreen({ route }: ScreenProps<"Article">) {
+import { useArticle, useInitialPosition, useItemHighlights } from "./articleQueries";
+import { ArticleSkeleton } from "./ArticleSkeleton";
+import { ArticleView } from "./ArticleView";
+import { EditionEnd } from "./EditionEnd";
+import { MissingArticle } from "./MissingArticle";
+import { useReadingSession } from "./useReadingSession";
+
+export function ArticleScreen(props: ScreenProps<"Article">) {
   const { t } = useTranslation();
-  const { itemId } = route.params;
-  const { data } = useDatabaseQuery({
-    queryKey: ["article", itemId],
-    topics: ["items"],
-    read: async (database) => ({
-      item: await getItem(database, itemId),
-      blocks: await getItemBlocks(database, itemId),
-    }),
-  });
-  const { mutate: markRead } = useAction(({ database }, id: string) =>
-    setStoriesRead(database, [id], true),
-  );
-  useEffect(() => markRead(itemId), [markRead, itemId]);
+  const { itemId, highlightId } = props.route.params;
+  const articleQuery = useArticle(itemId);
+  const highlightsQuery = useItemHighlights(itemId);
+  const positionQuery = useInitialPosition(itemId);
+  const article = articleQuery.data;
+  const session = useReadingSession(props, article?.item);
+
+  if (session.finishedEdition) {
+    return <EditionEnd edition={session.finishedEdition} onPrevious={session.returnToLastStory} />;
+  }
+  if (article === undefined || !highlightsQuery.data || positionQuery.isPending) {
+    const failedQuery = [articleQuery, highlightsQuery].find((query) => query.isError);
+    return (
+      <Screen title={t("common.appName")} titleContent={null} isScrollable={!!failedQuery}>
+        {failedQuery ? <ErrorState onRetry={failedQuery.refetch} /> : <ArticleSkeleton />}
+      </Screen>
+    );
+  }
+  if (article === null) return <MissingArticle highlights={highlightsQuery.data} />;
   return (
-    <Screen title={data?.item?.title ?? t("common.appName")} titleContent={null} isScrollable>
-      {data?.item && (
-        <>
-          <Text variant="masthead" headingLevel={1} isContent>
-            {data.item.title}
-          </Text>
-          <Text variant="body" isContent>
-            {getPlainText(data.blocks)}
-          </Text>
-        </>
-      )}
-    </Screen>
+    <ArticleView
+      key={itemId}
+      article={article}
+      highlights={highlightsQuery.data}
+      highlightId={highlightId}
+      initialOffset={positionQuery.data ?? 0}
+      session={session}
+    />
   );
 }

@@ -1,0 +1,207 @@
+import type { DOMProps } from "expo/dom";
+import { useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Screen } from "@/components";
+import type { Highlight } from "@/database/repositories/highlights";
+import { saveReadingPosition } from "@/database/repositories/readingPositions";
+import { setStoriesRead } from "@/database/repositories/readStates";
+import type { VideoBlock } from "@/domain/content/blocks";
+import { ConnectionBanner } from "@/features/connection/ConnectionBanner";
+import { useShortcuts } from "@/features/keyboard/useShortcuts";
+import { ShelfPickerSheet } from "@/features/library/ShelfPickerSheet";
+import { useRemoteImagePermission } from "@/features/mail/useRemoteImagePermission";
+import { ReadingPanel } from "@/features/reading/ReadingPanel";
+import { VersionsSheet } from "@/features/stories/VersionsSheet";
+import { useAction } from "@/services/query/useAction";
+import { useServices } from "@/services/ServicesContext";
+import { useConnectionStatus } from "@/stores/connectionStore";
+
+import { type Article, useStoryContext } from "./articleQueries";
+import { ArticleSkeleton } from "./ArticleSkeleton";
+import { ArticleToolbar } from "./ArticleToolbar";
+import ArticleDocument from "./document/ArticleDocument";
+import type { ActionId, DocumentEvent, Notice } from "./document/types";
+import { HighlightSheet } from "./HighlightSheet";
+import { ImageViewer, type ViewedImage } from "./ImageViewer";
+import { addLeadImage } from "./leadImage";
+import { ListenBar } from "./ListenBar";
+import { useAppearance } from "./useAppearance";
+import { useArticleActions } from "./useArticleActions";
+import { useFooterModel } from "./useFooterModel";
+import { useHeaderModel } from "./useHeaderModel";
+import { useHighlighting } from "./useHighlighting";
+import type { ReadingSession } from "./useReadingSession";
+import { useTextStatus } from "./useTextStatus";
+import { VideoPlayer } from "./VideoPlayer";
+
+/** The page scrolls inside the document, so iOS's outer scroll view must neither move nor inset. */
+const WEB_VIEW_PROPS: DOMProps = {
+  scrollEnabled: false,
+  contentInsetAdjustmentBehavior: "never",
+  automaticallyAdjustContentInsets: false,
+};
+
+interface ArticleViewProps {
+  article: Article;
+  highlights: Highlight[];
+  highlightId?: string;
+  initialOffset: number;
+  session: ReadingSession;
+}
+
+/** One opening of one item: key it by the item's id. */
+export function ArticleView(props: ArticleViewProps) {
+  const { article, highlightId, initialOffset, session } = props;
+  const { item, blocks, versions } = article;
+  const { t } = useTranslation();
+  const { database, images } = useServices();
+  const [openSheet, setOpenSheet] = useState<"panel" | "shelves" | "versions" | null>(null);
+  const [isReady, setIsReady] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(highlightId !== undefined);
+  const [spokenOffset, setSpokenOffset] = useState<number | null>(null);
+  const [viewedImage, setViewedImage] = useState<ViewedImage | null>(null);
+  const [video, setVideo] = useState<VideoBlock | null>(null);
+  const offsetRef = useRef(initialOffset);
+
+  const { isLoading, notice } = useTextStatus(item);
+  const warning: Notice | null =
+    item.contentWarning === null || isRevealed
+      ? null
+      : {
+          title: t("paper.card.contentWarning"),
+          message: item.contentWarning,
+          actions: [{ id: "reveal", label: t("article.actions.reveal") }],
+        };
+  const isSpeaking = session.isListening && !isLoading;
+  const context = useStoryContext(article);
+  const header = useHeaderModel(article, context, warning !== null);
+  const footer = useFooterModel(item, context, session.position, !(isLoading || notice || warning));
+  const appearance = useAppearance(isSpeaking);
+  const actions = useArticleActions(article);
+  const highlighting = useHighlighting(article, props.highlights, highlightId);
+  const imagePermission = useRemoteImagePermission(item);
+  const isConnected = useConnectionStatus() === "connected";
+
+  const { mutate: markRead } = useAction(() => setStoriesRead(database, [item.id], true));
+  useEffect(() => markRead(), [markRead]);
+
+  useShortcuts({
+    j: session.openNext,
+    k: session.openPrevious,
+    s: actions.toggleSaved,
+    l: actions.toggleReadLater,
+    m: actions.toggleRead,
+  });
+
+  const documentActions: Record<ActionId, () => void> = {
+    ...actions,
+    addToShelf: () => setOpenSheet("shelves"),
+    openNext: session.openNext,
+    reveal: () => setIsRevealed(true),
+    showImages: imagePermission.allowImages,
+    showVersions: () => setOpenSheet("versions"),
+  };
+
+  async function handleEvent(event: DocumentEvent): Promise<void> {
+    switch (event.type) {
+      case "ready":
+        return setIsReady(true);
+      case "action":
+        return documentActions[event.id]();
+      case "openItem":
+        return (event.isVersion ? session.showItem : session.pushItem)(event.itemId);
+      case "openLink":
+        return actions.openLink(event.url);
+      case "openImage":
+        return setViewedImage(event);
+      case "playVideo":
+        session.setIsListening(false);
+        return setVideo(event.video);
+      case "addHighlight":
+        return highlighting.add(event);
+      case "openHighlight":
+        return highlighting.open(event.highlightId);
+      case "scroll":
+        offsetRef.current = event.textOffset;
+        return saveReadingPosition(database, item.id, event.textOffset);
+    }
+  }
+
+  function toggleListening() {
+    setIsRevealed(true);
+    session.setIsListening(!session.isListening);
+  }
+
+  const closeSheet = () => setOpenSheet(null);
+  const showsBlocks = !isLoading && warning === null;
+  const startOffset = highlightId === undefined ? initialOffset : highlighting.targetOffset;
+
+  return (
+    <Screen
+      title={item.title}
+      titleContent={null}
+      banner={<ConnectionBanner />}
+      actions={
+        <ArticleToolbar
+          article={article}
+          actions={actions}
+          isListening={session.isListening}
+          onToggleListening={toggleListening}
+          onOpenPanel={() => setOpenSheet("panel")}
+          onAddToShelf={documentActions.addToShelf}
+        />
+      }
+      footer={
+        isSpeaking && (
+          <ListenBar
+            article={showsBlocks ? article : { ...article, blocks: [] }}
+            getStartOffset={() => offsetRef.current}
+            onPassageChange={setSpokenOffset}
+            onFinish={session.continueListening}
+            onClose={() => session.setIsListening(false)}
+          />
+        )
+      }
+    >
+      {video && (
+        <VideoPlayer video={video} onOpenLink={actions.openLink} onClose={() => setVideo(null)} />
+      )}
+      <View style={{ flex: 1 }}>
+        {!isReady && <ArticleSkeleton />}
+        <ArticleDocument
+          dom={WEB_VIEW_PROPS}
+          appearance={appearance}
+          labels={t("article.document", { returnObjects: true })}
+          header={header}
+          blocks={showsBlocks ? addLeadImage(item, blocks) : []}
+          language={item.language}
+          isLoading={isLoading}
+          notice={warning ?? notice}
+          footer={footer}
+          highlights={highlighting.marks}
+          startOffset={showsBlocks ? (startOffset ?? 0) : 0}
+          spokenOffset={spokenOffset}
+          playingUrl={video?.watchUrl ?? null}
+          allowsRemoteImages={imagePermission.isAllowed}
+          isConnected={isConnected}
+          onEvent={handleEvent}
+          loadImage={(url, isExplicit) =>
+            images.loadImage({ url, size: "full", isEmbedded: true, isExplicit })
+          }
+        />
+      </View>
+      <ReadingPanel isVisible={openSheet === "panel"} onClose={closeSheet} />
+      <ShelfPickerSheet item={item} isVisible={openSheet === "shelves"} onClose={closeSheet} />
+      <VersionsSheet
+        isVisible={openSheet === "versions"}
+        versions={versions}
+        onSelect={({ id }) => session.showItem(id)}
+        onClose={closeSheet}
+      />
+      <HighlightSheet {...highlighting.sheetProps} />
+      {viewedImage && <ImageViewer image={viewedImage} onClose={() => setViewedImage(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from "react-i18next";
+
+import type { Item } from "@/domain/items/types";
+import { useLengthLabel } from "@/features/stories/storyText";
+import { useFormatters } from "@/i18n/useFormatters";
+
+import type { StoryContext } from "./articleQueries";
+import type { FooterModel, LabeledAction } from "./document/types";
+import type { EditionPosition } from "./editionPosition";
+
+export function useFooterModel(
+  item: Item,
+  context: StoryContext,
+  position: EditionPosition | null,
+  isTextShown: boolean,
+): FooterModel {
+  const { t } = useTranslation();
+  const { formatMetadata, formatNumber, formatShortDate } = useFormatters();
+  const getLengthLabel = useLengthLabel();
+
+  function describeNext({ next, index, storyCount }: EditionPosition): FooterModel["next"] {
+    if (!next) {
+      return { kicker: t("article.next.last"), title: t("article.next.finish"), metadata: "" };
+    }
+    return {
+      kicker: t("article.next.story", {
+        position: formatNumber(index + 2),
+        total: formatNumber(storyCount),
+      }),
+      title: next.title,
+      metadata: formatMetadata([next.sourceName, getLengthLabel(next)]),
+    };
+  }
+
+  const next = position && describeNext(position);
+  if (!isTextShown) return { actions: [], additions: [], earlierArticles: [], next };
+
+  const actions: LabeledAction[] = [
+    { id: "followStory", label: t("article.actions.followStory") },
+    { id: "addToShelf", label: t("article.actions.addToShelf") },
+  ];
+  if (item.url) actions.push({ id: "openInBrowser", label: t("article.actions.viewOriginal") });
+  return {
+    actions,
+    additions: (context?.additions ?? []).map(({ itemId, text, sourceName }) => ({
+      itemId,
+      text,
+      attribution: sourceName,
+    })),
+    earlierArticles: (context?.earlierArticles ?? []).map((earlier) => ({
+      itemId: earlier.id,
+      text: earlier.title,
+      attribution: formatMetadata([earlier.sourceName, formatShortDate(earlier.publishedAt)]),
+    })),
+    next,
+  };
+}

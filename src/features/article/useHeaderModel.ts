@@ -1,0 +1,60 @@
+import { useTranslation } from "react-i18next";
+
+import { getNewsroomColor } from "@/components";
+import { useLanguageCode, useLengthLabel } from "@/features/stories/storyText";
+import { useFormatters } from "@/i18n/useFormatters";
+import { useBreakpoint } from "@/theme";
+
+import type { Article, StoryContext } from "./articleQueries";
+import type { HeaderModel } from "./document/types";
+
+const PILL_WIDTH = 150;
+const MIN_PILL_COUNT = 2;
+/** A shorter text is read as quickly as its summary. */
+const MIN_SUMMARIZED_WORD_COUNT = 120;
+
+function getNewsroomInitial(name: string): string {
+  const letter = name.replace(/^(?:(?:the|les?|la)\s+|l['’])/i, "").match(/[\p{L}\p{N}]/u);
+  return letter?.[0].toUpperCase() ?? "";
+}
+
+export function useHeaderModel(
+  { item, versions }: Article,
+  context: StoryContext,
+  isConcealed: boolean,
+): HeaderModel {
+  const { t } = useTranslation();
+  const { formatMetadata, formatShortDate } = useFormatters();
+  const getLanguageCode = useLanguageCode();
+  const getLengthLabel = useLengthLabel();
+  const { contentWidth } = useBreakpoint("text");
+  const pillCount = Math.max(MIN_PILL_COUNT, Math.floor(contentWidth / PILL_WIDTH));
+  const hiddenCount = versions.length - pillCount;
+  const isComplete = item.extractionState === "ok";
+  const hasSummary = isComplete && !isConcealed && item.wordCount >= MIN_SUMMARIZED_WORD_COUNT;
+
+  return {
+    sourceName: item.sourceName,
+    title: item.title,
+    metadata: formatMetadata([
+      item.author !== item.sourceName && item.author,
+      formatShortDate(item.publishedAt),
+      isComplete && getLengthLabel(item),
+    ]),
+    pills: versions.slice(0, versions.length > 1 ? pillCount : 0).map((version) => ({
+      itemId: version.id,
+      name: version.sourceName,
+      initial: getNewsroomInitial(version.sourceName),
+      color: getNewsroomColor(version.sourceName) ?? "",
+      languageCode: getLanguageCode(version),
+    })),
+    morePill:
+      hiddenCount > 0
+        ? {
+            text: t("paper.versions.count", { value: hiddenCount }),
+            label: t("paper.versions.more", { count: hiddenCount }),
+          }
+        : null,
+    summary: hasSummary ? (context?.summary ?? null) : [],
+  };
+}

@@ -1,0 +1,100 @@
+import GalleryVertical from "lucide-react-native/icons/gallery-vertical";
+import LayoutGrid from "lucide-react-native/icons/layout-grid";
+import List from "lucide-react-native/icons/list";
+import Moon from "lucide-react-native/icons/moon";
+import Newspaper from "lucide-react-native/icons/newspaper";
+import Sun from "lucide-react-native/icons/sun";
+import SunMoon from "lucide-react-native/icons/sun-moon";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Icon, type IconComponent, Text, Touchable } from "@/components";
+import { createStyles } from "@/theme";
+
+import { useReadingSettings } from "./useReadingSettings";
+
+const THEME_ICONS = { light: Sun, dark: Moon, system: SunMoon };
+const LAYOUT_ICONS = { paper: Newspaper, magazine: GalleryVertical, grid: LayoutGrid, list: List };
+
+interface TileGroupProps<Value extends string> {
+  label: string;
+  icons: Record<Value, IconComponent>;
+  value: Value;
+  getLabel: (value: Value) => string;
+  onChange: (value: Value) => void;
+}
+
+function TileGroup<Value extends string>(props: TileGroupProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={props.label} style={styles.group}>
+      {(Object.keys(props.icons) as Value[]).map((value) => {
+        const isSelected = value === props.value;
+        const tone = isSelected ? "accent" : "ink";
+        return (
+          <Touchable
+            key={value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => props.onChange(value)}
+            style={[styles.tile, isSelected && styles.selectedTile]}
+          >
+            <Icon icon={props.icons[value]} size={20} tone={tone} />
+            <Text variant="kicker" tone={tone} isCentered>
+              {props.getLabel(value)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function ThemePicker() {
+  const { t } = useTranslation();
+  const { settings, update } = useReadingSettings();
+  return (
+    <TileGroup
+      label={t("reading.appearance")}
+      icons={THEME_ICONS}
+      value={settings.theme}
+      getLabel={(theme) => t(`reading.themes.${theme}`)}
+      onChange={(theme) => update({ theme })}
+    />
+  );
+}
+
+export function LayoutPicker() {
+  const { t } = useTranslation();
+  const { settings, update } = useReadingSettings();
+  return (
+    <TileGroup
+      label={t("paper.layouts.label")}
+      icons={LAYOUT_ICONS}
+      value={settings.layout}
+      getLabel={(layout) => t(`paper.layouts.${layout}`)}
+      onChange={(layout) => update({ layout })}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, spacing }) => ({
+  group: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, paddingVertical: spacing.sm },
+  tile: {
+    flexGrow: 1,
+    minWidth: "20%",
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 10,
+    borderRadius: radius.tile,
+    borderWidth: 1,
+    borderColor: colors.rule,
+  },
+  selectedTile: {
+    paddingHorizontal: spacing.xs - 1,
+    paddingVertical: 9,
+    borderWidth: 2,
+    borderColor: colors.accent,
+  },
+}));
