@@ -1,6 +1,8 @@
 import { watchReadNewsletters } from "@/features/mail/watchReadNewsletters";
 import type { Services } from "@/services/createServices";
+import { watchOfflineContent } from "@/services/offline/watchOfflineContent";
 import { resumeRefreshOnReconnect } from "@/services/refresh/resumeRefresh";
+import { watchSync } from "@/services/sync/watchSync";
 import { watchSettings } from "@/stores/settingsStore";
 
 /** Starts the work that runs while the app is open. Returns the functions that stop it. */
@@ -8,6 +10,8 @@ export function startWatchers(services: Services): (() => void)[] {
   return [
     watchSettings(services.database),
     resumeRefreshOnReconnect(services),
+    watchOfflineContent(services),
     watchReadNewsletters(services),
+    watchSync(services),
   ];
 }

@@ -26,3 +26,10 @@ export async function saveCachedImage(database: Database, image: CachedImage): P
   );
   database.notifyChange("images");
 }
+
+export async function deleteCachedImages(database: Database, keys: string[]): Promise<void> {
+  await database.run("DELETE FROM cached_images WHERE key IN (SELECT value FROM json_each(?))", [
+    JSON.stringify(keys),
+  ]);
+  database.notifyChange("images");
+}

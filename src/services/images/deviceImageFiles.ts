@@ -2,8 +2,9 @@ import { File, Paths } from "expo-file-system";
 
 import { IMAGE_CONTENT_TYPE, type ImageFiles } from "./imageFiles";
 
+/** Not the cache directory: the system may empty that, and kept articles must stay complete. */
 function getFile(key: string): File {
-  return new File(Paths.cache, "images", `${key}.webp`);
+  return new File(Paths.document, "images", `${key}.webp`);
 }
 
 export const deviceImageFiles: ImageFiles = {

@@ -1,5 +1,6 @@
 import type { Database } from "@/database/database";
 import {
+  deleteCachedImages,
   getCachedImages,
   saveCachedImage,
   type CachedImage,
@@ -63,16 +64,46 @@ export function createImageService(dependencies: ImageServiceDependencies) {
     return uri === null ? null : { uri, naturalWidth, naturalHeight };
   }
 
+  async function openCachedImage(request: ImageRequest, sizes: ImageSize[]) {
+    const keys = sizes.map((size) => getImageKey(request.url, size));
+    for (const image of await getCachedImages(database, request.url)) {
+      const loadedImage = keys.includes(image.key) && (await openImage(image, request));
+      if (loadedImage) return loadedImage;
+    }
+    return null;
+  }
+
   return {
-    /** Returns the image from the cache or the server, or null when the setting forbids a download. */
+    canDownloadImages,
+
+    /**
+     * Returns the image from the cache or the server. When the setting forbids the download or it
+     * fails, a stored thumbnail stands in; without one, the result is null or the failure.
+     */
     async loadImage(request: ImageRequest): Promise<LoadedImage | null> {
-      const usableKeys = [getImageKey(request.url, request.size), getImageKey(request.url, "full")];
-      for (const image of await getCachedImages(database, request.url)) {
-        const loadedImage = usableKeys.includes(image.key) && (await openImage(image, request));
-        if (loadedImage) return loadedImage;
+      const cachedImage = await openCachedImage(request, [request.size, "full"]);
+      if (cachedImage) return cachedImage;
+      const openThumbnail = () => openCachedImage(request, ["thumbnail"]);
+      if (!request.isExplicit && !canDownloadImages()) return openThumbnail();
+      try {
+        return await openImage(await downloadImage(request), request);
+      } catch (error) {
+        const thumbnail = await openThumbnail();
+        if (thumbnail) return thumbnail;
+        throw error;
       }
-      if (!request.isExplicit && !canDownloadImages()) return null;
-      return openImage(await downloadImage(request), request);
+    },
+
+    /** Stores the full-size image for offline reading, without loading it into memory for display. */
+    async storeImage(url: string): Promise<void> {
+      const key = getImageKey(url, "full");
+      const isStored = (await getCachedImages(database, url)).some((image) => image.key === key);
+      if (!isStored) await downloadImage({ url, size: "full" });
+    },
+
+    async removeImages(keys: string[]): Promise<void> {
+      await Promise.all(keys.map((key) => files.remove(key)));
+      await deleteCachedImages(database, keys);
     },
   };
 }
