@@ -1,5 +1,6 @@
 import { Body, Controller, Get, HttpCode, HttpStatus, Post, Query } from "@nestjs/common";
 import { ApiOkResponse } from "@nestjs/swagger";
+import { ApiException } from "../common/api-exception.js";
 import { CurrentInstallation, type Installation } from "../installations/bearer.guard.js";
 import { PullService } from "./pull.service.js";
 import { PushService } from "./push.service.js";
@@ -28,6 +29,10 @@ export class SyncController {
     @CurrentInstallation() installation: Installation,
     @Body({ schema: pushRequestSchema }) body: PushRequest,
   ): Promise<PushResponse> {
+    if (body.scopeId !== undefined && body.scopeId !== installation.scopeId) {
+      const message = "The bearer token does not belong to the scope in scopeId.";
+      throw new ApiException(HttpStatus.CONFLICT, "scopeMismatch", message);
+    }
     return this.pushService.pushRecords(installation.scopeId, body.records);
   }
 

@@ -4,7 +4,10 @@ import { entitlementRecordSchema, syncedRecordSchema } from "./record.schemas.js
 const MAX_PUSH_RECORD_COUNT = 500;
 
 export const pushRequestSchema = z
-  .object({ records: z.array(syncedRecordSchema).max(MAX_PUSH_RECORD_COUNT) })
+  .object({
+    records: z.array(syncedRecordSchema).max(MAX_PUSH_RECORD_COUNT),
+    scopeId: z.string().optional().describe("Refuses the push unless the token has this scope."),
+  })
   .meta({ id: "PushRequest" });
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 

@@ -11,7 +11,6 @@ export interface TokenStore {
 interface AuthorizationOptions {
   tokenStore: TokenStore;
   deviceName: string;
-  onUnauthorized: () => void;
 }
 
 /**
@@ -20,7 +19,7 @@ interface AuthorizationOptions {
  */
 export function withAuthorization(
   sendRequest: SendRequest,
-  { tokenStore, deviceName, onUnauthorized }: AuthorizationOptions,
+  { tokenStore, deviceName }: AuthorizationOptions,
 ): SendRequest {
   let currentToken: Promise<string> | null = null;
 
@@ -42,7 +41,6 @@ export function withAuthorization(
   }
 
   async function replaceToken(): Promise<string> {
-    onUnauthorized();
     await tokenStore.setToken(null);
     return registerInstallation();
   }

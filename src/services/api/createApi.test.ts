@@ -54,7 +54,7 @@ describe("authorization", () => {
     });
   });
 
-  test("a rejected token is reported once and replaced, and the requests are repeated", async () => {
+  test("a rejected token is replaced once, and the requests are repeated", async () => {
     const { api, state } = setUpApi(
       ({ headers, body }) =>
         Response.json(body, { status: headers.Authorization === "Bearer revoked" ? 401 : 200 }),
@@ -65,7 +65,6 @@ describe("authorization", () => {
     );
     expect(results.map(getResponseData)).toEqual([{ code: "A" }, { code: "B" }]);
     expect(state).toMatchObject({ registrationCount: 1, token: "token-1" });
-    expect(state.statuses.filter((status) => status === "unauthorized")).toHaveLength(1);
   });
 
   test("a second 401 is not retried", async () => {
@@ -102,6 +101,13 @@ describe("failures", () => {
     await expect(api.client.GET("/devices")).rejects.toBeInstanceOf(ServerUnreachableError);
     await api.client.GET("/devices");
     expect(state.statuses).toEqual(["unreachable", "reachable"]);
+  });
+
+  test("a 5xx from sync does not report the server unreachable", async () => {
+    const { api, state } = setUpApi(() => Response.json({}, { status: 503 }), "token");
+    const result = api.client.POST("/sync/push", { body: { records: [] } });
+    await expect(result).rejects.toBeInstanceOf(ServerUnreachableError);
+    expect(state.statuses).toEqual([]);
   });
 
   test("a refusal becomes an ApiError with its code", async () => {

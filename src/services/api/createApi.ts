@@ -6,7 +6,7 @@ import { assertResponseOk } from "./responses";
 import type { components, paths } from "./schema.generated";
 import { createTransport, type SendRequest } from "./transport";
 
-export type ServerStatus = "reachable" | "unreachable" | "unauthorized";
+export type ServerStatus = "reachable" | "unreachable";
 
 export interface FetchedImage {
   bytes: Uint8Array;
@@ -53,11 +53,7 @@ export function createApi(options: ApiOptions): Api {
     fetch,
     onReachabilityChange: (isReachable) => setStatus(isReachable ? "reachable" : "unreachable"),
   });
-  const sendRequest = withAuthorization(transport, {
-    tokenStore,
-    deviceName,
-    onUnauthorized: () => setStatus("unauthorized"),
-  });
+  const sendRequest = withAuthorization(transport, { tokenStore, deviceName });
 
   return {
     baseUrl,

@@ -49,6 +49,7 @@ export function createTransport({
       timer = setTimeout(() => controller.abort(), timeout);
     };
 
+    let isFailureSilent = false;
     restartTimeout();
     try {
       const response = await fetch(baseUrl + path, {
@@ -61,13 +62,17 @@ export function createTransport({
         credentials: "omit",
         signal: controller.signal,
       });
-      if (response.status >= 500) throw new Error(`The response status is ${response.status}.`);
+      if (response.status >= 500) {
+        // Sync retries by itself, and the reader is not waiting for it.
+        isFailureSilent = path.startsWith("/sync/");
+        throw new Error(`The response status is ${response.status}.`);
+      }
       onReachabilityChange(true);
       return await readResponse(response, restartTimeout);
     } catch (error) {
       if (error instanceof ApiError) throw error;
       controller.abort();
-      onReachabilityChange(false);
+      if (!isFailureSilent) onReachabilityChange(false);
       throw new ServerUnreachableError(`${method} ${path} did not complete.`, { cause: error });
     } finally {
       clearTimeout(timer);
