@@ -13,6 +13,7 @@ import { createMailService } from "./mail/mailService";
 import { paceResponses } from "./refresh/paceResponses";
 import { createRefresher } from "./refresh/refresher";
 import type { SecureStorage } from "./secureStorage/secureStorage";
+import { createSyncService } from "./sync/syncService";
 
 /** Everything that performs I/O or differs between production, development and tests. */
 export interface ServiceDependencies {
@@ -64,5 +65,6 @@ export function createServices(dependencies: ServiceDependencies) {
     refresher,
     editions,
     images,
+    sync: createSyncService(dependencies),
   };
 }

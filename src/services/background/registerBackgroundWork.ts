@@ -22,7 +22,8 @@ async function refreshWidget(services: Services): Promise<void> {
 async function runBackgroundRefresh(services: Services): Promise<BackgroundTaskResult> {
   try {
     await loadSettings(services.database);
-    await waitAtMost(services.refresher.refreshSources(), REFRESH_TIMEOUT);
+    const tasks = [services.sync.syncNow(), services.refresher.refreshSources()];
+    await waitAtMost(Promise.allSettled(tasks), REFRESH_TIMEOUT);
     await refreshWidget(services);
     return BackgroundTaskResult.Success;
   } catch (error) {
