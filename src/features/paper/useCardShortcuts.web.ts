@@ -33,18 +33,20 @@ export function useCardShortcuts(
     element.scrollIntoView({ block: "center" });
   }
 
-  const withCurrentCard = (action: (card: StoryCard) => void) => () => {
+  function actOnCurrentCard(action: (card: StoryCard) => void): void {
     const card = cards[getCurrentIndex()];
     if (card) action(card);
-  };
+  }
 
   useShortcuts({
     j: () => moveFocus(1),
     k: () => moveFocus(-1),
-    m: withCurrentCard(actions.toggleRead),
-    s: withCurrentCard(({ lead }) => actions.toggleShelf({ shelfId: SAVED_SHELF_ID, item: lead })),
-    l: withCurrentCard(({ lead }) =>
-      actions.toggleShelf({ shelfId: READ_LATER_SHELF_ID, item: lead }),
-    ),
+    m: () => actOnCurrentCard(actions.toggleRead),
+    s: () =>
+      actOnCurrentCard(({ lead }) => actions.toggleShelf({ shelfId: SAVED_SHELF_ID, item: lead })),
+    l: () =>
+      actOnCurrentCard(({ lead }) =>
+        actions.toggleShelf({ shelfId: READ_LATER_SHELF_ID, item: lead }),
+      ),
   });
 }

@@ -27,7 +27,7 @@ export function invalidateOnChange(database: Database, queryClient: QueryClient)
       const runningQueries = queryClient
         .getQueryCache()
         .findAll({ predicate, fetchStatus: "fetching" });
-      await Promise.allSettled(runningQueries.map((query) => query.promise));
+      await Promise.allSettled(runningQueries.flatMap((query) => query.promise ?? []));
       await queryClient.invalidateQueries({ predicate });
       await sleep(INVALIDATION_INTERVAL_MILLISECONDS);
     }
