@@ -97,3 +97,19 @@ test("after a reload the password is asked for again, and the queued move comple
     expect(await listSubjects(TRASH_HOST)).toEqual([NEWSLETTER_SUBJECT]);
   }).toPass();
 });
+
+test("a failed move shows on the mailbox's row in Sources", async ({ page }) => {
+  await connectMailbox(page, `no-trash-${randomUUID()}`);
+  await openNewsletter(page);
+  await page.setViewportSize({ width: 1360, height: 900 });
+  await page.getByRole("button", { name: /^Sources/ }).click();
+  await page.getByText("1 newsletter couldn’t be moved to the trash").click();
+  await expect(page.getByText(/This mailbox has no trash folder/)).toBeVisible();
+});
+
+test("a newsletter is found by a word of its body", async ({ page }) => {
+  await connectMailbox(page, randomUUID());
+  await expect(page.getByText(NEWSLETTER_SUBJECT)).toBeVisible();
+  await page.goto("/search?query=umbrellas");
+  await expect(page.getByText(NEWSLETTER_SUBJECT).filter({ visible: true })).toBeVisible();
+});

@@ -5,7 +5,7 @@ const BOUNDARY = "sample-boundary";
 
 const CHART_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="630">
   <rect width="1200" height="630" fill="#f3e3c7"/>
-  <circle cx="930" cy="170" r="84" fill="#fbf3e2"/>
+  <circle cx="270" cy="170" r="84" fill="#fbf3e2"/>
   ${[120, 150, 140, 205, 250, 330, 400]
     .map(
       (height, index) =>
