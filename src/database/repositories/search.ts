@@ -18,7 +18,7 @@ const ROWS_PER_STORY = 4;
 export interface StoryResult {
   item: Item;
   text: string;
-  /** The latest edition that holds the story, or null for an item that is only in the library. */
+  /** The latest edition that holds the story. Null for a past item that opens from the library. */
   editionId: number | null;
   /** When that edition was built. Null for a current or kept item, which is never locked. */
   archivedAt: number | null;
@@ -110,12 +110,15 @@ export async function searchStories(
     [JSON.stringify(rows)],
   );
   const itemsById = new Map(items.map((item) => [item.id, item]));
-  const stories = rows.flatMap(({ itemId, editionId, isKept }, index) => {
+  const stories = rows.flatMap(({ itemId, editionId, isKept }, index): StoryResult[] => {
     const item = itemsById.get(itemId);
     const { blocks, builtAt = null } = details[index] ?? {};
     const text = getPlainText(JSON.parse(blocks ?? "[]") as Block[]);
-    const archivedAt = group === "today" || isKept ? null : builtAt;
-    return item ? [{ item, text, editionId, archivedAt }] : [];
+    if (!item) return [];
+    if (group === "today") return [{ item, text, editionId, archivedAt: null }];
+    // A kept item opens without its edition, whose other stories may be locked.
+    if (isKept) return [{ item, text, editionId: null, archivedAt: null }];
+    return [{ item, text, editionId, archivedAt: builtAt }];
   });
   return { stories, hasMore: allRows.length > limit };
 }

@@ -58,7 +58,7 @@ export function findMatches(text: string, terms: SearchTerm[]): MatchRange[] {
     const start = starts[match.index + 1] ?? 0;
     const end = ends[match.index + match[0].length - 1] ?? start;
     const previous = ranges[ranges.length - 1];
-    if (previous && start <= previous.end) previous.end = end;
+    if (previous && text.slice(previous.end, start).trim() === "") previous.end = end;
     else ranges.push({ start, end });
   }
   return ranges;

@@ -1,0 +1,69 @@
+import { createTestDatabase } from "@test/createTestDatabase";
+import { createItem } from "@test/factories";
+
+import type { Database } from "@/database/database";
+
+import {
+  addToShelf,
+  countReadLaterEntries,
+  getItemShelfIds,
+  getShelfPage,
+  moveToShelf,
+  removeFromShelf,
+  undoLibraryChange,
+} from "./libraryEntries";
+import { deleteRecords, getRecords } from "./records";
+import { createShelf } from "./shelves";
+
+const item = createItem();
+let database: Database;
+beforeEach(() => {
+  database = createTestDatabase();
+});
+
+test("pages a shelf with the latest entry first", async () => {
+  const now = jest.spyOn(Date, "now");
+  for (const [index, id] of ["b", "c", "a"].entries()) {
+    now.mockReturnValue(index);
+    await addToShelf(database, "saved", createItem({ id }));
+  }
+  now.mockRestore();
+
+  expect(await getShelfPage(database, { shelfId: "saved" }, 2)).toMatchObject({
+    entries: [{ itemId: "a" }, { itemId: "c" }],
+    hasMore: true,
+  });
+});
+
+test("counts Read Later by kind", async () => {
+  for (const kind of ["article", "post", "video"] as const) {
+    await addToShelf(database, "readLater", createItem({ kind }));
+  }
+  await addToShelf(database, "saved", item);
+  expect(await countReadLaterEntries(database)).toEqual({ article: 2, webpage: 0, video: 1 });
+});
+
+test("shows an entry of a deleted shelf in Saved once, and removes it from there", async () => {
+  const shelfId = await createShelf(database, "Energy");
+  await addToShelf(database, shelfId, item);
+  await addToShelf(database, "saved", item);
+  await deleteRecords(database, "shelf", [shelfId]);
+
+  expect((await getShelfPage(database, { shelfId: "saved" }, 9)).entries).toHaveLength(1);
+  await removeFromShelf(database, "saved", item.id);
+  expect(await getItemShelfIds(database, item.id)).toEqual([]);
+});
+
+test.each([
+  ["an empty shelf", ["saved"]],
+  ["a shelf that already holds the item", ["saved", "readLater"]],
+])("undoes a move to %s exactly", async (_name, shelfIds) => {
+  for (const shelfId of shelfIds) await addToShelf(database, shelfId, item);
+  const initialEntries = await getRecords(database, "libraryEntry");
+
+  const change = await moveToShelf(database, item.id, "saved", "readLater");
+  expect(await getItemShelfIds(database, item.id)).toEqual(["readLater"]);
+
+  await undoLibraryChange(database, change);
+  expect(await getRecords(database, "libraryEntry")).toEqual(initialEntries);
+});
