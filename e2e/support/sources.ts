@@ -32,3 +32,13 @@ export async function startSamplePaper(page: Page): Promise<void> {
   await page.getByRole("button", { name: "Start reading" }).click();
   await expect(page.getByRole("button", { name: /switch paper/ })).toBeVisible();
 }
+
+/** Chooses a file with the content `opml` on the Import OPML screen, and waits for the summary. */
+export async function importOpml(page: Page, opml: string): Promise<void> {
+  const fileChooser = page.waitForEvent("filechooser");
+  await page.getByRole("button", { name: "Choose a file" }).click();
+  await (
+    await fileChooser
+  ).setFiles({ name: "feeds.opml", mimeType: "text/xml", buffer: Buffer.from(opml) });
+  await expect(page.getByRole("button", { name: "Review sources" })).toBeVisible();
+}

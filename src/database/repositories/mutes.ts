@@ -1,6 +1,5 @@
 import type { Database } from "@/database/database";
 import { createStableId } from "@/domain/hashing";
-import type { RecordData } from "@/domain/records/schemas";
 import { foldText } from "@/domain/text/foldText";
 
 import { getRecords, putRecords, type StoredRecord } from "./records";
@@ -16,7 +15,15 @@ export async function getActiveMutes(database: Database): Promise<Mute[]> {
 }
 
 /** Replaces a mute whose phrase differs only in case, accents or punctuation. */
-export function saveMute(database: Database, mute: RecordData<"mute">): Promise<void> {
-  const id = createStableId("mute", foldText(mute.phrase));
-  return putRecords(database, "mute", [{ ...mute, id }]);
+export function saveMutes(
+  database: Database,
+  phrases: string[],
+  expiresAt: number | null,
+): Promise<void> {
+  const mutes = phrases.map((phrase) => ({
+    id: createStableId("mute", foldText(phrase)),
+    phrase,
+    expiresAt,
+  }));
+  return putRecords(database, "mute", mutes);
 }

@@ -1,7 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import Lock from "lucide-react-native/icons/lock";
-import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -12,7 +11,6 @@ import {
   Button,
   ErrorText,
   FormTextField,
-  IconButton,
   Screen,
   Text,
   useDiscardGuard,
@@ -88,13 +86,6 @@ export function PaperEditorForm(props: PaperEditorFormProps) {
   return (
     <Screen
       title={title}
-      actions={
-        <IconButton
-          icon={Plus}
-          label={t("onboarding.title")}
-          onPress={() => navigation.navigate("AddSources")}
-        />
-      }
       footer={
         <>
           {sourcesError ? <ErrorText message={sourcesError} /> : null}

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -31,6 +32,7 @@ export function SourceChecklist({
 }: SourceChecklistProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
   const [query, setQuery] = useState("");
   const filteredSources = useFilteredSources(sources, query);
   const selectedIdSet = new Set(selectedIds);
@@ -93,6 +95,14 @@ export function SourceChecklist({
           {t(sources.length === 0 ? "papers.editor.noSources" : "sources.noMatch.title")}
         </Text>
       }
+      ListFooterComponent={
+        <Button
+          label={t("onboarding.title")}
+          variant="text"
+          onPress={() => navigation.navigate("AddSources")}
+          style={styles.addButton}
+        />
+      }
       {...SEARCHABLE_LIST_PROPS}
       contentContainerStyle={useContentInsets()}
     />
@@ -102,5 +112,6 @@ export function SourceChecklist({
 const useStyles = createStyles(({ spacing }) => ({
   header: { minHeight: 56, paddingTop: spacing.md, paddingBottom: 0 },
   selectAll: { maxWidth: "50%", marginEnd: -11 },
+  addButton: { marginTop: spacing.sm },
   empty: { paddingVertical: spacing.sm },
 }));

@@ -8,7 +8,7 @@ import { foldText } from "@/domain/text/foldText";
 const KEYWORD_SEPARATOR_PATTERN = /[,;،؛，、；\n]/;
 
 /** Splits typed keywords, and keeps the first of those that differ only in case or accents. */
-export function parseKeywords(text: string): string[] {
+function parseKeywords(text: string): string[] {
   const keywords = new Map<string, string>();
   for (const part of text.split(KEYWORD_SEPARATOR_PATTERN)) {
     const keyword = part.trim().replace(/\s+/g, " ");
@@ -28,21 +28,26 @@ export function createNameSchema(t: TFunction, otherNames: string[]) {
     .refine((name) => !takenNames.has(name.toLowerCase()), t("papers.duplicateName"));
 }
 
+/** Validates a typed list of topic keywords or muted phrases. */
+export function createPhrasesSchema(t: TFunction) {
+  return z
+    .string()
+    .transform(parseKeywords)
+    .refine(
+      (keywords) => keywords.length <= MAX_KEYWORD_COUNT,
+      t("papers.editor.tooManyKeywords", { count: MAX_KEYWORD_COUNT }),
+    )
+    .refine(
+      (keywords) => keywords.every((keyword) => keyword.length <= MAX_NAME_LENGTH),
+      t("papers.editor.keywordTooLong", { count: MAX_NAME_LENGTH }),
+    )
+    .refine((keywords) => keywords.every(foldText), t("papers.editor.keywordWithoutLetters"));
+}
+
 export function createPaperSchema(t: TFunction, otherNames: string[], minSourceCount: number) {
   return z.object({
     name: createNameSchema(t, otherNames),
-    topicKeywords: z
-      .string()
-      .transform(parseKeywords)
-      .refine(
-        (keywords) => keywords.length <= MAX_KEYWORD_COUNT,
-        t("papers.editor.tooManyKeywords", { count: MAX_KEYWORD_COUNT }),
-      )
-      .refine(
-        (keywords) => keywords.every((keyword) => keyword.length <= MAX_NAME_LENGTH),
-        t("papers.editor.keywordTooLong", { count: MAX_NAME_LENGTH }),
-      )
-      .refine((keywords) => keywords.every(foldText), t("papers.editor.keywordWithoutLetters")),
+    topicKeywords: createPhrasesSchema(t),
     sourceIds: z.array(z.string()).min(minSourceCount, t("papers.editor.sourceRequired")),
   });
 }

@@ -60,7 +60,10 @@ export function SourceRow({ source, papers }: { source: Source; papers: Paper[] 
     <ListRow
       icon={SOURCE_ICONS[source.kind]}
       title={getSourceTitle(source)}
-      subtitle={formatMetadata([paperNames, section === "active" && fetchTime])}
+      subtitle={formatMetadata([
+        paperNames,
+        section === "active" ? fetchTime : t("sources.sections.paused"),
+      ])}
       {...(section === "failing" &&
         lastError && {
           subtitle: t(`sources.errors.${lastError}`),

@@ -48,6 +48,8 @@ export async function lookUpAddress(
   } catch (error) {
     if (!(error instanceof SourceError)) throw error;
     const video = error.code === "singleVideo" ? findVideo(input) : null;
-    return video ? { status: "video", url: video.url } : { status: "failed", code: error.code };
+    return video
+      ? { status: "video", url: video.watchUrl }
+      : { status: "failed", code: error.code };
   }
 }
