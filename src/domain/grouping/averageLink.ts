@@ -11,11 +11,13 @@ import { visitSimilarPairs } from "./similarPairs";
 import type { GroupingItem, YieldControl } from "./types";
 
 /**
- * An average over many reports is more certain than one comparison, and lower, since reports
- * cover different sides of an event. It is raised by a power of the ratio of the cluster sizes.
+ * A report that covers one side of a widely reported event has a low average with the others, so
+ * the average is raised by a power of the ratio of the cluster sizes.
  */
 const SIZE_RATIO_EXPONENT = 0.2;
-const MAX_SIZE_RATIO = 4;
+/** Two clusters that both grew large while staying apart are usually similar but distinct events. */
+const SMALLER_SIZE_EXPONENT = -0.15;
+const MAX_SIZE = 5;
 
 /** Totals over the member pairs of two clusters. */
 interface Link {
@@ -54,10 +56,12 @@ function addLinks(left: Link, right: Link): Link {
 }
 
 function getAverageCosine(left: Cluster, right: Cluster, link: Link): number {
-  const counts = [left.reportCount, right.reportCount];
-  const sizeRatio = Math.min(MAX_SIZE_RATIO, Math.max(...counts) / Math.min(...counts));
-  const average = link.similaritySum / link.pairCount;
-  return calibrateSimilarity(average * sizeRatio ** SIZE_RATIO_EXPONENT);
+  const smallerSize = Math.min(left.reportCount, right.reportCount);
+  const sizeRatio = Math.max(left.reportCount, right.reportCount) / smallerSize;
+  const sizeFactor =
+    Math.min(MAX_SIZE, sizeRatio) ** SIZE_RATIO_EXPONENT *
+    Math.min(MAX_SIZE, smallerSize) ** SMALLER_SIZE_EXPONENT;
+  return calibrateSimilarity((link.similaritySum / link.pairCount) * sizeFactor);
 }
 
 /** Merges the most similar clusters first, for as long as an average reaches the boundary. */
@@ -94,7 +98,7 @@ export async function mergeSimilarClusters(
   }
 
   // No average can reach the boundary unless one pair reaches this similarity.
-  const minPairSimilarity = RAW_BOUNDARY / MAX_SIZE_RATIO ** SIZE_RATIO_EXPONENT;
+  const minPairSimilarity = RAW_BOUNDARY / MAX_SIZE ** SIZE_RATIO_EXPONENT;
   await visitSimilarPairs(items, minPairSimilarity, linkItems, yieldControl);
 
   for (let candidate = candidates.pop(); candidate; candidate = candidates.pop()) {

@@ -9,7 +9,6 @@ const MIN_NEWSROOM_SHINGLE_COUNT = 15;
 const MIN_CONTAINMENT = 0.65;
 const MIN_CONTAINED_SHINGLE_COUNT = 40;
 const MIN_CONTAINED_LENGTH_RATIO = 0.15;
-const MAX_COPY_LENGTH_RATIO = 2.5;
 /** Candidates share at least two of their smallest hashes. */
 const INDEXED_HASH_COUNT = 64;
 const MIN_SHARED_HASH_COUNT = 2;
@@ -48,10 +47,8 @@ function getCopyLink(left: GroupingItem, right: GroupingItem): CopyLink | null {
   return isExcerpt ? { shorter, longer, jaccard, isExcerpt } : null;
 }
 
-/** A much longer text that contains `original` is a fuller report, not a copy. */
-export function isCopyOf(item: GroupingItem, original: GroupingItem): boolean {
-  const maxShingleCount = original.sketch.shingleCount * MAX_COPY_LENGTH_RATIO;
-  return item.sketch.shingleCount <= maxShingleCount && getCopyLink(item, original) !== null;
+export function areCopies(left: GroupingItem, right: GroupingItem): boolean {
+  return getCopyLink(left, right) !== null;
 }
 
 /** Returns the copies among pairs with at least one new item, closest copies first. */

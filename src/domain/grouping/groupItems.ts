@@ -1,13 +1,23 @@
 import { mergeSimilarClusters } from "./averageLink";
 import { canMerge, createClusterSet, type Cluster } from "./clusters";
-import { findCopyLinks, hasUnrelatedExcerpt, isCopyOf } from "./copyDetection";
-import { isTranslationOf } from "./similarity";
+import { areCopies, findCopyLinks, hasUnrelatedExcerpt } from "./copyDetection";
+import { areTranslations } from "./similarity";
 import type { GroupingItem, YieldControl } from "./types";
 
 export interface StoryGroup {
   /** The stored story that `newItems` join, or null when they form a new story. */
   storyId: string | null;
   newItems: { id: string; isDuplicate: boolean }[];
+}
+
+/** A much longer text is a fuller report, even when it contains the original. */
+const MAX_DUPLICATE_LENGTH_RATIO = 2.5;
+
+function isDuplicateOf(item: GroupingItem, original: GroupingItem): boolean {
+  const isFullerReport =
+    original.hasFullText &&
+    item.sketch.shingleCount > original.sketch.shingleCount * MAX_DUPLICATE_LENGTH_RATIO;
+  return !isFullerReport && (areTranslations(item, original) || areCopies(item, original));
 }
 
 /** Orders members so that each can only be a duplicate of one before it. */
@@ -21,9 +31,7 @@ async function describeCluster(cluster: Cluster, yieldControl: YieldControl): Pr
   const newItems: StoryGroup["newItems"] = [];
   for (const [index, item] of members.entries()) {
     if (item.storyId !== null) continue;
-    const isDuplicate = members
-      .slice(0, index)
-      .some((earlier) => isTranslationOf(item, earlier) || isCopyOf(item, earlier));
+    const isDuplicate = members.slice(0, index).some((earlier) => isDuplicateOf(item, earlier));
     newItems.push({ id: item.id, isDuplicate });
     await yieldControl();
   }

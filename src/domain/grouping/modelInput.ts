@@ -4,11 +4,11 @@ import { getStemKey, UNKNOWN_ROW, type KeyIndex } from "./keyIndex";
 import { getNumberTerms, getWordTerms, TRANSLATED, type Term } from "./wordFeatures";
 
 /** Increment on any change to tokens, stems or term weights, to invalidate stored embeddings. */
-export const INPUT_FORMAT_VERSION = 1;
+export const INPUT_FORMAT_VERSION = 2;
 
 const MAX_TEXT_LENGTH = 5_000;
 const MAX_TOKEN_COUNT = 600;
-const OPENING_TOKEN_COUNT = 42;
+const OPENING_TOKEN_COUNT = 48;
 const MAX_CACHED_WORD_COUNT = 30_000;
 const OPENING_BOOST = 1;
 const OPENING_DECAY_TOKEN_COUNT = 120;

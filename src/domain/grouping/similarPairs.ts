@@ -1,9 +1,9 @@
-import { combineCosines, MAX_LANGUAGE_FACTOR } from "./similarity";
+import { combineCosines, MAX_COSINE_FACTOR } from "./similarity";
 import { createVectorIndex } from "./sparseVector";
 import type { GroupingItem, YieldControl } from "./types";
 
 /**
- * Calls `visitPair` for each pair with at least one new item whose raw similarity reaches
+ * Calls `visitPair` for each pair with at least one new item whose raw similarity may reach
  * `minSimilarity`. Only the new items are indexed, so a small update costs one pass.
  */
 export async function visitSimilarPairs(
@@ -18,7 +18,7 @@ export async function visitSimilarPairs(
   const [openingIndex, bodyIndex] = [createVectorIndex(), createVectorIndex()];
   const openingCosines = new Float32Array(newItems.length);
   const bodyCosines = new Float32Array(newItems.length);
-  const minCosine = minSimilarity / MAX_LANGUAGE_FACTOR;
+  const minCosine = minSimilarity / MAX_COSINE_FACTOR;
 
   for (const [position, item] of [...newItems, ...groupedItems].entries()) {
     const { opening, body } = item.embedding!;

@@ -7,17 +7,20 @@ export const SIMILARITY_WINDOW = 48 * HOUR;
 /** The calibrated cosine at which reports belong to one story. */
 export const MIN_STORY_COSINE = 0.85;
 /** The raw similarity that calibration maps to `MIN_STORY_COSINE`. */
-export const RAW_BOUNDARY = 0.32;
+export const RAW_BOUNDARY = 0.31;
 
-const MIN_TRANSLATION_SIMILARITY = 0.55;
+const MIN_TRANSLATION_SIMILARITY = 0.5;
 const OPENING_SHARE = 0.2;
+/** Two openings on one event have fewer words in common than two full texts. */
+const OPENING_ONLY_FACTOR = 1.12;
 /**
  * Translation through the lexicon loses features, which lowers the cosine between languages.
  * These factors undo that loss. Distant languages have a thin lexicon or share few spellings.
  */
 const TRANSLATION_FACTORS = { close: 1.2, distant: 1.68 };
 const DISTANT_LANGUAGES = new Set(["am", "ar", "hi", "ja", "ru", "yo", "zh"]);
-export const MAX_LANGUAGE_FACTOR = TRANSLATION_FACTORS.distant ** 2;
+/** The most by which a raw similarity can exceed the larger of its two cosines. */
+export const MAX_COSINE_FACTOR = OPENING_ONLY_FACTOR * TRANSLATION_FACTORS.distant ** 2;
 
 function getTranslationFactor(language: string | null): number {
   if (language === "en" || language === null) return 1;
@@ -34,7 +37,7 @@ export function combineCosines(
   const cosine =
     left.hasFullText && right.hasFullText
       ? OPENING_SHARE * openingCosine + (1 - OPENING_SHARE) * bodyCosine
-      : openingCosine;
+      : openingCosine * OPENING_ONLY_FACTOR;
   if (left.language === right.language) return cosine;
   return cosine * getTranslationFactor(left.language) * getTranslationFactor(right.language);
 }
@@ -57,7 +60,7 @@ export function calibrateSimilarity(rawSimilarity: number): number {
 }
 
 /** Independent reports of one event rarely come this close across languages. */
-export function isTranslationOf(item: GroupingItem, original: GroupingItem): boolean {
-  if (item.language === original.language) return false;
-  return (getRawSimilarity(item, original) ?? 0) >= MIN_TRANSLATION_SIMILARITY;
+export function areTranslations(left: GroupingItem, right: GroupingItem): boolean {
+  if (left.language === right.language) return false;
+  return (getRawSimilarity(left, right) ?? 0) >= MIN_TRANSLATION_SIMILARITY;
 }

@@ -9,17 +9,25 @@ export type SparseVector = Uint32Array;
 const WEIGHT_BIT_COUNT = 8;
 export const MAX_WEIGHT = 2 ** WEIGHT_BIT_COUNT - 1;
 
+/** One shared number or name is often a coincidence, so it counts at most twice the others. */
+const MAX_LARGEST_PRODUCT_RATIO = 2;
+
+/** Returns the cosine, reduced when it rests almost entirely on a single feature. */
 export function getCosine(left: SparseVector, right: SparseVector): number {
   let sum = 0;
+  let largestProduct = 0;
   let rightIndex = 0;
   for (let leftIndex = 0; leftIndex < left.length; leftIndex++) {
     const element = left[leftIndex]!;
     const featureStart = element & ~MAX_WEIGHT;
     while (rightIndex < right.length && right[rightIndex]! < featureStart) rightIndex++;
     const rightWeight = (right[rightIndex] ?? Infinity) - featureStart;
-    if (rightWeight <= MAX_WEIGHT) sum += (element & MAX_WEIGHT) * rightWeight;
+    if (rightWeight > MAX_WEIGHT) continue;
+    const product = (element & MAX_WEIGHT) * rightWeight;
+    sum += product;
+    largestProduct = Math.max(largestProduct, product);
   }
-  return sum / MAX_WEIGHT ** 2;
+  return Math.min(sum, (sum - largestProduct) * (1 + MAX_LARGEST_PRODUCT_RATIO)) / MAX_WEIGHT ** 2;
 }
 
 /** An inverted index: a query visits only the vectors that share a feature with it. */
@@ -34,7 +42,7 @@ export function createVectorIndex() {
     }
   }
 
-  /** Writes the cosine of `vector` and each indexed vector to that vector's position. */
+  /** Writes the plain cosine of `vector` and each indexed vector to that vector's position. */
   function writeCosines(vector: SparseVector, cosines: Float32Array): void {
     cosines.fill(0);
     for (const element of vector) {
