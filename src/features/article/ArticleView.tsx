@@ -1,5 +1,5 @@
 import type { DOMProps } from "expo/dom";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -54,7 +54,9 @@ interface ArticleViewProps {
 /** One opening of one item: key it by the item's id. */
 export function ArticleView(props: ArticleViewProps) {
   const { article, highlightId, initialOffset, session } = props;
-  const { item, blocks, versions } = article;
+  const { item, versions } = article;
+  const { imageUrl } = item;
+  const blocks = useMemo(() => addLeadImage(imageUrl, article.blocks), [imageUrl, article.blocks]);
   const { t } = useTranslation();
   const { database, images } = useServices();
   const [openSheet, setOpenSheet] = useState<"panel" | "shelves" | "versions" | null>(null);
@@ -175,7 +177,7 @@ export function ArticleView(props: ArticleViewProps) {
           appearance={appearance}
           labels={t("article.document", { returnObjects: true })}
           header={header}
-          blocks={showsBlocks ? addLeadImage(item, blocks) : []}
+          blocks={showsBlocks ? blocks : []}
           language={item.language}
           isLoading={isLoading}
           notice={warning ?? notice}

@@ -82,7 +82,12 @@ export function ImageViewer({ image, onClose }: { image: ViewedImage; onClose: (
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.stage}>
           <Animated.View style={[styles.frame, { width, height }, transformStyle]}>
-            <Image source={isInline ? url : cachedImage?.uri} alt={alt} style={{ width, height }} />
+            <Image
+              source={isInline ? url : cachedImage?.uri}
+              accessible
+              accessibilityLabel={alt}
+              style={{ width, height }}
+            />
           </Animated.View>
         </View>
       </GestureDetector>

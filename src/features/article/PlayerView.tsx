@@ -30,6 +30,7 @@ export function PlayerView({ embedUrl, title, onOpenLink }: PlayerFrameProps) {
         !isTopFrame || [BASE_URL, embedUrl, "about:blank"].includes(url)
       }
       onOpenWindow={(event) => onOpenLink(event.nativeEvent.targetUrl)}
+      mediaPlaybackRequiresUserAction={false}
       allowsInlineMediaPlayback
       allowsFullscreenVideo
       scrollEnabled={false}

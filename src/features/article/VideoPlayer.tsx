@@ -13,6 +13,13 @@ import { PlayerView } from "./PlayerView";
 const ASPECT_RATIO = 16 / 9;
 const MAX_WINDOW_SHARE = 0.5;
 
+/** The reader has tapped the poster already. Every supported provider takes this parameter. */
+function addAutoplay(embedUrl: string): string {
+  const url = new URL(embedUrl);
+  url.searchParams.set("autoplay", "1");
+  return url.href;
+}
+
 interface VideoPlayerProps {
   video: VideoBlock;
   onOpenLink: (url: string) => void;
@@ -34,7 +41,7 @@ export function VideoPlayer({ video, onOpenLink, onClose }: VideoPlayerProps) {
       <View style={{ width, aspectRatio: ASPECT_RATIO }}>
         {isFocused && embedUrl !== null && hasHttpScheme(embedUrl) && (
           <PlayerView
-            embedUrl={embedUrl}
+            embedUrl={addAutoplay(embedUrl)}
             title={video.title || t("article.viewer.player")}
             onOpenLink={onOpenLink}
           />

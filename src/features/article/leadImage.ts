@@ -1,5 +1,4 @@
 import { type Block, getImageUrls } from "@/domain/content/blocks";
-import type { Item } from "@/domain/items/types";
 
 /** A picture among these first blocks is the lead image, whatever its address. */
 const OPENING_BLOCK_COUNT = 3;
@@ -11,7 +10,7 @@ function getPictureName(url: string): string {
 }
 
 /** Puts the item's lead image first, unless the body shows it. Text offsets do not change. */
-export function addLeadImage({ imageUrl }: Pick<Item, "imageUrl">, blocks: Block[]): Block[] {
+export function addLeadImage(imageUrl: string | null, blocks: Block[]): Block[] {
   if (imageUrl === null) return blocks;
   const opensWithPicture = blocks
     .slice(0, OPENING_BLOCK_COUNT)

@@ -1,19 +1,26 @@
+import { memo } from "react";
+
 import { type Block, getRichTextString, getTextRuns, type RichText } from "@/domain/content/blocks";
 
 import { useDocument } from "./DocumentContext";
 import { Figure, Video } from "./Media";
 import { getTextDirection } from "./textDirection";
 import { type Run, TextRun } from "./TextRun";
+import type { DocumentProps } from "./types";
 
 const NUMERIC_CELL = /^[^\p{L}]*\d[^\p{L}]*$/u;
 
+type BlocksProps = Pick<DocumentProps, "blocks" | "highlights" | "spokenOffset">;
+
 /** Pairs each block with its text runs and their offsets in `getPlainText(blocks)`. */
-function attachRuns(blocks: Block[]): { block: Block; runs: Run[] }[] {
+function attachRuns({ blocks, highlights, spokenOffset }: BlocksProps) {
   let nextOffset = 0;
   function createRun(content: RichText): Run {
-    const run = { content, text: getRichTextString(content), offset: nextOffset };
-    nextOffset += run.text.length + 1;
-    return run;
+    const text = getRichTextString(content);
+    const offset = nextOffset;
+    nextOffset += text.length + 1;
+    const isSpoken = spokenOffset !== null && spokenOffset >= offset && spokenOffset < nextOffset;
+    return { content, text, offset, highlights, isSpoken };
   }
   return blocks.map((block) => ({ block, runs: getTextRuns(block).map(createRun) }));
 }
@@ -77,6 +84,6 @@ function BlockView({ block, runs }: { block: Block; runs: Run[] }) {
   }
 }
 
-export function Blocks({ blocks }: { blocks: Block[] }) {
-  return attachRuns(blocks).map((props, index) => <BlockView key={index} {...props} />);
-}
+export const Blocks = memo(function Blocks(props: BlocksProps) {
+  return attachRuns(props).map((each, index) => <BlockView key={index} {...each} />);
+});

@@ -46,7 +46,11 @@ export function Page(props: DocumentProps) {
               </aside>
             )}
             <div ref={bodyRef} className="body" dir={direction} lang={props.language ?? ""}>
-              <Blocks blocks={blocks} />
+              <Blocks
+                blocks={blocks}
+                highlights={props.highlights}
+                spokenOffset={props.spokenOffset}
+              />
             </div>
             {isLoading && (
               <div className="skeleton" role="progressbar" aria-label={labels.loading}>

@@ -13,6 +13,8 @@ export interface Run {
   text: string;
   /** The start of the run in the article's plain text. */
   offset: number;
+  highlights: HighlightMark[];
+  isSpoken: boolean;
 }
 
 /** The host opens the address: following it here would load a page beside the native bridge. */
@@ -79,10 +81,7 @@ interface TextRunProps {
 }
 
 export function TextRun({ as: Element, run, className }: TextRunProps) {
-  const { highlights, spokenOffset } = useDocument();
-  const { content, text, offset } = run;
-  const isSpoken =
-    spokenOffset !== null && spokenOffset >= offset && spokenOffset < offset + text.length;
+  const { content, text, offset, highlights, isSpoken } = run;
   // List items and cells share their container's direction, which keeps markers on one side.
   const hasOwnDirection = ["p", "h2", "h3"].includes(Element);
   return (

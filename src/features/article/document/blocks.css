@@ -63,10 +63,9 @@
 }
 
 .article-page mark {
-  padding-block: 0.04em;
-  border-radius: 2px;
   color: inherit;
-  background: var(--highlight);
+  /* A band of fixed height: a face with tall metrics would otherwise cover the line above. */
+  background: linear-gradient(var(--highlight), var(--highlight)) center / 100% 1.42em no-repeat;
   cursor: pointer;
 }
 

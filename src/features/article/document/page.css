@@ -348,6 +348,12 @@
   rotate: 45deg;
 }
 
+.article-page footer .actions button {
+  flex-grow: 1;
+  max-width: 14em;
+  padding-inline: 8px;
+}
+
 .article-page .related {
   margin-top: 36px;
 }
