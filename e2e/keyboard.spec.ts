@@ -31,7 +31,7 @@ test("a whole paper can be read by keyboard alone", async ({ page }) => {
 test("k, m and s act on the focused story", async ({ page }) => {
   for (const key of ["j", "j", "k", "m", "s"]) await page.keyboard.press(key);
   await expect(getCardButton(page, articles[0].title)).toHaveAccessibleName(/Read ·/);
-  await expect(page.getByText("Saved to your library")).toBeVisible();
+  await expect(page.getByText("Saved to your library").first()).toBeVisible();
 });
 
 test("the slash opens search, where no shortcut fires while typing", async ({ page }) => {

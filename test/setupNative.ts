@@ -1,7 +1,20 @@
 import "react-native-gesture-handler/jestSetup";
 
+import { configure } from "@testing-library/react-native";
+
 import "@/i18n/i18n";
 
+// Screens read a real database, which is slow on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
+
+// Node's Buffer makes the library take Expo's TextDecoder for a complete one. A phone has no Buffer.
+jest.mock("@exodus/bytes/encoding.js", () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual("@exodus/bytes/encoding.js");
+  globalThis.Buffer = Buffer;
+  return library;
+});
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );

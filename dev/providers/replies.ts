@@ -3,8 +3,9 @@ import type { Request, Response } from "express";
 /** Every stand-in answers 429 for this account name. */
 export const RATE_LIMITED_ACCOUNT = "limited";
 
+/** Sends no Retry-After, which would make the server pause the host for every other test. */
 export function sendRateLimit(response: Response, body: object | string): void {
-  response.status(429).set("retry-after", "120").send(body);
+  response.status(429).send(body);
 }
 
 /** Returns the loopback URL of the illustration `imageName`, whichever host `request` names. */

@@ -23,7 +23,7 @@ export { EmptyState, ErrorState } from "./shared/EmptyState";
 export { ErrorBoundary } from "./shared/ErrorBoundary";
 export { FilterTabs } from "./shared/FilterTabs";
 export { ListRow, SwitchRow } from "./shared/ListRow";
-export { getNewsroomColor, NewsroomAvatar } from "./shared/NewsroomAvatar";
+export { getNewsroomColor, getNewsroomInitial, NewsroomAvatar } from "./shared/NewsroomAvatar";
 export { Ornament } from "./shared/Ornament";
 export { Screen, useContentInsets } from "./shared/Screen";
 export { SectionHeader } from "./shared/SectionHeader";

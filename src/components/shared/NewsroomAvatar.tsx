@@ -16,8 +16,11 @@ export function getNewsroomColor(name: string): string | undefined {
   return AVATAR_COLORS[hash % AVATAR_COLORS.length];
 }
 
+export function getNewsroomInitial(name: string): string {
+  return name.replace(LEADING_ARTICLE, "").match(LETTER_OR_DIGIT)?.[0].toUpperCase() ?? "";
+}
+
 export function NewsroomAvatar({ name, size = 18 }: { name: string; size?: number }) {
-  const initial = name.replace(LEADING_ARTICLE, "").match(LETTER_OR_DIGIT)?.[0].toUpperCase();
   return (
     <View
       aria-hidden
@@ -35,7 +38,7 @@ export function NewsroomAvatar({ name, size = 18 }: { name: string; size?: numbe
         allowFontScaling={false}
         style={{ color: AVATAR_INK, fontSize: Math.round(size * 0.54), lineHeight: size }}
       >
-        {initial}
+        {getNewsroomInitial(name)}
       </Text>
     </View>
   );

@@ -6,6 +6,8 @@ import {
   type RecordKind,
 } from "@/domain/records/schemas";
 
+import { getCorrectedTime } from "./syncClock";
+
 export type StoredRecord<Kind extends RecordKind> = RecordData<Kind> & { id: string };
 
 export interface RecordRow {
@@ -54,7 +56,7 @@ async function storeEdits(
        SELECT ?, value ->> 0, ?, value ->> 1 FROM json_each(?) WHERE true
        ON CONFLICT (kind, id) DO UPDATE
        SET data = excluded.data, updated_at = max(excluded.updated_at, updated_at + 1)`,
-      [kind, Date.now(), editsJson],
+      [kind, await getCorrectedTime(transaction), editsJson],
     );
     transaction.notifyChange(kind);
     if (!isSyncedKind(kind)) return;

@@ -7,6 +7,7 @@ import { announce, Banner, ErrorState, Screen, showToast } from "@/components";
 import type { PaperView } from "@/domain/editions/views";
 import type { Paper } from "@/domain/papers/paper";
 import { ConnectionBanner } from "@/features/connection/ConnectionBanner";
+import { SyncBanner } from "@/features/devices/SyncBanner";
 import { useShortcuts } from "@/features/keyboard/useShortcuts";
 import { usePaperName } from "@/features/papers/usePapers";
 import { isStorageFullError } from "@/services/storageErrors";
@@ -81,8 +82,11 @@ export function PaperPage({ paper, papers }: { paper: Paper; papers: Paper[] }) 
       }
       subheader={!placeholder && <ViewTabs value={view} onChange={setView} />}
       banner={
-        !placeholder &&
-        (error ? <Banner icon={TriangleAlert} message={errorMessage} /> : <ConnectionBanner />)
+        <>
+          {isConnected && <SyncBanner />}
+          {!placeholder && error && <Banner icon={TriangleAlert} message={errorMessage} />}
+          {!placeholder && <ConnectionBanner />}
+        </>
       }
     >
       {placeholder ?? (

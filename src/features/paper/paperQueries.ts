@@ -2,6 +2,7 @@ import { useStore } from "zustand";
 
 import { EDITION_TOPICS, getCurrentEdition } from "@/database/repositories/editions";
 import { countFailingSources } from "@/database/repositories/sourceStates";
+import { useMailboxStatus } from "@/features/mail/useMailboxStatus";
 import { useDatabaseQuery } from "@/services/query/useDatabaseQuery";
 import { useServices } from "@/services/ServicesContext";
 
@@ -33,5 +34,6 @@ export function useFailingSourceCount(): number {
     topics: ["source", "sourceStates"],
     read: countFailingSources,
   });
-  return data ?? 0;
+  const failingMailboxCount = useMailboxStatus()?.needsAttention ? 1 : 0;
+  return (data ?? 0) + failingMailboxCount;
 }
