@@ -1,7 +1,7 @@
 export const CREATE_LIBRARY_TABLES = `
   CREATE INDEX library_entries_by_shelf
-    ON records (data ->> 'shelfId', data ->> 'kind', data ->> 'savedAt')
-    WHERE kind = 'libraryEntry' AND data IS NOT NULL;
+    ON records (kind, data ->> 'shelfId', data ->> 'kind', data ->> 'savedAt')
+    WHERE data ->> 'shelfId' IS NOT NULL;
   CREATE INDEX library_entries_by_time ON records (data ->> 'savedAt', data ->> 'shelfId')
     WHERE kind = 'libraryEntry' AND data IS NOT NULL;
   CREATE INDEX highlights_by_time ON records (data ->> 'createdAt')

@@ -21,7 +21,10 @@ import { createAddressReference, ensureItem, getItemReference } from "./referenc
 
 export const SHELF_CONTENT_TOPICS: ChangeTopic[] = ["libraryEntry", "shelf", ...ITEM_TOPICS];
 
-const IS_ENTRY_SQL = "kind = 'libraryEntry' AND data IS NOT NULL";
+const BY_SHELF_SQL = `FROM records INDEXED BY library_entries_by_shelf
+  WHERE kind = 'libraryEntry' AND data ->> 'shelfId' = ?`;
+const BY_TIME_SQL = `FROM records INDEXED BY library_entries_by_time
+  WHERE kind = 'libraryEntry' AND data IS NOT NULL`;
 /** Saved also shows the entries of shelves that were deleted, here or on another device. */
 const IS_IN_SAVED_SQL = `data ->> 'shelfId' NOT IN (
   SELECT '${READ_LATER_SHELF_ID}'
@@ -128,14 +131,9 @@ export function addAddressToReadLater(database: Database, url: string): Promise<
 
 /** Returns the FROM and WHERE clauses that select the shelf's entries, with their parameters. */
 function createShelfClauses({ shelfId, kind }: ShelfFilter): [string, SqlValue[]] {
-  const byTime = `FROM records INDEXED BY library_entries_by_time WHERE ${IS_ENTRY_SQL}`;
-  if (shelfId === SAVED_SHELF_ID) return [`${byTime} AND ${IS_IN_SAVED_SQL}`, []];
-  if (!kind) return [`${byTime} AND data ->> 'shelfId' = ?`, [shelfId]];
-  return [
-    `FROM records INDEXED BY library_entries_by_shelf
-     WHERE ${IS_ENTRY_SQL} AND data ->> 'shelfId' = ? AND data ->> 'kind' = ?`,
-    [shelfId, kind],
-  ];
+  if (shelfId === SAVED_SHELF_ID) return [`${BY_TIME_SQL} AND ${IS_IN_SAVED_SQL}`, []];
+  if (kind) return [`${BY_SHELF_SQL} AND data ->> 'kind' = ?`, [shelfId, kind]];
+  return [`${BY_TIME_SQL} AND data ->> 'shelfId' = ?`, [shelfId]];
 }
 
 /** Returns at most `limit` of the shelf's entries, the most recently added first. */
@@ -167,8 +165,7 @@ export async function countReadLaterEntries(
 ): Promise<Record<LibraryKind, number>> {
   const rows = await database.select<{ libraryKind: LibraryKind; entryCount: number }>(
     `SELECT data ->> 'kind' AS libraryKind, count(*) AS entryCount
-     FROM records INDEXED BY library_entries_by_shelf
-     WHERE ${IS_ENTRY_SQL} AND data ->> 'shelfId' = ? GROUP BY libraryKind`,
+     ${BY_SHELF_SQL} GROUP BY libraryKind`,
     [READ_LATER_SHELF_ID],
   );
   const counts = { article: 0, webpage: 0, video: 0 };

@@ -1,9 +1,8 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
+import { FlatList, Keyboard, View } from "react-native";
 
 import { Button, Divider, Text, useContentInsets } from "@/components";
 import { HighlightCard } from "@/features/library/HighlightCard";
@@ -32,7 +31,7 @@ export function ResultList({ queries, queryText }: { queries: GroupQuery[]; quer
   const { t } = useTranslation();
   const styles = useStyles();
   const contentInsets = useContentInsets();
-  const listRef = useRef<FlashListRef<Row>>(null);
+  const listRef = useRef<FlatList<Row>>(null);
   const rows = queries.flatMap(createRows);
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [queryText]);
@@ -69,14 +68,14 @@ export function ResultList({ queries, queryText }: { queries: GroupQuery[]; quer
   }
 
   return (
-    <FlashList
+    // Not a recycling list, whose reused rows would leave focus order and visual order apart.
+    <FlatList
       ref={listRef}
       data={rows}
       keyExtractor={(row) => row.key}
-      getItemType={(row) => row.type}
+      initialNumToRender={8}
       renderItem={renderRow}
       contentContainerStyle={contentInsets}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
     />

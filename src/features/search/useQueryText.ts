@@ -10,12 +10,14 @@ export function useQueryText({ route, navigation }: ScreenProps<"Search">) {
   const routeQuery = route.params?.query;
   const [text, setText] = useState(routeQuery ?? "");
   const [lastRouteQuery, setLastRouteQuery] = useState(routeQuery);
-  const [publishedText, setPublishedText] = useState(routeQuery);
+  /** What this hook last wrote to the route; its echo must not undo later keystrokes. */
+  const [publishedText, setPublishedText] = useState<string>();
 
   if (routeQuery !== lastRouteQuery) {
     setLastRouteQuery(routeQuery);
     // Opening the tab without a query keeps the last search.
     if (routeQuery !== undefined && routeQuery !== publishedText) setText(routeQuery);
+    setPublishedText(undefined);
   }
 
   useEffect(() => {
