@@ -20,7 +20,7 @@ function combineHashes(left: number, right: number): number {
 
 /** Returns a bottom-k sketch of the three-word shingles of `text`. */
 export function createShingleSketch(text: string): ShingleSketch {
-  const wordHashes = tokenize(text.toLowerCase()).map((token) => hashString(token.text));
+  const wordHashes = tokenize(text).map((token) => hashString(token.text.toLowerCase()));
   const shingles = new Set<number>();
   for (let index = 2; index < wordHashes.length; index++) {
     const pairHash = combineHashes(wordHashes[index - 2]!, wordHashes[index - 1]!);

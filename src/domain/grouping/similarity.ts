@@ -18,6 +18,8 @@ const OPENING_ONLY_FACTOR = 1.12;
  * These factors undo that loss. Distant languages have a thin lexicon or share few spellings.
  */
 const TRANSLATION_FACTORS = { close: 1.2, distant: 1.68 };
+/** Two texts in one language other than English share the lexicon's errors and unknown words. */
+const SAME_LANGUAGE_FACTOR = 0.9;
 const DISTANT_LANGUAGES = new Set(["am", "ar", "hi", "ja", "ru", "yo", "zh"]);
 /** The most by which a raw similarity can exceed the larger of its two cosines. */
 export const MAX_COSINE_FACTOR = OPENING_ONLY_FACTOR * TRANSLATION_FACTORS.distant ** 2;
@@ -38,7 +40,9 @@ export function combineCosines(
     left.hasFullText && right.hasFullText
       ? OPENING_SHARE * openingCosine + (1 - OPENING_SHARE) * bodyCosine
       : openingCosine * OPENING_ONLY_FACTOR;
-  if (left.language === right.language) return cosine;
+  if (left.language === right.language) {
+    return left.language === "en" ? cosine : cosine * SAME_LANGUAGE_FACTOR;
+  }
   return cosine * getTranslationFactor(left.language) * getTranslationFactor(right.language);
 }
 
