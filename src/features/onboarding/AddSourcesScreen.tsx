@@ -42,6 +42,7 @@ function AddSourcesView(props: AddSourcesProps & SourcesAndPapers) {
   const [suggestedRegion] = useState(getSuggestedRegion);
   const [filter, setFilter] = useState<DirectoryFilter>({ region: suggestedRegion });
   const [readyMadePaper, setReadyMadePaper] = useState<ReadyMadePaper | null>(null);
+  const [isGridExpanded, setIsGridExpanded] = useState(section === "readyMade");
   const lookup = useAddressLookup();
   const { mutate: startLookup } = lookup;
 
@@ -70,7 +71,8 @@ function AddSourcesView(props: AddSourcesProps & SourcesAndPapers) {
     <View>
       <ReadyMadeGrid
         region={region}
-        isInitiallyExpanded={section === "readyMade"}
+        isExpanded={isGridExpanded}
+        onExpandedChange={setIsGridExpanded}
         onSelect={setReadyMadePaper}
       />
       <DirectoryFilters filter={filter} onChange={setFilter} />

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
@@ -18,19 +17,20 @@ const MAX_COLUMN_COUNT = 3;
 
 interface ReadyMadeGridProps {
   region: Region;
-  isInitiallyExpanded: boolean;
+  isExpanded: boolean;
+  onExpandedChange: (isExpanded: boolean) => void;
   onSelect: (paper: ReadyMadePaper) => void;
 }
 
 /** Shows the region's papers, fills their last row with others, and expands to show them all. */
-export function ReadyMadeGrid({ region, isInitiallyExpanded, onSelect }: ReadyMadeGridProps) {
+export function ReadyMadeGrid(props: ReadyMadeGridProps) {
+  const { region, isExpanded, onExpandedChange, onSelect } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatMetadata } = useFormatters();
   const { extraReadyMadePapers } = useServices();
   const { contentWidth } = useBreakpoint("text");
   const { fontScale } = useWindowDimensions();
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
 
   const fittingCount = Math.floor((contentWidth + GAP) / (MIN_CARD_WIDTH * fontScale + GAP));
   const columnCount = Math.min(Math.max(fittingCount, 1), MAX_COLUMN_COUNT);
@@ -54,7 +54,7 @@ export function ReadyMadeGrid({ region, isInitiallyExpanded, onSelect }: ReadyMa
             variant="text"
             size="small"
             aria-expanded={isExpanded}
-            onPress={() => setIsExpanded(!isExpanded)}
+            onPress={() => onExpandedChange(!isExpanded)}
             style={styles.toggle}
           />
         }
