@@ -14,6 +14,8 @@ const MAX_DISTANCE_AFTER_HEADLINE = 1000;
 const MAX_ELEMENT_LENGTH = 200;
 const MAX_BYLINE_LENGTH = 100;
 const AUTHOR_PATTERN = /byline|auth?or(?!i)|auteur/i;
+/** Addresses, photo credits and the default accounts of publishing systems. */
+const NON_AUTHOR_PATTERN = /^(?:https?:|www\.|(?:photos?|fotos?|фото)[\s:]|admin(?:istrator)?$)/i;
 /** Dates, handles and job descriptions follow the names after one of these. */
 const NAMES_END_PATTERN =
   /\n|[|•·@]| [-–—/] |\b(?:published|updated|posted|on|am)(?: |$)|(?:^| )\S{0,20}\d/i;
@@ -33,7 +35,7 @@ function isAuthorElement(element: HtmlElement): boolean {
 
 /** Reduces a credit such as "By Ada Obi | 10 March" to its names. Returns null if there are none. */
 export function cleanByline(text: string): string | null {
-  if (/^https?:|^www\./.test(text)) return null;
+  if (NON_AUTHOR_PATTERN.test(text.trim())) return null;
   const [names = ""] = text.trim().replace(BYLINE_PREFIX_PATTERN, "").split(NAMES_END_PATTERN, 1);
   const byline = collapseWhitespace(names).replace(/[ ,;:(–—-]{1,5}$/, "");
   return byline.length > 1 && byline.length <= MAX_BYLINE_LENGTH ? byline : null;

@@ -114,7 +114,7 @@ export const ERROR_TITLE_PATTERN = new RegExp(
 );
 
 export const BYLINE_PREFIX_PATTERN =
-  /^(?:(?:written|posted|words|story|écrit|escrito|publié) )?(?:by|von|par|por|door|av|af|di|oleh|authors?|autor(?:in)?|text|автор|بقلم)[:\s]+/i;
+  /^(?:(?:written|posted|words|story|écrit|escrito|publié) )?(?:by|von|par|por|door|av|af|di|oleh|authors?|autor(?:in)?|text|автор|текст|بقلم)[:\s]+/i;
 
 export const PHOTO_CREDIT_PATTERN =
   /^\(?(?:(?:photo|image|picture)s?(?: credits?| source)?|fotos?|bild(?:quelle)?|crédit photo|imagen|фото) ?[:©]/i;

@@ -27,6 +27,11 @@ function readMetaTags({ elements }: HtmlDocument): Map<string, string> {
   return contentByName;
 }
 
+/** Removes a slogan after the name. Returns null for an address in place of a name. */
+function cleanSiteName(text: string | null): string | null {
+  return text === null || /^https?:/.test(text) ? null : (text.split(/ [-–—|] /, 1)[0] ?? null);
+}
+
 function isSiteName(text: string, siteName: string | null, url: string): boolean {
   const name = text.toLowerCase();
   const host = getDisplayHost(url);
@@ -57,7 +62,7 @@ export function readMetadata(
     meta.get("article:published_time") ??
     meta.get("datepublished") ??
     meta.get("date");
-  const siteName = meta.get("og:site_name") ?? data.publisherName;
+  const siteName = cleanSiteName(meta.get("og:site_name") ?? data.publisherName);
   const title = meta.get("og:title") ?? data.headline ?? collapseWhitespace(document.title);
   const bylines = [[...new Set(data.authorNames)].join(", "), meta.get("author") ?? ""].map(
     cleanByline,

@@ -1,40 +1,42 @@
-import { getImageUrls, getPlainText, getRichTextString, type Block } from "@/domain/content/blocks";
+import { getPlainText, type Block } from "@/domain/content/blocks";
 import { countWords } from "@/domain/content/textMetrics";
 import { convertHtmlToBlocks } from "@/domain/extraction/convertHtmlToBlocks";
 import type { ExtractionResult } from "@/domain/extraction/extractArticle";
 import { isCompleteText } from "@/domain/extraction/isCompleteText";
 import { detectLanguage } from "@/domain/language/detectLanguage";
 import { MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from "@/domain/records/schemas";
+import { getNewsroomName } from "@/domain/sources/title";
 import type { SourceEntry } from "@/domain/sources/types";
 import { truncateText } from "@/domain/text/truncateText";
 
+import { selectLeadImage } from "./leadImage";
+import { createPageSummary, createSummary } from "./summary";
 import type { Item } from "./types";
 
-const MAX_SUMMARY_LENGTH = 400;
+/** Languages that share the Latin script cannot be told apart by fewer words. */
+const MIN_DETECTABLE_WORD_COUNT = 8;
+const LATIN_TEXT_PATTERN = /^[\0-\u024f\u2000-\u206f]*$/;
 
 /** The stored fields of an item that its source or page determines, with its body. */
 export interface ItemContent extends Omit<Item, "storyId" | "isDuplicate" | "readAt"> {
   blocks: Block[];
 }
 
-function getOpeningText(blocks: Block[]): string {
-  const paragraphs = blocks
-    .slice(0, 8)
-    .flatMap((block) => (block.type === "paragraph" ? [getRichTextString(block.content)] : []));
-  return truncateText(paragraphs.join(" ").replace(/\s+/g, " "), MAX_SUMMARY_LENGTH);
-}
-
 function measureText(blocks: Block[], title: string, declaredLanguage: string | null) {
   const text = getPlainText(blocks);
-  return {
-    wordCount: countWords(text),
-    language: detectLanguage(`${title}\n${text}`, declaredLanguage),
-  };
+  const wordCount = countWords(text);
+  const sample = text.startsWith(title) ? text : `${title}\n${text}`;
+  const isAmbiguous =
+    wordCount < MIN_DETECTABLE_WORD_COUNT &&
+    countWords(sample) < MIN_DETECTABLE_WORD_COUNT &&
+    LATIN_TEXT_PATTERN.test(sample);
+  return { wordCount, language: detectLanguage(isAmbiguous ? "" : sample, declaredLanguage) };
 }
 
-function convertEntryContent({ content, url }: SourceEntry) {
+function convertEntryContent({ content, title, url }: SourceEntry) {
   if (content.type === "blocks") {
-    return { blocks: content.blocks, summary: getOpeningText(content.blocks), isComplete: true };
+    const { blocks } = content;
+    return { blocks, summary: createSummary(blocks, title), isComplete: true };
   }
   const summaryBlocks = convertHtmlToBlocks(content.summaryHtml, content.baseUrl);
   const blocks =
@@ -43,9 +45,14 @@ function convertEntryContent({ content, url }: SourceEntry) {
       : convertHtmlToBlocks(content.bodyHtml, content.baseUrl);
   return {
     blocks,
-    summary: getOpeningText(summaryBlocks) || getOpeningText(blocks),
+    summary: createSummary(summaryBlocks, title) || createSummary(blocks, title),
     isComplete: url === null || isCompleteText(blocks),
   };
+}
+
+function selectImage({ kind, imageUrl }: SourceEntry, blocks: Block[]): string | null {
+  // A video platform's thumbnail is right even when it is named "default".
+  return kind === "video" ? imageUrl : selectLeadImage([imageUrl], blocks);
 }
 
 export function createItemContent(
@@ -62,12 +69,15 @@ export function createItemContent(
     url: entry.url,
     title: truncateText(entry.title, MAX_TITLE_LENGTH),
     author: entry.author,
-    sourceName: truncateText(sourceName, MAX_NAME_LENGTH),
+    sourceName: truncateText(
+      entry.kind === "article" ? getNewsroomName(sourceName, entry.newsroomKey) : sourceName,
+      MAX_NAME_LENGTH,
+    ),
     newsroomKey: entry.newsroomKey,
     publishedAt: Math.min(entry.publishedAt ?? now, now),
     firstSeenAt: now,
     summary,
-    imageUrl: hidesImage ? null : (entry.imageUrl ?? getImageUrls(blocks)[0] ?? null),
+    imageUrl: hidesImage ? null : selectImage(entry, blocks),
     contentWarning: entry.contentWarning,
     extractionState: isComplete ? "ok" : "pending",
     blocks,
@@ -89,11 +99,9 @@ export function applyExtraction(item: Item, page: ExtractionResult): ItemContent
       item.firstSeenAt,
     ),
     author: item.author ?? page.byline,
-    summary:
-      item.summary ||
-      truncateText(page.description ?? getOpeningText(page.blocks), MAX_SUMMARY_LENGTH),
+    summary: item.summary || createPageSummary(page, title),
     // Feeds often carry only a thumbnail of the page's lead image.
-    imageUrl: page.leadImageUrl ?? item.imageUrl,
+    imageUrl: selectLeadImage([page.leadImageUrl, item.imageUrl], page.blocks),
     extractionState: "ok",
     blocks: page.blocks,
     ...measureText(page.blocks, title, item.language),

@@ -1,5 +1,11 @@
 import { getHostname } from "tldts";
 
+import { foldText } from "@/domain/text/foldText";
+
+const MAX_PILL_LENGTH = 20;
+const TITLE_SEPARATOR_PATTERN = / [-–—|>»·/] |:{1,2} /;
+const MIN_NAME_LENGTH = 3;
+
 /** Returns the host of `url` as a name to show, such as "example.org". */
 export function getSiteName(url: string): string {
   return getHostname(url)?.replace(/^www\./, "") ?? url;
@@ -7,4 +13,18 @@ export function getSiteName(url: string): string {
 
 export function getSourceTitle(source: { title: string; url: string }): string {
   return source.title || getSiteName(source.url);
+}
+
+/** Reduces a long feed title such as "World news | The Guardian" to the part that names the site. */
+export function getNewsroomName(sourceTitle: string, newsroomKey: string): string {
+  if (sourceTitle.length <= MAX_PILL_LENGTH) return sourceTitle;
+  const label = foldText(newsroomKey.split(".", 1)[0] ?? "").replaceAll(" ", "");
+  const isSiteName = (part: string) => {
+    const name = foldText(part).replaceAll(" ", "");
+    return (
+      Math.min(name.length, label.length) >= MIN_NAME_LENGTH &&
+      (label.startsWith(name) || name.includes(label))
+    );
+  };
+  return sourceTitle.split(TITLE_SEPARATOR_PATTERN).find(isSiteName)?.trim() ?? sourceTitle;
 }
