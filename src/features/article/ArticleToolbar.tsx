@@ -111,6 +111,7 @@ const useStyles = createStyles(({ radius }) => ({
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,
     justifyContent: "center",
+    paddingBottom: 2,
     borderRadius: radius.full,
   },
 }));

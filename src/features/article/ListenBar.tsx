@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import SkipBack from "lucide-react-native/icons/skip-back";
@@ -59,6 +60,12 @@ function RateMenu({ rate, onChange }: { rate: number; onChange: (rate: number) =
   );
 }
 
+/** A phone that locks its screen suspends the app, and speech with it. */
+function ScreenWakeLock() {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
 /** Speaks the article for as long as it is mounted. */
 export function ListenBar(props: ListenBarProps) {
   const { t, i18n } = useTranslation();
@@ -96,6 +103,7 @@ export function ListenBar(props: ListenBarProps) {
 
   return (
     <>
+      {isPlaying && <ScreenWakeLock />}
       {hasError && <Banner variant="error" message={t(`article.listen.${status}`)} />}
       <View role="toolbar" aria-label={t("article.listen.label")} style={styles.bar}>
         <View style={styles.side}>

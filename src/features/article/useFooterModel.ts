@@ -15,12 +15,12 @@ export function useFooterModel(
   isTextShown: boolean,
 ): FooterModel {
   const { t } = useTranslation();
-  const { formatMetadata, formatNumber, formatShortDate } = useFormatters();
+  const { formatNumber, formatShortDate } = useFormatters();
   const getLengthLabel = useLengthLabel();
 
   function describeNext({ next, index, storyCount }: EditionPosition): FooterModel["next"] {
     if (!next) {
-      return { kicker: t("article.next.last"), title: t("article.next.finish"), metadata: "" };
+      return { kicker: t("article.next.last"), title: t("article.next.finish"), metadata: [] };
     }
     return {
       kicker: t("article.next.story", {
@@ -28,7 +28,7 @@ export function useFooterModel(
         total: formatNumber(storyCount),
       }),
       title: next.title,
-      metadata: formatMetadata([next.sourceName, getLengthLabel(next)]),
+      metadata: [next.sourceName, getLengthLabel(next)],
     };
   }
 
@@ -45,12 +45,12 @@ export function useFooterModel(
     additions: (context?.additions ?? []).map(({ itemId, text, sourceName }) => ({
       itemId,
       text,
-      attribution: sourceName,
+      attribution: [sourceName],
     })),
     earlierArticles: (context?.earlierArticles ?? []).map((earlier) => ({
       itemId: earlier.id,
       text: earlier.title,
-      attribution: formatMetadata([earlier.sourceName, formatShortDate(earlier.publishedAt)]),
+      attribution: [earlier.sourceName, formatShortDate(earlier.publishedAt)],
     })),
     next,
   };

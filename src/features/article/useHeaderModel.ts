@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { getNewsroomColor } from "@/components";
+import { getNewsroomColor, getNewsroomInitial } from "@/components";
 import { useLanguageCode, useLengthLabel } from "@/features/stories/storyText";
 import { useFormatters } from "@/i18n/useFormatters";
 import { useBreakpoint } from "@/theme";
@@ -10,13 +10,9 @@ import type { HeaderModel } from "./document/types";
 
 const PILL_WIDTH = 150;
 const MIN_PILL_COUNT = 2;
+const MAX_FULL_SIZE_TITLE_LENGTH = 100;
 /** A shorter text is read as quickly as its summary. */
 const MIN_SUMMARIZED_WORD_COUNT = 120;
-
-function getNewsroomInitial(name: string): string {
-  const letter = name.replace(/^(?:(?:the|les?|la)\s+|l['’])/i, "").match(/[\p{L}\p{N}]/u);
-  return letter?.[0].toUpperCase() ?? "";
-}
 
 export function useHeaderModel(
   { item, versions }: Article,
@@ -24,7 +20,7 @@ export function useHeaderModel(
   isConcealed: boolean,
 ): HeaderModel {
   const { t } = useTranslation();
-  const { formatMetadata, formatShortDate } = useFormatters();
+  const { formatShortDate } = useFormatters();
   const getLanguageCode = useLanguageCode();
   const getLengthLabel = useLengthLabel();
   const { contentWidth } = useBreakpoint("text");
@@ -36,11 +32,12 @@ export function useHeaderModel(
   return {
     sourceName: item.sourceName,
     title: item.title,
-    metadata: formatMetadata([
+    isTitleCompact: item.kind === "post" || item.title.length > MAX_FULL_SIZE_TITLE_LENGTH,
+    metadata: [
       item.author !== item.sourceName && item.author,
       formatShortDate(item.publishedAt),
       isComplete && getLengthLabel(item),
-    ]),
+    ],
     pills: versions.slice(0, versions.length > 1 ? pillCount : 0).map((version) => ({
       itemId: version.id,
       name: version.sourceName,

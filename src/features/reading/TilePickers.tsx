@@ -6,13 +6,14 @@ import Newspaper from "lucide-react-native/icons/newspaper";
 import Sun from "lucide-react-native/icons/sun";
 import SunMoon from "lucide-react-native/icons/sun-moon";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Icon, type IconComponent, Text, Touchable } from "@/components";
 import { createStyles } from "@/theme";
 
 import { useReadingSettings } from "./useReadingSettings";
 
+const MIN_TILE_WIDTH = 80;
 const THEME_ICONS = { light: Sun, dark: Moon, system: SunMoon };
 const LAYOUT_ICONS = { paper: Newspaper, magazine: GalleryVertical, grid: LayoutGrid, list: List };
 
@@ -26,6 +27,7 @@ interface TileGroupProps<Value extends string> {
 
 function TileGroup<Value extends string>(props: TileGroupProps<Value>) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <View role="radiogroup" aria-label={props.label} style={styles.group}>
       {(Object.keys(props.icons) as Value[]).map((value) => {
@@ -37,7 +39,11 @@ function TileGroup<Value extends string>(props: TileGroupProps<Value>) {
             role="radio"
             aria-checked={isSelected}
             onPress={() => props.onChange(value)}
-            style={[styles.tile, isSelected && styles.selectedTile]}
+            style={[
+              styles.tile,
+              { flexBasis: MIN_TILE_WIDTH * fontScale },
+              isSelected && styles.selectedTile,
+            ]}
           >
             <Icon icon={props.icons[value]} size={20} tone={tone} />
             <Text variant="kicker" tone={tone} isCentered>
@@ -82,7 +88,6 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
   group: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, paddingVertical: spacing.sm },
   tile: {
     flexGrow: 1,
-    minWidth: "20%",
     alignItems: "center",
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,

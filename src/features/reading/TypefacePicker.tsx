@@ -74,7 +74,11 @@ export function TypefacePicker({ rowCount }: { rowCount: number }) {
         style={[styles.tile, isSelected && styles.selectedTile]}
       >
         {isSeen ? <TypefaceSample typeface={typeface} /> : <TypefaceName name={name} />}
-        {isLocked && <Icon icon={Lock} size={12} tone="secondary" />}
+        {isLocked && (
+          <View style={styles.lock}>
+            <Icon icon={Lock} size={11} tone="secondary" />
+          </View>
+        )}
       </Touchable>
     );
   }
@@ -116,12 +120,12 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    gap: 6,
     paddingHorizontal: spacing.xs,
     borderRadius: radius.tile,
     borderWidth: 1,
     borderColor: colors.rule,
   },
   selectedTile: { borderWidth: 2, borderColor: colors.accent, paddingHorizontal: spacing.xs - 1 },
+  lock: { position: "absolute", top: spacing.xs, end: 5 },
   name: { flexShrink: 1, fontSize: 14, lineHeight: 18 },
 }));

@@ -49,6 +49,8 @@ export function createNarrator(passages: Passage[], language: string, startIndex
     speak(passage.text.slice(startCharacterIndex), {
       ...voiceOptions,
       rate,
+      // With a session of its own, iOS speaks also while the ringer is silenced.
+      useApplicationAudioSession: false,
       onBoundary: ({ charIndex }: { charIndex: number }) => {
         if (isCurrent()) characterIndex = startCharacterIndex + charIndex;
       },

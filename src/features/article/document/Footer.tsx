@@ -1,5 +1,6 @@
 import { useDocument } from "./DocumentContext";
 import { Glyph } from "./Glyph";
+import { Metadata } from "./Metadata";
 import { getTextDirection } from "./textDirection";
 import type { LabeledAction, RelatedItem } from "./types";
 
@@ -37,7 +38,7 @@ function RelatedSection({ title, items, isVersion }: RelatedSectionProps) {
           >
             {text}
           </span>{" "}
-          <span className="metadata">{attribution}</span>
+          <Metadata parts={attribution} />
         </button>
       ))}
     </section>
@@ -64,7 +65,7 @@ export function Footer() {
             <span className="headline" dir={getTextDirection(next.title)}>
               {next.title}
             </span>{" "}
-            <span className="metadata">{next.metadata}</span>
+            <Metadata parts={next.metadata} />
           </span>
           <Glyph name="arrow" />
         </button>

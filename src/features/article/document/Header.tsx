@@ -1,20 +1,23 @@
 import { useDocument } from "./DocumentContext";
 import { Glyph } from "./Glyph";
+import { Metadata } from "./Metadata";
 import { getTextDirection } from "./textDirection";
 
 export function Header({ direction }: { direction?: "ltr" | "rtl" }) {
-  const { header, labels, language, appearance, onEvent } = useDocument();
+  const { header, labels, language, onEvent } = useDocument();
   const { pills, morePill, summary } = header;
   return (
     <header>
       <div dir={direction}>
         <p className="kicker">{header.sourceName}</p>
-        <h1 dir={getTextDirection(header.title)} lang={language ?? ""}>
+        <h1
+          className={header.isTitleCompact ? "compact" : undefined}
+          dir={getTextDirection(header.title)}
+          lang={language ?? ""}
+        >
           {header.title}
         </h1>
-        <p className="metadata">
-          <span dir={appearance.direction}>{header.metadata}</span>
-        </p>
+        <Metadata parts={header.metadata} />
         {pills.length > 0 && (
           <div className="pills">
             {pills.map(({ itemId, name, initial, color, languageCode }, index) => (

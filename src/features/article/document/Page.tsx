@@ -19,7 +19,7 @@ export function Page(props: DocumentProps) {
   const { appearance, labels, header, blocks, notice, isLoading, onEvent } = props;
   const text = `${header.title}\n${getPlainText(blocks)}`;
   const direction = getTextDirection(text.slice(0, DIRECTION_SAMPLE_LENGTH));
-  const fontVariables = useReadingFonts(appearance, text);
+  const fontVariables = useReadingFonts(appearance, text + (props.footer.next?.title ?? ""));
   const { scrollerRef, bodyRef, progressRef } = useReadingScroll(props);
   const hidesImages =
     !props.allowsRemoteImages && getImageUrls(blocks).some((url) => !url.startsWith("data:"));

@@ -89,6 +89,8 @@ export function TextRun({ as: Element, run, className }: TextRunProps) {
       data-offset={offset}
       aria-current={isSpoken || undefined}
       className={className}
+      // Code scrolls sideways, which the keyboard must be able to do too.
+      tabIndex={Element === "pre" ? 0 : undefined}
       dir={Element === "pre" ? "ltr" : hasOwnDirection ? getTextDirection(text) : undefined}
     >
       {splitRun(content, offset, highlights).map(({ range, spans, endOffset }, index) =>

@@ -120,7 +120,8 @@
   padding: 12px 14px;
   border: 1px solid var(--outline);
   border-radius: 10px;
-  white-space: pre-wrap;
+  overflow-x: auto;
+  white-space: pre;
   tab-size: 2;
 }
 

@@ -119,6 +119,11 @@
   text-wrap: pretty;
 }
 
+.article-page h1.compact {
+  --title-size: calc(11px + var(--text-size) * 2 / 3);
+  font-family: var(--font-bold);
+}
+
 .article-page h1:lang(ar) {
   line-height: 1.5;
 }
@@ -305,6 +310,7 @@
   color: var(--secondary-ink);
   font: var(--regular-weight) 1em / 1.47 var(--font-regular);
   overflow-wrap: anywhere;
+  text-wrap: balance;
 }
 
 .article-page .notice .actions button:first-child {

@@ -47,10 +47,15 @@ export interface VersionPill {
   languageCode: string | null;
 }
 
+/** Empty parts are left out. */
+export type MetadataParts = (string | null | false)[];
+
 export interface HeaderModel {
   sourceName: string;
   title: string;
-  metadata: string;
+  /** Set for a long title, and for a post, whose title is only its opening words. */
+  isTitleCompact: boolean;
+  metadata: MetadataParts;
   /** Starts with the version on show; empty for a story with one version. */
   pills: VersionPill[];
   morePill: { text: string; label: string } | null;
@@ -67,14 +72,14 @@ export interface Notice {
 export interface RelatedItem {
   itemId: string;
   text: string;
-  attribution: string;
+  attribution: MetadataParts;
 }
 
 export interface FooterModel {
   actions: LabeledAction[];
   additions: RelatedItem[];
   earlierArticles: RelatedItem[];
-  next: { kicker: string; title: string; metadata: string } | null;
+  next: { kicker: string; title: string; metadata: MetadataParts } | null;
 }
 
 export interface HighlightMark extends TextRange {

@@ -5,8 +5,6 @@ import { findRun } from "./textOffsets";
 import type { DocumentProps } from "./types";
 
 const REPORT_DELAY_MS = 200;
-/** Where a restored passage appears. Being above the second line, it is saved again unchanged. */
-const RESTORED_PASSAGE_TOP = 0;
 const HIGHLIGHT_VIEWPORT_SHARE = 0.3;
 const SCROLL_KEYS = ["ArrowUp", "ArrowDown", "PageUp", "PageDown", "Home", "End"];
 const KEY_CONSUMERS = "input, textarea, select, [role=dialog], [role=menu]";
@@ -48,7 +46,8 @@ export function useReadingScroll({
     const updateProgress = () => {
       const bodyBottom = body.offsetTop + body.offsetHeight;
       const distance = bodyBottom - scroller.clientHeight;
-      progress.value = distance > 0 ? scroller.scrollTop / distance : 1;
+      const hasText = body.offsetHeight > 0;
+      progress.value = distance > 0 ? scroller.scrollTop / distance : Number(hasText);
     };
     const handleScroll = () => {
       if (isHidden) return;
@@ -91,7 +90,7 @@ export function useReadingScroll({
     if (startOffset === 0 || hasRestoredRef.current) return;
     hasRestoredRef.current = true;
     const highlightTop = (scrollerRef.current?.clientHeight ?? 0) * HIGHLIGHT_VIEWPORT_SHARE;
-    const viewportTop = startsAtHighlight ? highlightTop : RESTORED_PASSAGE_TOP;
+    const viewportTop = startsAtHighlight ? highlightTop : 0;
     anchorRef.current?.scrollToOffset(startOffset, viewportTop);
   }, [startOffset, startsAtHighlight]);
 
