@@ -3,6 +3,7 @@ import { CREATE_GROUPING_TABLES } from "./002GroupingTables";
 import { CREATE_MAIL_TABLES } from "./003MailTables";
 import { CREATE_SITE_SESSION_TABLES } from "./004SiteSessionTables";
 import { CREATE_LIBRARY_TABLES } from "./005LibraryTables";
+import { CREATE_PAGE_RETRY_TABLES } from "./006PageRetryTables";
 
 /** The index plus one is the schema version. Append only: a released migration never changes. */
 export const MIGRATIONS = [
@@ -11,4 +12,5 @@ export const MIGRATIONS = [
   CREATE_MAIL_TABLES,
   CREATE_SITE_SESSION_TABLES,
   CREATE_LIBRARY_TABLES,
+  CREATE_PAGE_RETRY_TABLES,
 ];

@@ -61,6 +61,18 @@ export function getPendingItems(database: Database, limit: number): Promise<Item
   );
 }
 
+/** Returns failed items whose page is due for another attempt, the most recent first. */
+export function getRetryableItems(database: Database, limit: number): Promise<Item[]> {
+  return selectItems(
+    database,
+    `WHERE id IN (SELECT item_id FROM page_retries WHERE retry_at <= ?)
+       AND extraction_state = 'failed'
+     ORDER BY published_at DESC
+     LIMIT ?`,
+    [Date.now(), limit],
+  );
+}
+
 export async function countPendingItems(database: Database): Promise<number> {
   const [row] = await database.select<{ itemCount: number }>(
     "SELECT count(*) AS itemCount FROM items WHERE extraction_state = 'pending'",
@@ -76,46 +88,78 @@ export async function getItemBlocks(database: Database, itemId: string): Promise
   return row ? (JSON.parse(row.blocks) as Block[]) : [];
 }
 
-/** Inserts the item or replaces its content, together with its body and its search index row. */
-export function saveItem(database: Database, item: ItemContent): Promise<void> {
+function createPlaceholders(rows: SqlValue[][]): string {
+  return rows.map((row) => `(${row.map(() => "?").join()})`).join();
+}
+
+/** Inserts the items or replaces their content, together with their bodies and search index rows. */
+function saveItems(database: Database, items: ItemContent[]): Promise<void> {
+  const itemRows = items.map((item) => [
+    item.id,
+    item.id,
+    item.kind,
+    item.url,
+    item.title,
+    item.author,
+    item.sourceName,
+    item.newsroomKey,
+    item.publishedAt,
+    item.firstSeenAt,
+    item.language,
+    item.summary,
+    item.imageUrl,
+    item.contentWarning,
+    item.extractionState,
+    item.wordCount,
+  ]);
+  const bodyRows = items.map(({ id, blocks }) => [id, JSON.stringify(blocks)]);
+  const searchRows = items.map(({ id, title, blocks }) => [
+    id,
+    foldText(title),
+    foldText(getPlainText(blocks)),
+  ]);
   return database.transaction(async (transaction) => {
     await transaction.run(
       `INSERT INTO items (id, story_id, kind, url, title, author, source_name, newsroom_key,
          published_at, first_seen_at, language, summary, image_url, content_warning,
          extraction_state, word_count)
-       VALUES (?1, ?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9, ?10, ?11, ?12, ?13, ?14, ?15)
+       VALUES ${createPlaceholders(itemRows)}
        ON CONFLICT (id) DO UPDATE SET
-         kind = ?2, title = ?4, author = ?5, source_name = ?6, published_at = ?8, language = ?10,
-         summary = ?11, image_url = ?12, content_warning = ?13, extraction_state = ?14,
-         word_count = ?15, needs_grouping = 1`,
-      [
-        item.id,
-        item.kind,
-        item.url,
-        item.title,
-        item.author,
-        item.sourceName,
-        item.newsroomKey,
-        item.publishedAt,
-        item.firstSeenAt,
-        item.language,
-        item.summary,
-        item.imageUrl,
-        item.contentWarning,
-        item.extractionState,
-        item.wordCount,
-      ],
+         kind = excluded.kind, title = excluded.title, author = excluded.author,
+         source_name = excluded.source_name, published_at = excluded.published_at,
+         language = excluded.language, summary = excluded.summary, image_url = excluded.image_url,
+         content_warning = excluded.content_warning, extraction_state = excluded.extraction_state,
+         word_count = excluded.word_count, needs_grouping = 1`,
+      itemRows.flat(),
     );
-    await transaction.run("REPLACE INTO item_bodies (item_id, blocks) VALUES (?, ?)", [
-      item.id,
-      JSON.stringify(item.blocks),
-    ]);
+    await transaction.run(
+      `REPLACE INTO item_bodies (item_id, blocks) VALUES ${createPlaceholders(bodyRows)}`,
+      bodyRows.flat(),
+    );
     await transaction.run(
       `REPLACE INTO item_search (rowid, title, body)
-       VALUES ((SELECT sequence FROM items WHERE id = ?), ?, ?)`,
-      [item.id, foldText(item.title), foldText(getPlainText(item.blocks))],
+       SELECT sequence, column2, column3
+       FROM (VALUES ${createPlaceholders(searchRows)}) CROSS JOIN items ON id = column1`,
+      searchRows.flat(),
     );
     transaction.notifyChange("items");
+  });
+}
+
+export function saveItem(database: Database, item: ItemContent): Promise<void> {
+  return saveItems(database, [item]);
+}
+
+/** Inserts those of `items` that are not stored yet. A stored item keeps its extracted text. */
+export function insertItems(database: Database, items: ItemContent[]): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const storedItems = await getItems(
+      transaction,
+      items.map(({ id }) => id),
+    );
+    const storedIds = new Set(storedItems.map(({ id }) => id));
+    const newItems = items.filter(({ id }) => !storedIds.has(id));
+    if (newItems.length > 0) await saveItems(transaction, newItems);
   });
 }
 

@@ -3,6 +3,9 @@ import type { Validators } from "@/domain/fetching";
 import type { FetchState } from "@/domain/sources/schedule";
 import type { SourceErrorCode } from "@/domain/sources/types";
 
+/** Keeps a response that arrives after its source was deleted from recreating the source's state. */
+const FOLLOWED_SOURCE_SQL = "records.kind = 'source' AND records.data IS NOT NULL";
+
 /** Returns the fetch state by source id. A source that was never fetched has none. */
 export async function getFetchStates(database: Database): Promise<Map<string, FetchState>> {
   const rows = await database.select<
@@ -39,16 +42,16 @@ export interface FetchSuccess {
   content?: { seenItemIds: string[]; permanentUrl: string | null };
 }
 
-export async function saveFetchSuccess(
+export async function saveFetchSuccesses(
   database: Database,
-  sourceId: string,
-  { validators, content }: FetchSuccess,
+  successesBySourceId: Record<string, FetchSuccess>,
 ): Promise<void> {
-  const now = Date.now();
   await database.run(
     `INSERT INTO source_states
        (source_id, validators, last_fetched_at, validated_at, seen_item_ids, redirect_url)
-     VALUES (?, ?, ?, ?, ?, ?)
+     SELECT key, value -> 'validators', ?1, iif(value -> 'content' IS NULL, NULL, ?1),
+            value -> '$.content.seenItemIds', value ->> '$.content.permanentUrl'
+     FROM json_each(?2) CROSS JOIN records ON records.id = key WHERE ${FOLLOWED_SOURCE_SQL}
      ON CONFLICT (source_id) DO UPDATE SET
        validators = excluded.validators,
        last_fetched_at = excluded.last_fetched_at,
@@ -56,16 +59,17 @@ export async function saveFetchSuccess(
        seen_item_ids = coalesce(excluded.seen_item_ids, seen_item_ids),
        redirect_url = coalesce(excluded.redirect_url, redirect_url),
        last_error = NULL, failure_count = 0, retry_at = NULL`,
-    [
-      sourceId,
-      JSON.stringify(validators),
-      now,
-      content ? now : null,
-      content ? JSON.stringify(content.seenItemIds) : null,
-      content?.permanentUrl ?? null,
-    ],
+    [Date.now(), JSON.stringify(successesBySourceId)],
   );
   database.notifyChange("sourceStates");
+}
+
+export function saveFetchSuccess(
+  database: Database,
+  sourceId: string,
+  success: FetchSuccess,
+): Promise<void> {
+  return saveFetchSuccesses(database, { [sourceId]: success });
 }
 
 export async function saveFetchFailure(
@@ -75,7 +79,8 @@ export async function saveFetchFailure(
   retryAt: number,
 ): Promise<void> {
   await database.run(
-    `INSERT INTO source_states (source_id, last_error, retry_at, failure_count) VALUES (?, ?, ?, 1)
+    `INSERT INTO source_states (source_id, last_error, retry_at, failure_count)
+     SELECT id, ?2, ?3, 1 FROM records WHERE id = ?1 AND ${FOLLOWED_SOURCE_SQL}
      ON CONFLICT (source_id) DO UPDATE SET
        last_error = excluded.last_error, retry_at = excluded.retry_at,
        failure_count = failure_count + 1`,

@@ -115,6 +115,11 @@ describe("unopened stories", () => {
     expect(getLeadIds(buildFrom([skipped, later], { remoteProgress }))).toEqual([later.id]);
   });
 
+  test("are not hidden by a device whose clock is days fast", () => {
+    const remoteProgress = { builtAt: now + 3 * DAY, finishedAt: now + 3 * DAY };
+    expect(buildFrom([createReport(1)], { remoteProgress }).stories).toHaveLength(1);
+  });
+
   test("never expire when they are newsletters", () => {
     const newsletter = createReport(500, { kind: "newsletter" });
     const appearance = { builtAt: now - DAY, finishedAt: now - DAY + HOUR };

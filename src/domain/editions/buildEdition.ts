@@ -53,6 +53,7 @@ function isEligible(item: Item, { isNew }: Candidate, input: EditionInput): bool
   // Another device has no record of arrival times here, so the publication time stands in.
   const isSkippedRemotely =
     remoteProgress !== null &&
+    remoteProgress.builtAt <= now &&
     item.publishedAt <= remoteProgress.builtAt &&
     !isSameDay(remoteProgress.builtAt, now);
   if (isSkippedRemotely) return false;

@@ -1,4 +1,5 @@
 import { format } from "date-fns/format";
+import { isSameDay } from "date-fns/isSameDay";
 
 import { createStableId } from "@/domain/hashing";
 import type { Paper } from "@/domain/papers/paper";
@@ -22,7 +23,9 @@ export function getConfigurationKey({ sourceIds, topicKeywords }: Paper): string
 export function isEditionExpired(edition: Edition, now: number): boolean {
   return (
     edition.storyCount === 0 ||
-    edition.date !== getEditionDate(now) ||
+    // After a change of time zone, the stored date and the local day of builtAt can differ.
+    edition.date < getEditionDate(now) ||
+    !isSameDay(edition.builtAt, now) ||
     (edition.finishedAt !== null && now - edition.finishedAt > FINISHED_EDITION_LIFETIME)
   );
 }

@@ -1,4 +1,5 @@
 import { getPlainText, type Block } from "@/domain/content/blocks";
+import { runSteps, type Steps } from "@/domain/steps";
 import { resolveUrl } from "@/domain/urls";
 
 import { buildBlocks } from "./buildBlocks";
@@ -9,7 +10,7 @@ import { findHeadline } from "./findHeadline";
 import { findLead } from "./findLead";
 import { findMainContent } from "./findMainContent";
 import { getText, type HtmlDocument, type HtmlElement } from "./htmlTree";
-import { measureText, parseHtml } from "./parseHtml";
+import { measureText, parseHtmlInSteps } from "./parseHtml";
 import { ERROR_TITLE_PATTERN } from "./phrases";
 import { readMetadata, type PageMetadata } from "./readMetadata";
 import { readStructuredData } from "./readStructuredData";
@@ -54,8 +55,8 @@ function addVisibleMetadata(
 }
 
 /** Extracts the article from a page, whether or not the server has stripped it. */
-export function extractArticle(html: string, url: string): ExtractionResult {
-  const document = parseHtml(html);
+export function* extractArticleInSteps(html: string, url: string): Steps<ExtractionResult> {
+  const document = yield* parseHtmlInSteps(html);
   if (!document) return { ...NO_METADATA, state: "failed", blocks: [] };
   const baseUrl = getBaseUrl(document, url);
   const data = readStructuredData(document.jsonLdTexts);
@@ -65,21 +66,25 @@ export function extractArticle(html: string, url: string): ExtractionResult {
     ? addVisibleMetadata(declaredMetadata, document, headline)
     : declaredMetadata;
 
+  yield;
   const { containers, isBoilerplate } = findMainContent(document, headline);
   const [firstContainer = document.root] = containers;
   const lead = headline ? findLead(document, headline, firstContainer, metadata.description) : [];
   if (headline) headline.isRemoved = true;
+  yield;
   for (const element of [...lead, ...containers]) removePageClutter(element);
   for (const container of containers) {
     removePromotions(container, baseUrl);
     removeWidgetLabels(container);
   }
+  yield;
   const blocks = cleanArticleBlocks(
     buildBlocks([...lead, ...containers], { baseUrl }),
     metadata.title,
     baseUrl,
   );
 
+  yield;
   const text = getPlainText(blocks);
   // With a date or a byline, and outside any banner, such text is a story about consent.
   const isAttributed = metadata.publishedAt !== null || metadata.byline !== null;
@@ -92,4 +97,8 @@ export function extractArticle(html: string, url: string): ExtractionResult {
     return { ...metadata, state: "failed", blocks: [] };
   }
   return { ...metadata, state: "ok", blocks };
+}
+
+export function extractArticle(html: string, url: string): ExtractionResult {
+  return runSteps(extractArticleInSteps(html, url));
 }

@@ -1,5 +1,7 @@
 import { Parser, type Handler } from "htmlparser2";
 
+import { runSteps, writeInSteps, type Steps } from "@/domain/steps";
+
 import type { HtmlDocument, HtmlElement } from "./htmlTree";
 
 export const MAX_MARKUP_DEPTH = 1000;
@@ -159,13 +161,17 @@ class TreeBuilder implements Partial<Handler> {
 }
 
 /** Returns null, without reading further, when elements nest deeper than `MAX_MARKUP_DEPTH`. */
-export function parseHtml(html: string): HtmlDocument | null {
+export function* parseHtmlInSteps(html: string): Steps<HtmlDocument | null> {
   const builder = new TreeBuilder();
   try {
-    new Parser(builder).end(html);
+    yield* writeInSteps(new Parser(builder), html);
   } catch (error) {
     if (error instanceof DepthLimitError) return null;
     throw error;
   }
   return builder.document;
+}
+
+export function parseHtml(html: string): HtmlDocument | null {
+  return runSteps(parseHtmlInSteps(html));
 }

@@ -1,10 +1,13 @@
 import { createRss } from "@test/feedFixtures";
 
+import { runSteps } from "@/domain/steps";
+
 import { createEntries } from "./createEntries";
 import { parseFeed } from "./parseFeed";
 
 function readEntries(items, feedUrl = "https://news.example.org/home.xml") {
-  return createEntries(parseFeed(createRss(items), feedUrl), { sourceId: feedUrl, feedUrl });
+  const feed = parseFeed(createRss(items), feedUrl);
+  return runSteps(createEntries(feed, { sourceId: feedUrl, feedUrl }));
 }
 
 const readIds = (items) => readEntries(items).map((entry) => entry.id);
@@ -63,4 +66,18 @@ test("a feed proxy's link counts for the publisher's newsroom", () => {
 
 test("an item without a link, text or image is dropped", () => {
   expect(readEntries(["<title></title><link></link>"])).toEqual([]);
+});
+
+test("an image that most entries share is not their lead image", () => {
+  const entries = readEntries(
+    ["cover", "cover", "cover", "guest"].map(
+      (name, index) => `<link>/${index}</link><itunes:image href="/${name}.jpg"/>`,
+    ),
+  );
+  expect(entries.map((entry) => entry.imageUrl)).toEqual([
+    null,
+    null,
+    null,
+    "https://news.example.org/guest.jpg",
+  ]);
 });

@@ -1,5 +1,6 @@
 import { createStableId } from "@/domain/hashing";
 import type { SourceEntry } from "@/domain/sources/types";
+import { mapInSteps, type Steps } from "@/domain/steps";
 import { cleanUrl, createItemId, getDisplayHost, getNewsroomKey, getUrlKey } from "@/domain/urls";
 
 import type { Feed, FeedItem } from "./types";
@@ -7,15 +8,21 @@ import type { Feed, FeedItem } from "./types";
 /** Hosts that serve or redirect other publishers' feeds and links. */
 const FEED_PROXY_PATTERN = /^feedproxy\.google\.com$|(?:^|\.)(?:feedburner|feedblitz)\.com$/;
 
+const MIN_SHARED_IMAGE_COUNT = 3;
+
 export interface FeedLocation {
   sourceId: string;
   feedUrl: string;
 }
 
 /** Converts feed items to entries with ids that are equal on every device and every fetch. */
-export function createEntries(feed: Feed, { sourceId, feedUrl }: FeedLocation): SourceEntry[] {
+export function* createEntries(
+  feed: Feed,
+  { sourceId, feedUrl }: FeedLocation,
+): Steps<SourceEntry[]> {
   const homeUrl = feed.siteUrl ?? feedUrl;
   const sharedKeys = findSharedLinkKeys(feed, feedUrl);
+  const sharedImageUrl = findSharedImage(feed);
   const usedIds = new Set<string>();
 
   function createId(item: FeedItem): string {
@@ -31,7 +38,7 @@ export function createEntries(feed: Feed, { sourceId, feedUrl }: FeedLocation): 
     return createStableId("content", scope, item.title, text);
   }
 
-  return feed.items.filter(hasContent).map((item) => {
+  return yield* mapInSteps(feed.items.filter(hasContent), (item): SourceEntry => {
     const id = createId(item);
     usedIds.add(id);
     const isPublisherLink = item.url !== null && !FEED_PROXY_PATTERN.test(getDisplayHost(item.url));
@@ -44,7 +51,7 @@ export function createEntries(feed: Feed, { sourceId, feedUrl }: FeedLocation): 
       author: item.author,
       publishedAt: item.publishedAt,
       declaredLanguage: item.language,
-      imageUrl: item.imageUrl,
+      imageUrl: item.imageUrl === sharedImageUrl ? null : item.imageUrl,
       newsroomKey: getNewsroomKey((isPublisherLink && item.url) || homeUrl),
       contentWarning: null,
       content: { type: "html", summaryHtml, bodyHtml, baseUrl },
@@ -54,6 +61,17 @@ export function createEntries(feed: Feed, { sourceId, feedUrl }: FeedLocation): 
 
 function hasContent(item: FeedItem): boolean {
   return item.url !== null || item.title !== "" || item.imageUrl !== null;
+}
+
+/** Returns the image that most entries carry: the site's logo or a podcast's cover. */
+function findSharedImage({ items }: Feed): string | null {
+  const counts = new Map<string | null, number>();
+  for (const { imageUrl } of items) {
+    const count = (counts.get(imageUrl) ?? 0) + 1;
+    if (count >= MIN_SHARED_IMAGE_COUNT && count > items.length / 2) return imageUrl;
+    counts.set(imageUrl, count);
+  }
+  return null;
 }
 
 /** Returns the keys of links that identify no single entry: repeated links and the feed's own. */

@@ -1,4 +1,5 @@
 import { SourceError } from "@/domain/sources/types";
+import { mapInSteps, runSteps, type Steps } from "@/domain/steps";
 import { getUrlKey } from "@/domain/urls";
 
 import { findFirstImage } from "./feedImages";
@@ -17,17 +18,21 @@ const ROOT_TAG_PATTERN = /<!--.*?(?:-->|$)|<(?:\w+:)?(rss|rdf|feed|channel|html|
  * Parses an RSS, Atom or JSON feed, and removes repeated entries. `feedUrl` is the base of
  * relative links. Returns null when `text` is not a feed, such as an error page with status 200.
  */
-export function parseFeed(text: string, feedUrl: string): Feed | null {
-  const feed = parseDocument(text.trimStart(), feedUrl);
+export function* parseFeedInSteps(text: string, feedUrl: string): Steps<Feed | null> {
+  const feed = yield* parseDocument(text.trimStart(), feedUrl);
   if (feed === null) return null;
-  return { ...feed, items: removeDuplicates(feed.items.map(completeItem)) };
+  return { ...feed, items: removeDuplicates(yield* mapInSteps(feed.items, completeItem)) };
 }
 
-function parseDocument(text: string, feedUrl: string): Feed | null {
-  if (text.startsWith("{")) return parseJsonFeed(text, feedUrl);
+export function parseFeed(text: string, feedUrl: string): Feed | null {
+  return runSteps(parseFeedInSteps(text, feedUrl));
+}
+
+function* parseDocument(text: string, feedUrl: string): Steps<Feed | null> {
+  if (text.startsWith("{")) return yield* parseJsonFeed(text, feedUrl);
   if (!hasFeedRoot(text)) return null;
   try {
-    return parseXmlFeed(text, feedUrl);
+    return yield* parseXmlFeed(text, feedUrl);
   } catch (error) {
     throw error instanceof XmlDepthError ? new SourceError("tooLarge", error.message) : error;
   }

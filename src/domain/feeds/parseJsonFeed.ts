@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { mapInSteps, type Steps } from "@/domain/steps";
 import { collapseWhitespace } from "@/domain/text/collapseWhitespace";
 import { resolveUrl } from "@/domain/urls";
 
@@ -40,14 +41,16 @@ const feedSchema = z.object({
 type JsonFeed = z.infer<typeof feedSchema>;
 
 /** Parses JSON Feed 1.0 and 1.1. Returns null for other JSON and for invalid JSON. */
-export function parseJsonFeed(text: string, feedUrl: string): Feed | null {
+export function* parseJsonFeed(text: string, feedUrl: string): Steps<Feed | null> {
   const feed = parseJson(text, feedSchema);
   if (feed === null) return null;
   const siteUrl = resolveUrl(feed.home_page_url, feedUrl);
   return {
     title: readTitle(feed.title),
     siteUrl,
-    items: feed.items.map((item) => readItem(item, feed, feedUrl || (siteUrl ?? ""))),
+    items: yield* mapInSteps(feed.items, (item) =>
+      readItem(item, feed, feedUrl || (siteUrl ?? "")),
+    ),
   };
 }
 

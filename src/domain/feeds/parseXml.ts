@@ -1,6 +1,8 @@
 import { decodeHTMLStrict } from "entities/decode";
 import { Tokenizer } from "htmlparser2";
 
+import { runSteps, writeInSteps, type Steps } from "@/domain/steps";
+
 const MAX_XML_DEPTH = 1_000;
 
 /** Canonical prefixes, so that a document may bind a namespace to any prefix. */
@@ -36,10 +38,17 @@ export class XmlDepthError extends Error {
  * in `opaqueNames` is not parsed, because publishers put unescaped and unbalanced HTML there.
  * Entities that a DTD declares are never expanded.
  */
-export function parseXml(source: string, opaqueNames?: ReadonlySet<string>): XmlElement[] {
-  const { elements, hasStrayLessThan } = buildTree(source, opaqueNames);
+export function* parseXmlInSteps(
+  source: string,
+  opaqueNames?: ReadonlySet<string>,
+): Steps<XmlElement[]> {
+  const { elements, hasStrayLessThan } = yield* buildTree(source, opaqueNames);
   if (!hasStrayLessThan) return elements;
-  return buildTree(source.replace(STRAY_LESS_THAN_PATTERN, "&lt;"), opaqueNames).elements;
+  return (yield* buildTree(source.replace(STRAY_LESS_THAN_PATTERN, "&lt;"), opaqueNames)).elements;
+}
+
+export function parseXml(source: string): XmlElement[] {
+  return runSteps(parseXmlInSteps(source));
 }
 
 /** Decodes XML and HTML entities. A semicolon is required, so "&region=1" in a URL is preserved. */
@@ -58,7 +67,7 @@ function createElement(name: string): XmlElement {
 function ignoreToken(): void {}
 
 /** Uses the tokenizer, not the parser, so that text is sliced once and decoded only when read. */
-function buildTree(source: string, opaqueNames?: ReadonlySet<string>) {
+function* buildTree(source: string, opaqueNames?: ReadonlySet<string>) {
   const documentElement = createElement("");
   const openElements = [documentElement];
   const contentStarts = [0];
@@ -135,7 +144,6 @@ function buildTree(source: string, opaqueNames?: ReadonlySet<string>) {
       ontextentity: ignoreToken,
     },
   );
-  tokenizer.write(source);
-  tokenizer.end();
+  yield* writeInSteps(tokenizer, source);
   return { elements: documentElement.children, hasStrayLessThan };
 }

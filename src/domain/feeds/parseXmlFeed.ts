@@ -1,9 +1,10 @@
+import { mapInSteps, type Steps } from "@/domain/steps";
 import { resolveUrl } from "@/domain/urls";
 
 import { findDeclaredImage } from "./feedImages";
 import { convertTextToHtml, parseLanguageTag } from "./feedText";
 import { parseDate } from "./parseDate";
-import { decodeEntities, parseXml, type XmlElement } from "./parseXml";
+import { decodeEntities, parseXmlInSteps, type XmlElement } from "./parseXml";
 import type { Feed, FeedItem } from "./types";
 import { readHtml, readPlainText, readText } from "./xmlContent";
 
@@ -32,8 +33,8 @@ interface FeedContext {
 type Fields = Map<string, XmlElement>;
 
 /** Parses RSS 0.9x, 1.0 and 2.0 and Atom. Returns null when `text` has no feed root element. */
-export function parseXmlFeed(text: string, feedUrl: string): Feed | null {
-  const root = findRoot(parseXml(text, OPAQUE_NAMES));
+export function* parseXmlFeed(text: string, feedUrl: string): Steps<Feed | null> {
+  const root = findRoot(yield* parseXmlInSteps(text, OPAQUE_NAMES));
   if (root === undefined) return null;
   const channel = root.children.find((child) => child.name === "channel") ?? root;
   const itemElements = collectItems(root, []);
@@ -54,7 +55,7 @@ export function parseXmlFeed(text: string, feedUrl: string): Feed | null {
   return {
     title: readPlainText(findField(fields, TITLE_NAMES)),
     siteUrl,
-    items: itemElements.map((element) => readItem(element, context)),
+    items: yield* mapInSteps(itemElements, (element) => readItem(element, context)),
   };
 }
 

@@ -1,8 +1,9 @@
 import { createEntries } from "@/domain/feeds/createEntries";
-import { parseFeed } from "@/domain/feeds/parseFeed";
+import { parseFeedInSteps } from "@/domain/feeds/parseFeed";
 import type { Feed } from "@/domain/feeds/types";
 import type { FetchResource } from "@/domain/fetching";
 import { type SourceContent, SourceError, type SourceUpdate } from "@/domain/sources/types";
+import { runSteps } from "@/domain/steps";
 import { cleanUrl } from "@/domain/urls";
 
 import { fetchIfChanged } from "./requests";
@@ -12,14 +13,15 @@ import type { FetchTarget, SourceProvider } from "./types";
 export function fetchFeedUpdate(
   target: FetchTarget,
   fetchResource: FetchResource,
-  convertFeed: (feed: Feed) => SourceContent,
+  convertFeed: (feed: Feed) => SourceContent | Promise<SourceContent>,
 ): Promise<SourceUpdate> {
   const request = { url: target.fetchUrl, validators: target.validators };
-  return fetchIfChanged(request, fetchResource, (document) => {
-    const feed = parseFeed(document.body, document.url);
+  return fetchIfChanged(request, fetchResource, async (document) => {
+    const { stepRunner = runSteps } = target;
+    const feed = await stepRunner(parseFeedInSteps(document.body, document.url));
     if (feed === null) throw new SourceError("noFeed", "The body is not RSS, Atom or JSON Feed.");
     return {
-      ...convertFeed(feed),
+      ...(await convertFeed(feed)),
       status: "changed",
       validators: document.validators,
       permanentUrl: document.isPermanentRedirect ? document.url : null,
@@ -27,8 +29,9 @@ export function fetchFeedUpdate(
   });
 }
 
-export function convertArticleFeed(feed: Feed, sourceId: string, feedUrl: string): SourceContent {
-  const entries = createEntries(feed, { sourceId, feedUrl });
+async function convertArticleFeed(feed: Feed, target: FetchTarget): Promise<SourceContent> {
+  const { id: sourceId, fetchUrl: feedUrl, stepRunner = runSteps } = target;
+  const entries = await stepRunner(createEntries(feed, { sourceId, feedUrl }));
   return { title: feed.title, siteUrl: feed.siteUrl, entries };
 }
 
@@ -38,7 +41,5 @@ export const feedProvider: SourceProvider = {
   kind: "feed",
   getSourceUrl: (url) => cleanUrl(url.href),
   fetchUpdate: (target, fetchResource) =>
-    fetchFeedUpdate(target, fetchResource, (feed) =>
-      convertArticleFeed(feed, target.id, target.fetchUrl),
-    ),
+    fetchFeedUpdate(target, fetchResource, (feed) => convertArticleFeed(feed, target)),
 };

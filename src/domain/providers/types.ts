@@ -1,12 +1,15 @@
 import type { VideoBlock } from "@/domain/content/blocks";
 import type { FetchResource, Validators } from "@/domain/fetching";
 import type { SourceKind, SourceUpdate } from "@/domain/sources/types";
+import type { StepRunner } from "@/domain/steps";
 
 export interface FetchTarget {
   /** The source's id. */
   id: string;
   fetchUrl: string;
   validators: Validators | null;
+  /** Runs the parsing of a feed. By default it runs without pausing. */
+  stepRunner?: StepRunner;
 }
 
 /** One platform. A new provider implements this and is listed in registry.ts. */

@@ -1,48 +1,35 @@
 import type { Database } from "@/database/database";
-import {
-  getItem,
-  getPendingItems,
-  saveExtractionFailure,
-  saveItem,
-} from "@/database/repositories/items";
-import { extractArticle } from "@/domain/extraction/extractArticle";
+import { getItem, getPendingItems, getRetryableItems } from "@/database/repositories/items";
 import type { FetchResource } from "@/domain/fetching";
-import { applyExtraction } from "@/domain/items/itemContent";
 import type { ExtractionState, Item } from "@/domain/items/types";
 import { SECOND } from "@/domain/time";
 import { createDeduplicator, waitAtMost } from "@/services/scheduling";
 
+import { storeFetchResult, storePage, type Page } from "./storePage";
+
 const PAGE_BATCH_SIZE = 24;
-const BATCH_TIMEOUT = SECOND;
-/** Statuses with which a site asks for a login, a payment or a real browser. */
-const BLOCKING_STATUSES = [401, 402, 403];
+/** The next batch starts when no page has completed for this long. */
+const STALL_TIMEOUT = SECOND / 2;
+
+/** Receives the number of pages that the call has completed. */
+type ProgressListener = (completedCount: number) => void;
 
 /** Loads a page with the reader's site login; resolves to null when there is none for `url`. */
-export type SessionLoader = (url: string) => Promise<{ html: string; url: string } | null>;
+export type SessionLoader = (url: string) => Promise<Page | null>;
 
 export type ArticleService = ReturnType<typeof createArticleService>;
 
 export function createArticleService(database: Database, fetchResource: FetchResource) {
   const extractions = createDeduplicator<ExtractionState>();
   let loadWithSession: SessionLoader | null = null;
-
-  async function storeExtraction(item: Item, html: string, url: string): Promise<ExtractionState> {
-    const page = extractArticle(html, url);
-    if (page.state === "ok") await saveItem(database, applyExtraction(item, page));
-    else await saveExtractionFailure(database, item.id, page.state);
-    return page.state;
-  }
+  let suspension: Promise<unknown> = Promise.resolve();
 
   async function fetchAndExtract(item: Item): Promise<ExtractionState> {
-    const sessionPage = item.url === null ? null : await loadWithSession?.(item.url);
-    if (sessionPage) return storeExtraction(item, sessionPage.html, sessionPage.url);
-    const result = item.url === null ? null : await fetchResource({ url: item.url, kind: "page" });
-    if (result?.status === "ok") return storeExtraction(item, result.body, result.url);
-    const isBlocked =
-      result?.status === "error" && BLOCKING_STATUSES.includes(result.httpStatus ?? 0);
-    const state = isBlocked ? "blocked" : "failed";
-    await saveExtractionFailure(database, item.id, state);
-    return state;
+    const { url } = item;
+    if (url === null) return item.extractionState;
+    const sessionPage = await loadWithSession?.(url);
+    if (sessionPage) return storePage(database, item, sessionPage);
+    return storeFetchResult(database, item, await fetchResource({ url, kind: "page" }));
   }
 
   /** Fetches and extracts the item's page now. Rejects when the server is unreachable. */
@@ -50,43 +37,63 @@ export function createArticleService(database: Database, fetchResource: FetchRes
     return extractions.runOnce(item.id, () => fetchAndExtract(item));
   }
 
-  /** Extracts every pending item in batches; a slow page does not delay the next batch. */
-  async function extractPendingItems(onProgress?: (completedCount: number) => void): Promise<void> {
-    const startedTasks = new Map<string, Promise<void>>();
+  /** Extracts the items of `getItems` in batches; a slow page does not delay the next batch. */
+  async function extractItems(
+    getItems: (database: Database, limit: number) => Promise<Item[]>,
+    onProgress?: ProgressListener,
+  ): Promise<void> {
+    const startedIds = new Set<string>();
+    const runningTasks = new Set<Promise<void>>();
     const errors: unknown[] = [];
-    let completedCount = 0;
-    while (errors.length === 0) {
-      const runningCount = startedTasks.size - completedCount;
-      const pendingItems = await getPendingItems(database, PAGE_BATCH_SIZE + runningCount);
-      const batch = pendingItems
-        .filter(({ id }) => !startedTasks.has(id))
-        .slice(0, PAGE_BATCH_SIZE);
-      if (batch.length === 0) break;
-      onProgress?.(completedCount);
-      for (const item of batch) {
-        const task = extractItem(item).then(
-          () => {
-            completedCount += 1;
-            onProgress?.(completedCount);
-          },
+
+    function startTask(item: Item): void {
+      const task: Promise<void> = extractItem(item)
+        .then(
+          () => onProgress?.(startedIds.size - runningTasks.size + 1),
           (error: unknown) => void errors.push(error),
-        );
-        startedTasks.set(item.id, task);
-      }
-      await waitAtMost(Promise.all(batch.map(({ id }) => startedTasks.get(id))), BATCH_TIMEOUT);
+        )
+        .finally(() => runningTasks.delete(task));
+      startedIds.add(item.id);
+      runningTasks.add(task);
     }
-    await Promise.all(startedTasks.values());
+
+    while (errors.length === 0) {
+      await suspension;
+      const items = await getItems(database, PAGE_BATCH_SIZE + runningTasks.size);
+      const batch = items.filter(({ id }) => !startedIds.has(id)).slice(0, PAGE_BATCH_SIZE);
+      if (batch.length === 0) break;
+      onProgress?.(startedIds.size - runningTasks.size);
+      batch.forEach(startTask);
+      // Downloads must not outrun extraction, or their bodies would pile up in memory.
+      while (runningTasks.size > PAGE_BATCH_SIZE / 2) {
+        const runningCount = runningTasks.size;
+        await waitAtMost(Promise.race(runningTasks), STALL_TIMEOUT);
+        if (runningTasks.size === runningCount) break;
+      }
+    }
+    await Promise.all(runningTasks);
     if (errors.length > 0) throw errors[0];
   }
 
   return {
     extractItem,
-    extractPendingItems,
+
+    /** Extracts every pending item, those in editions first. */
+    extractPendingItems: (onProgress?: ProgressListener) =>
+      extractItems(getPendingItems, onProgress),
+
+    /** Starts no further batch until `task` has settled, which leaves it the processor. */
+    suspendDuring(task: Promise<unknown>): void {
+      suspension = Promise.allSettled([suspension, task]);
+    },
+
+    /** Requests the pages again whose transient failure has passed its backoff. */
+    retryFailedItems: () => extractItems(getRetryableItems),
 
     /** Extracts a page that the built-in browser has loaded. */
     async storePage(itemId: string, html: string, url: string): Promise<ExtractionState> {
       const item = await getItem(database, itemId);
-      return item ? storeExtraction(item, html, url) : "failed";
+      return item ? storePage(database, item, { html, url }) : "failed";
     },
 
     setSessionLoader(loader: SessionLoader | null): void {

@@ -1,17 +1,37 @@
 import type { Database } from "@/database/database";
-import { getItems, linkItemsToSource, saveItem } from "@/database/repositories/items";
+import { getItems, insertItems, linkItemsToSource, saveItem } from "@/database/repositories/items";
 import { getSeenItemIds, saveFetchSuccess } from "@/database/repositories/sourceStates";
 import type { Validators } from "@/domain/fetching";
 import { createItemContent } from "@/domain/items/itemContent";
 import { mergeSeenItemIds, selectAdmittedEntries } from "@/domain/sources/admission";
 import type { SourceEntry } from "@/domain/sources/types";
-import { createYielder } from "@/services/scheduling";
+import { mapInSteps } from "@/domain/steps";
+import { runInSlices } from "@/services/runInSlices";
 
-const yieldIfBusy = createYielder();
+const ENTRY_BATCH_SIZE = 20;
 
 interface SourceIdentity {
   id: string;
   title: string;
+}
+
+/** Converts `entries` outside the transaction, so that screens can read meanwhile. */
+async function storeEntries(
+  database: Database,
+  source: SourceIdentity,
+  entries: SourceEntry[],
+): Promise<void> {
+  const items = await runInSlices(
+    mapInSteps(entries, (entry) => createItemContent(entry, source.title, Date.now())),
+  );
+  await database.transaction(async (transaction) => {
+    await insertItems(transaction, items);
+    await linkItemsToSource(
+      transaction,
+      items.map(({ id }) => id),
+      source.id,
+    );
+  });
 }
 
 /** Stores the entries that are not stored yet, and links all of them to `source`. */
@@ -26,13 +46,11 @@ export async function ingestEntries(
     entries.map((entry) => entry.id),
   );
   const storedIds = new Set(storedItems.map((item) => item.id));
-  await linkItemsToSource(database, [...storedIds], source.id);
-  for (const entry of entries.filter(({ id }) => !storedIds.has(id))) {
-    await database.transaction(async (transaction) => {
-      await yieldIfBusy();
-      await saveItem(transaction, createItemContent(entry, source.title, Date.now()));
-      await linkItemsToSource(transaction, [entry.id], source.id);
-    });
+  if (storedIds.size > 0) await linkItemsToSource(database, [...storedIds], source.id);
+  const newEntries = entries.filter(({ id }) => !storedIds.has(id));
+  for (let index = 0; index < newEntries.length; index += ENTRY_BATCH_SIZE) {
+    const batch = newEntries.slice(index, index + ENTRY_BATCH_SIZE);
+    await storeEntries(database, source, batch);
   }
 }
 

@@ -1,3 +1,4 @@
+import createLimiter from "p-limit";
 import { createStore } from "zustand/vanilla";
 
 import type { Database } from "@/database/database";
@@ -13,13 +14,14 @@ import { ServerUnreachableError } from "@/services/api/errors";
 import type { StoryGrouper } from "@/services/grouping/storyGrouper";
 import { createDeduplicator, waitAtMost } from "@/services/scheduling";
 
-import { fetchSource } from "./fetchSource";
+import { createSourceFetcher } from "./fetchSource";
 
-const SOURCE_BATCH_SIZE = 100;
+/** Fills the three streams that the API client keeps open without delay. */
+const SOURCE_BATCH_SIZE = 300;
 const BATCH_TIMEOUT = 2 * SECOND;
 /** A phase is left to finish in the background once it has made no progress for this long. */
 const IDLE_TIMEOUT = 3 * SECOND;
-const ARTICLE_PHASE_TIMEOUT = 10 * SECOND;
+const ARTICLE_PHASE_TIMEOUT = 6 * SECOND;
 
 export interface RefreshProgress {
   phase: "sources" | "articles" | "grouping";
@@ -55,8 +57,11 @@ export function createRefresher(dependencies: RefresherDependencies) {
     completedRunCount: 0,
     error: null,
   }));
+  const fetchSource = createSourceFetcher(database, fetchResource);
   const sourceFetches = createDeduplicator<void>();
   const preparations = createDeduplicator<void>();
+  /** Preparations share one progress value, so a manual one waits for an automatic one. */
+  const runInTurn = createLimiter(1);
 
   function reportFailure(error: unknown): void {
     // An unreachable server has its own banner, and the work resumes with the next refresh.
@@ -66,9 +71,7 @@ export function createRefresher(dependencies: RefresherDependencies) {
 
   function fetchOnce(source: Source, state: FetchState | undefined): Promise<void> {
     return sourceFetches.runOnce(source.id, () =>
-      source.kind === "newsletter"
-        ? syncMailbox()
-        : fetchSource(database, fetchResource, source, state),
+      source.kind === "newsletter" ? syncMailbox() : fetchSource(source, state),
     );
   }
 
@@ -78,16 +81,18 @@ export function createRefresher(dependencies: RefresherDependencies) {
       ({ id, isPaused, isOverLimit }) =>
         !isPaused && !isOverLimit && isFetchDue(states.get(id), trigger, Date.now()),
     );
+    // The paper does not wait for a source that timed out last time, unless the reader asked.
+    const isAwaited = ({ lastError }: Source) => trigger === "manual" || lastError !== "timeout";
+    const totalCount = dueSources.filter(isAwaited).length;
     const tasks: Promise<void>[] = [];
     let completedCount = 0;
-    onProgress?.(0, dueSources.length);
+    onProgress?.(0, totalCount);
     // The model loads while the feeds download.
     if (dueSources.length > 0) void grouper.getEmbedderStatus();
     for (let index = 0; index < dueSources.length; index += SOURCE_BATCH_SIZE) {
       const batch = dueSources.slice(index, index + SOURCE_BATCH_SIZE).map(async (source) => {
         await fetchOnce(source, states.get(source.id)).catch(reportFailure);
-        completedCount += 1;
-        onProgress?.(completedCount, dueSources.length);
+        if (isAwaited(source)) onProgress?.(++completedCount, totalCount);
       });
       tasks.push(...batch);
       await waitAtMost(Promise.all(batch), BATCH_TIMEOUT);
@@ -99,6 +104,9 @@ export function createRefresher(dependencies: RefresherDependencies) {
     await articles.extractPendingItems().catch(reportFailure);
     await grouper.groupPendingItems().catch(reportFailure);
     status.setState((current) => ({ completedRunCount: current.completedRunCount + 1 }));
+    // These come last, because a site that stalled may stall again.
+    await articles.retryFailedItems().catch(reportFailure);
+    await grouper.groupPendingItems().catch(reportFailure);
   }
 
   /** Publishes the progress of `work`, and returns when it ends, stalls or exceeds `timeout`. */
@@ -114,6 +122,7 @@ export function createRefresher(dependencies: RefresherDependencies) {
       if (!isWaiting) return;
       if (completedCount > 0) lastProgressTime = performance.now();
       status.setState({ progress: { phase, completedCount, totalCount } });
+      isWaiting = completedCount < totalCount;
     })
       .catch(reportFailure)
       .finally(() => {
@@ -140,7 +149,9 @@ export function createRefresher(dependencies: RefresherDependencies) {
         ),
       );
       status.setState({ progress: { phase: "grouping", completedCount: 0, totalCount: 1 } });
-      await grouper.groupPendingItems({ includePending: true });
+      const grouping = grouper.groupPendingItems({ includePending: true });
+      articles.suspendDuring(grouping);
+      await grouping;
     } finally {
       status.setState({ progress: null });
       sourceTask.then(processItems).catch(reportFailure);
@@ -152,13 +163,17 @@ export function createRefresher(dependencies: RefresherDependencies) {
 
     /** Fetches the due sources, then extracts and groups all their items. Never rejects. */
     async refreshSources(trigger: RefreshTrigger = "automatic"): Promise<void> {
-      await fetchDueSources(trigger).catch(reportFailure);
+      status.setState({ error: null });
+      const sourceTask = fetchDueSources(trigger).catch(reportFailure);
+      // A stalled source must not use up a background task's time before any page is fetched.
+      await waitAtMost(sourceTask, IDLE_TIMEOUT);
+      await Promise.all([sourceTask, articles.extractPendingItems().catch(reportFailure)]);
       await processItems();
     },
 
     /** Refreshes with visible progress, and leaves slow sources and pages to the background. */
     prepareItems(trigger: RefreshTrigger): Promise<void> {
-      return preparations.runOnce(trigger, () => runPreparation(trigger));
+      return preparations.runOnce(trigger, () => runInTurn(() => runPreparation(trigger)));
     },
 
     /** Fetches one source now, whatever its backoff. Rejects when the server is unreachable. */

@@ -1,0 +1,20 @@
+import createLimiter from "p-limit";
+
+import type { Steps } from "@/domain/steps";
+
+import { createYielder } from "./scheduling";
+
+const yieldIfBusy = createYielder();
+/** Computations take turns, since each concurrent one would add a time slice between two frames. */
+const runInTurn = createLimiter(1);
+
+/** Runs `steps`, and yields to the event loop once per time slice. */
+export function runInSlices<Result>(steps: Steps<Result>): Promise<Result> {
+  return runInTurn(async () => {
+    for (;;) {
+      await yieldIfBusy();
+      const step = steps.next();
+      if (step.done) return step.value;
+    }
+  });
+}
