@@ -7,6 +7,8 @@ export type SyncMode = "on" | "unlinked" | "off";
 export interface SyncState {
   mode: SyncMode;
   scopeId: string | null;
+  /** The installation that entered the scope. */
+  deviceId: string | null;
   /** The revision up to which the scope's records have been pulled. */
   cursor: number;
   /** Identifies the record schemas of the release that pulled up to `cursor`. */
@@ -19,6 +21,7 @@ export interface SyncState {
 export const INITIAL_SYNC_STATE: SyncState = {
   mode: "on",
   scopeId: null,
+  deviceId: null,
   cursor: 0,
   schemaHash: null,
   lastPulledAt: null,

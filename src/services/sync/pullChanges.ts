@@ -25,13 +25,29 @@ function getSchemaHash(): string {
   return schemaHash;
 }
 
-/** Starts over with every record. Deletions from before belong to another history and are dropped. */
-function enterScope(database: Database, scopeId: string): Promise<void> {
-  return database.transaction(async (transaction) => {
+/**
+ * Starts over in `scopeId` with every record, or returns false when the device has been unlinked.
+ * The API client answers a 401 by registering again, so that is a new installation, alone in its scope.
+ */
+async function enterScope(
+  database: Database,
+  client: SyncClient,
+  scopeId: string,
+): Promise<boolean> {
+  const previous = await getSyncState(database);
+  const devices = await client.listDevices();
+  const deviceId = devices.find((device) => device.isCurrent)?.id ?? null;
+  if (previous.scopeId !== null && deviceId !== previous.deviceId && devices.length === 1) {
+    await updateSyncState(database, { mode: "unlinked" });
+    return false;
+  }
+  await database.transaction(async (transaction) => {
+    // These deletions belong to another history, and must not remove the scope's records.
     await removeTombstones(transaction);
     await enqueueAllRecords(transaction);
-    await updateSyncState(transaction, { ...INITIAL_SYNC_STATE, scopeId });
+    await updateSyncState(transaction, { ...INITIAL_SYNC_STATE, scopeId, deviceId });
   });
+  return true;
 }
 
 function applyPage(database: Database, page: PullPage, since: number): Promise<void> {
@@ -54,11 +70,7 @@ function applyPage(database: Database, page: PullPage, since: number): Promise<v
   });
 }
 
-/**
- * Pulls every page and returns the scope's id, or null when the device has been unlinked. The API
- * client answers a 401 by registering again, so an unlinked device finds itself alone in a new
- * scope, whereas a device that has joined a scope finds other devices there.
- */
+/** Pulls every page and returns the scope's id, or null when the device has been unlinked. */
 export async function pullChanges(database: Database, client: SyncClient): Promise<string | null> {
   for (;;) {
     const state = await getSyncState(database);
@@ -67,11 +79,7 @@ export async function pullChanges(database: Database, client: SyncClient): Promi
     await saveServerTime(database, page.serverTime);
 
     if (page.scopeId !== state.scopeId) {
-      if (state.scopeId !== null && (await client.listDevices()).length === 1) {
-        await updateSyncState(database, { mode: "unlinked" });
-        return null;
-      }
-      await enterScope(database, page.scopeId);
+      if (!(await enterScope(database, client, page.scopeId))) return null;
       if (since > 0) continue;
     }
     await applyPage(database, page, since);

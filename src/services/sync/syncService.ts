@@ -66,6 +66,8 @@ export function createSyncService(dependencies: SyncDependencies) {
     /** Deletes the scope's records, unlinks the other devices and switches sync off. */
     deleteServerData: () =>
       runExclusively(async () => {
+        // If the response is lost, the next run then treats the new scope as an unlink.
+        await updateSyncState(database, { deviceId: null });
         await client.deleteScope();
         await leaveScope("off");
       }),
