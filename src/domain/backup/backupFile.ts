@@ -1,4 +1,4 @@
-import { legacyHookDecode } from "@exodus/bytes/encoding.js";
+import { getBOMEncoding, TextDecoder } from "@exodus/bytes/encoding.js";
 import { z } from "zod";
 
 import type { RecordVersion } from "@/domain/records/schemas";
@@ -47,11 +47,13 @@ function assertSize({ length }: Uint8Array): void {
 }
 
 function parseJson(bytes: Uint8Array): unknown {
-  const text = legacyHookDecode(bytes);
+  const encoding = getBOMEncoding(bytes) ?? "utf-8";
   try {
-    return JSON.parse(text);
+    // Replacing invalid bytes would restore garbled text without notice.
+    return JSON.parse(new TextDecoder(encoding, { fatal: true }).decode(bytes));
   } catch {
-    throw new BackupError(text.includes(FORMAT) ? "damaged" : "foreign", "The file is not JSON.");
+    const isBackup = new TextDecoder(encoding).decode(bytes).includes(FORMAT);
+    throw new BackupError(isBackup ? "damaged" : "foreign", `The file is not JSON in ${encoding}.`);
   }
 }
 
