@@ -23,10 +23,6 @@ const HORIZONS = {
     "M0 62H150L172 44 182 47 204 62H240",
     "M0 78Q15 70 30 78T60 78 90 78 120 78 150 78 180 78 210 78 240 78",
   ],
-  globe: [
-    "M0 90Q120 8 240 90",
-    "M52 90 60 70 84 62 104 66 98 76 116 84 138 72 134 60 160 62 186 76 196 90",
-  ],
   town: [
     "M0 66H22V56L34 46 46 56V62H62V40L69 18 76 40V60H98V54L112 44 126 54V64H150V56Q164 34 178 56V64H204V54L216 46 228 54V66H240",
     "M0 80C60 74 160 86 240 78",
@@ -59,7 +55,7 @@ const COVERS: Record<string, Cover> = {
   "america-latina-hoy": ["mountains", "clay", 160],
   "middle-east-today": ["dunes", "gold", 170],
   "asia-pacific-today": ["sea", "rose", 110],
-  "world-report": ["globe", "night", 196],
+  "world-report": ["sea", "night", 104],
   "science-and-technology": ["mountains", "jade", 170],
   "business-brief": ["towers", "slate", 156],
 };

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import Plus from "lucide-react-native/icons/plus";
 import VolumeOff from "lucide-react-native/icons/volume-off";
@@ -15,7 +15,7 @@ export function PapersScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: papers, isError, refetch } = usePapers();
-  const unreadCounts = useUnreadCounts();
+  const unreadCounts = useUnreadCounts(useIsFocused());
   const startPaper = useAction(async ({ database }) => {
     if (await requestPaperCapacity(database)) navigation.navigate("PaperEditor");
   });
