@@ -12,6 +12,8 @@ import { getItems } from "./items";
 export const SEARCH_TOPICS: ChangeTopic[] = ["items", "editions", "highlight", "libraryEntry"];
 
 const HIGHLIGHT_BATCH_SIZE = 100;
+const UNINDEXED_HIGHLIGHTS_SQL = `FROM highlight_search_rows
+  CROSS JOIN records ON kind = 'highlight' AND id = highlight_id WHERE is_indexed = 0`;
 /** A story has several versions, so a page of stories needs more rows than it shows. */
 const ROWS_PER_STORY = 4;
 
@@ -98,6 +100,7 @@ export async function searchStories(
   limit: number,
 ): Promise<StoryPage> {
   const allRows = await findStories(database, group, terms, limit);
+  if (allRows.length === 0) return { stories: [], hasMore: false };
   const rows = allRows.slice(0, limit);
   const items = await getItems(
     database,
@@ -123,16 +126,18 @@ export async function searchStories(
   return { stories, hasMore: allRows.length > limit };
 }
 
-/** Indexes one batch of new or edited highlights, and resolves to the size of that batch. */
-function indexHighlightBatch(database: Database): Promise<number> {
+async function hasUnindexedHighlights(database: Database): Promise<boolean> {
+  const rows = await database.select(`SELECT 1 ${UNINDEXED_HIGHLIGHTS_SQL} LIMIT 1`);
+  return rows.length > 0;
+}
+
+function indexHighlightBatch(database: Database): Promise<void> {
   return database.transaction(async (transaction) => {
     const rows = await transaction.select<{ sequence: number; text: string; note: string }>(
       `SELECT sequence, data ->> 'text' AS text, data ->> 'note' AS note
-       FROM highlight_search_rows CROSS JOIN records ON kind = 'highlight' AND id = highlight_id
-       WHERE is_indexed = 0 LIMIT ?`,
+       ${UNINDEXED_HIGHLIGHTS_SQL} LIMIT ?`,
       [HIGHLIGHT_BATCH_SIZE],
     );
-    if (rows.length === 0) return 0;
     const rowsJson = JSON.stringify(
       rows.map(({ sequence, text, note }) => [sequence, foldText(text), foldText(note)]),
     );
@@ -146,7 +151,6 @@ function indexHighlightBatch(database: Database): Promise<number> {
        WHERE sequence IN (SELECT value ->> 0 FROM json_each(?))`,
       [rowsJson],
     );
-    return rows.length;
   });
 }
 
@@ -156,7 +160,7 @@ export async function searchHighlights(
   terms: SearchTerm[],
   limit: number,
 ): Promise<HighlightPage> {
-  while ((await indexHighlightBatch(database)) === HIGHLIGHT_BATCH_SIZE);
+  while (await hasUnindexedHighlights(database)) await indexHighlightBatch(database);
   return selectHighlightPage(
     database,
     `+id IN (SELECT highlight_id FROM highlight_search

@@ -37,7 +37,7 @@ test.each([
   const { services } = await createArchive(subDays(new Date(), dayCount));
   renderScreens(SCREENS, services);
 
-  fireEvent.press(await screen.findByRole("button", { name: /1 story/ }));
+  fireEvent.press(await screen.findByText("Morning"));
 
   expect(navigationRef.getCurrentRoute()?.name).toBe(routeName);
 });

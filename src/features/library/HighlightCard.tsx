@@ -27,7 +27,10 @@ export function HighlightCard({ highlight, terms, menuItems }: HighlightCardProp
   const { formatDay, formatMetadata } = useFormatters();
   const styles = useStyles();
   const navigation = useNavigation();
-  const isOpposed = detectDirection(highlight.text) !== useDirection();
+  const layoutDirection = useDirection();
+  // The rule and the icon stand where their text starts.
+  const getRowOrder = (text: string) =>
+    detectDirection(text) !== layoutDirection && styles.reversed;
   const [quote = "", note = ""] = useMemo(
     () =>
       [highlight.text, highlight.note].map((text) => (terms ? createExcerpt(text, terms) : text)),
@@ -42,7 +45,7 @@ export function HighlightCard({ highlight, terms, menuItems }: HighlightCardProp
         navigation.navigate("Article", { itemId: highlight.itemId, highlightId: highlight.id })
       }
     >
-      <View style={[styles.quote, isOpposed && styles.opposedQuote]}>
+      <View style={[styles.quote, getRowOrder(quote)]}>
         <View style={styles.rule} />
         <MatchedText
           text={quote}
@@ -53,7 +56,7 @@ export function HighlightCard({ highlight, terms, menuItems }: HighlightCardProp
         />
       </View>
       {note !== "" && (
-        <View style={styles.note}>
+        <View style={[styles.note, getRowOrder(note)]}>
           <View style={styles.noteIcon}>
             <Icon icon={MessageSquareText} size={15} tone="secondary" />
           </View>
@@ -69,7 +72,7 @@ export function HighlightCard({ highlight, terms, menuItems }: HighlightCardProp
 
 const useStyles = createStyles(({ colors, spacing, radius }) => ({
   quote: { flexDirection: "row", gap: 14 },
-  opposedQuote: { flexDirection: "row-reverse" },
+  reversed: { flexDirection: "row-reverse" },
   rule: { width: 3, backgroundColor: colors.highlightRule },
   text: { flex: 1 },
   note: {

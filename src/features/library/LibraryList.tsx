@@ -9,7 +9,7 @@ import { createStyles, SPACING, useBreakpoint } from "@/theme";
 import { SwipeToRemove } from "./SwipeToRemove";
 
 export const INITIAL_ROW_LIMIT = 30;
-const MIN_COLUMN_WIDTH = 340;
+const MIN_COLUMN_WIDTH = 380;
 const COLUMN_GAP = SPACING.xxl;
 
 interface LibraryListProps<Element> {

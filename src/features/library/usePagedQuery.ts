@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 
 import type { ChangeTopic, Database } from "@/database/database";
@@ -17,7 +18,9 @@ interface PagedQueryOptions<Page> {
  * the total work proportional to the number of rows that were reached.
  */
 export function usePagedQuery<Page extends { hasMore: boolean }>(options: PagedQueryOptions<Page>) {
-  const { queryKey, topics, initialLimit, read, isEnabled } = options;
+  const { queryKey, topics, initialLimit, read, isEnabled = true } = options;
+  // A tab stays mounted, and need not follow every change while it is hidden.
+  const isFocused = useIsFocused();
   const listKey = JSON.stringify(queryKey);
   const [paging, setPaging] = useState({ listKey, limit: initialLimit });
   const limit = paging.listKey === listKey ? paging.limit : initialLimit;
@@ -25,7 +28,7 @@ export function usePagedQuery<Page extends { hasMore: boolean }>(options: PagedQ
     queryKey: [...queryKey, limit],
     topics,
     read: (database) => read(database, limit),
-    isEnabled,
+    isEnabled: isEnabled && isFocused,
     keepsPreviousData: true,
   });
 
@@ -33,5 +36,7 @@ export function usePagedQuery<Page extends { hasMore: boolean }>(options: PagedQ
     if (data?.hasMore && !isPlaceholderData) setPaging({ listKey, limit: limit * 3 });
   }
 
-  return { data, isError, isPlaceholderData, refetch, loadMore };
+  // While it is loading, `data` may still hold the previous key's or limit's page.
+  const isLoading = !isError && (data === undefined || isPlaceholderData);
+  return { data, isError, isLoading, refetch, loadMore };
 }

@@ -8,7 +8,7 @@ import { Button, Divider, Text, useContentInsets } from "@/components";
 import { HighlightCard } from "@/features/library/HighlightCard";
 import { createStyles } from "@/theme";
 
-import { SourceResultRow } from "./SourceResultRow";
+import { SourceResultCard } from "./SourceResultCard";
 import { StoryResultCard } from "./StoryResultCard";
 import type { GroupQuery, SearchResult } from "./useSearchResults";
 
@@ -23,7 +23,8 @@ function createRows(query: GroupQuery): Row[] {
 
 function ResultView({ result }: { result: SearchResult }) {
   if (result.type === "story") return <StoryResultCard story={result.story} terms={result.terms} />;
-  if (result.type === "source") return <SourceResultRow source={result.source} />;
+  if (result.type === "source")
+    return <SourceResultCard source={result.source} terms={result.terms} />;
   return <HighlightCard highlight={result.highlight} terms={result.terms} />;
 }
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
-import { useEffect, useEffectEvent, useMemo, useRef } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, ScrollView, type TextInput } from "react-native";
 
@@ -14,7 +14,7 @@ import {
   SearchField,
   useContentInsets,
 } from "@/components";
-import { MAX_QUERY_LENGTH, parseSearchQuery } from "@/domain/search/searchQuery";
+import { MAX_QUERY_LENGTH } from "@/domain/search/searchQuery";
 import { useShortcuts } from "@/features/keyboard/useShortcuts";
 import { CardSkeleton } from "@/features/library/LibraryList";
 import type { ScreenProps } from "@/features/navigation/routes";
@@ -31,23 +31,22 @@ export function SearchScreen(props: ScreenProps<"Search">) {
   const inputRef = useRef<TextInput>(null);
   const isFocused = useIsFocused();
   const [text, setText] = useQueryText(props);
-  const terms = useMemo(() => parseSearchQuery(text), [text]);
-  const queries = useSearchResults(terms, isFocused);
+  const { queries, searchedText, isSearching } = useSearchResults(text);
   const resultCount = queries.reduce((sum, { data }) => sum + (data?.results.length ?? 0), 0);
-  const hasTerms = terms.length > 0;
+  const hasText = text.trim() !== "";
 
   const focusField = () => inputRef.current?.focus();
   // On a phone, the keyboard would cover the results that the reader returns to.
-  const focusOnOpen = useEffectEvent(() => (Platform.OS === "web" || !hasTerms) && focusField());
+  const focusOnOpen = useEffectEvent(() => (Platform.OS === "web" || !hasText) && focusField());
   useEffect(() => void (isFocused && focusOnOpen()), [isFocused]);
   useShortcuts({ "/": focusField });
 
   useEffect(() => {
-    if (!hasTerms) return;
+    if (!hasText || isSearching) return;
     const message = t("search.resultCount", { count: resultCount });
     const timer = setTimeout(() => announce(message), ANNOUNCEMENT_DELAY_MILLISECONDS);
     return () => clearTimeout(timer);
-  }, [hasTerms, resultCount, t]);
+  }, [hasText, isSearching, resultCount, t]);
 
   function clearSearch(): void {
     setText("");
@@ -55,7 +54,7 @@ export function SearchScreen(props: ScreenProps<"Search">) {
   }
 
   function selectPlaceholder() {
-    if (text.trim() === "") {
+    if (!hasText) {
       return (
         <EmptyState
           icon={Search}
@@ -64,16 +63,16 @@ export function SearchScreen(props: ScreenProps<"Search">) {
         />
       );
     }
-    if (hasTerms && queries.some((query) => query.isError)) {
+    if (queries.some((query) => query.isError)) {
       return <ErrorState onRetry={() => queries.forEach((query) => void query.refetch())} />;
     }
-    if (hasTerms && resultCount > 0) return null;
-    if (hasTerms && queries.some((query) => !query.data)) return <CardSkeleton />;
+    if (resultCount > 0) return null;
+    if (queries.some((query) => !query.data)) return <CardSkeleton />;
     return (
       <EmptyState
         icon={SearchX}
         title={t("search.empty.title")}
-        message={t("search.empty.message", { query: text.trim() })}
+        message={t("search.empty.message", { query: searchedText.trim() })}
       >
         <Button variant="secondary" label={t("search.empty.action")} onPress={clearSearch} />
       </EmptyState>
@@ -103,7 +102,7 @@ export function SearchScreen(props: ScreenProps<"Search">) {
           {placeholder}
         </ScrollView>
       ) : (
-        <ResultList queries={queries} queryText={text} />
+        <ResultList queries={queries} queryText={searchedText} />
       )}
     </Screen>
   );

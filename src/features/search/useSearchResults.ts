@@ -1,3 +1,5 @@
+import { useMemo, useState } from "react";
+
 import type { Database } from "@/database/database";
 import type { Highlight } from "@/database/repositories/highlights";
 import {
@@ -8,7 +10,7 @@ import {
   type StoryResult,
 } from "@/database/repositories/search";
 import { getSources, SOURCE_TOPICS } from "@/database/repositories/sources";
-import { matchesAllTerms, type SearchTerm } from "@/domain/search/searchQuery";
+import { matchesAllTerms, parseSearchQuery, type SearchTerm } from "@/domain/search/searchQuery";
 import type { Source } from "@/domain/sources/types";
 import { getDisplayHost } from "@/domain/urls";
 import { usePagedQuery } from "@/features/library/usePagedQuery";
@@ -57,25 +59,34 @@ async function searchGroup(
   return { results, hasMore };
 }
 
-function useGroupQuery(group: ResultGroup, terms: SearchTerm[], isEnabled: boolean) {
+function useGroupQuery(group: ResultGroup, terms: SearchTerm[]) {
   const query = usePagedQuery({
     queryKey: ["search", group, terms],
     topics: group === "sources" ? SOURCE_TOPICS : SEARCH_TOPICS,
     initialLimit: INITIAL_RESULT_LIMIT,
     read: (database, limit) => searchGroup(database, group, terms, limit),
-    isEnabled: isEnabled && terms.length > 0,
+    isEnabled: terms.length > 0,
   });
   return { group, ...query };
 }
 
 export type GroupQuery = ReturnType<typeof useGroupQuery>;
 
-/** Returns the query of each group, in the order in which they are shown. */
-export function useSearchResults(terms: SearchTerm[], isEnabled: boolean): GroupQuery[] {
-  return [
-    useGroupQuery("today", terms, isEnabled),
-    useGroupQuery("past", terms, isEnabled),
-    useGroupQuery("highlights", terms, isEnabled),
-    useGroupQuery("sources", terms, isEnabled),
+/**
+ * Returns the query of each group, in the order in which they are shown. A search starts only once
+ * the previous one has ended, so that fast typing never queues searches for outdated text.
+ */
+export function useSearchResults(text: string) {
+  const [searchedText, setSearchedText] = useState(text);
+  const terms = useMemo(() => parseSearchQuery(searchedText), [searchedText]);
+  const groupQueries = [
+    useGroupQuery("today", terms),
+    useGroupQuery("past", terms),
+    useGroupQuery("highlights", terms),
+    useGroupQuery("sources", terms),
   ];
+  const queries = terms.length > 0 ? groupQueries : [];
+  const isSearching = queries.some((query) => query.isLoading);
+  if (searchedText !== text && !isSearching) setSearchedText(text);
+  return { queries, searchedText, isSearching };
 }

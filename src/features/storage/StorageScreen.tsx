@@ -1,3 +1,4 @@
+import { useQueryClient } from "@tanstack/react-query";
 import Check from "lucide-react-native/icons/check";
 import ImageIcon from "lucide-react-native/icons/image";
 import ImageOff from "lucide-react-native/icons/image-off";
@@ -21,6 +22,7 @@ import {
 import { getStorageUse } from "@/database/repositories/storage";
 import type { Settings } from "@/domain/settings";
 import { useFormatters } from "@/i18n/useFormatters";
+import { forgetImageUris } from "@/services/images/useImage";
 import { clearCache, MAX_CACHE_DAYS } from "@/services/offline/retention";
 import { useAction } from "@/services/query/useAction";
 import { useDatabaseQuery } from "@/services/query/useDatabaseQuery";
@@ -39,6 +41,7 @@ export function StorageScreen() {
   const { t } = useTranslation();
   const { formatByteSize } = useFormatters();
   const styles = useStyles();
+  const queryClient = useQueryClient();
   const { imageDownloads } = useSettings();
   const usageQuery = useDatabaseQuery({
     queryKey: ["storageUse"],
@@ -53,6 +56,7 @@ export function StorageScreen() {
     const measureUse = async () => getTotalByteCount(await getStorageUse(services.database));
     const initialByteCount = await measureUse();
     await clearCache(services);
+    forgetImageUris(queryClient);
     const freedByteCount = initialByteCount - (await measureUse());
     const size = formatByteSize(freedByteCount);
     showToast({
