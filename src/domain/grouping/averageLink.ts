@@ -15,6 +15,8 @@ import type { GroupingItem, YieldControl } from "./types";
  * the average is raised by a power of the ratio of the cluster sizes.
  */
 const SIZE_RATIO_EXPONENT = 0.2;
+/** Lower, because the first report of a similar event may arrive before the others. */
+const STORED_STORY_SIZE_RATIO_EXPONENT = 0.1;
 /** Two clusters that both grew large while staying apart are usually similar but distinct events. */
 const SMALLER_SIZE_EXPONENT = -0.15;
 const MAX_SIZE = 5;
@@ -58,8 +60,10 @@ function addLinks(left: Link, right: Link): Link {
 function getAverageCosine(left: Cluster, right: Cluster, link: Link): number {
   const smallerSize = Math.min(left.reportCount, right.reportCount);
   const sizeRatio = Math.max(left.reportCount, right.reportCount) / smallerSize;
+  const isStored = left.storyId !== null || right.storyId !== null;
+  const ratioExponent = isStored ? STORED_STORY_SIZE_RATIO_EXPONENT : SIZE_RATIO_EXPONENT;
   const sizeFactor =
-    Math.min(MAX_SIZE, sizeRatio) ** SIZE_RATIO_EXPONENT *
+    Math.min(MAX_SIZE, sizeRatio) ** ratioExponent *
     Math.min(MAX_SIZE, smallerSize) ** SMALLER_SIZE_EXPONENT;
   return calibrateSimilarity((link.similaritySum / link.pairCount) * sizeFactor);
 }

@@ -1,4 +1,7 @@
 import { Asset } from "expo-asset";
 
-export const modelAsset = Asset.fromModule(require("@assets/model/story-embedding.onnx"));
-export const keyIndexAsset = Asset.fromModule(require("@assets/model/story-embedding-keys.bin"));
+import keyIndexFile from "@assets/model/story-embedding-keys.bin";
+import modelFile from "@assets/model/story-embedding.onnx";
+
+export const modelAsset = Asset.fromModule(modelFile);
+export const keyIndexAsset = Asset.fromModule(keyIndexFile);
