@@ -60,5 +60,6 @@ export function VideoPlayer({ video, onOpenLink, onClose }: VideoPlayerProps) {
 
 const useStyles = createStyles(({ spacing }) => ({
   stage: { zIndex: 1, alignItems: "center", backgroundColor: "black" },
-  closeButton: { position: "absolute", top: 0, end: spacing.sm },
+  // Players keep their own controls in the top right corner.
+  closeButton: { position: "absolute", top: 0, start: spacing.sm },
 }));

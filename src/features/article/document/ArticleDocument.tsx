@@ -1,6 +1,8 @@
 "use dom";
 
 import "./page.css";
+import "./header.css";
+import "./footer.css";
 import "./blocks.css";
 
 import type { DOMProps } from "expo/dom";

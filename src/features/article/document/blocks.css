@@ -69,6 +69,10 @@
   cursor: pointer;
 }
 
+.article-page mark:lang(ar) {
+  background-size: 100% 1.75em;
+}
+
 .article-page mark a {
   color: inherit;
 }
