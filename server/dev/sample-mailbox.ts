@@ -13,9 +13,9 @@ export const SAMPLE_TRASH_HOST = "trash.mail.localhost";
 /** A username with this prefix has no Trash, so every move fails. */
 const NO_TRASH_PREFIX = "no-trash";
 
-type Folder = Map<number, SampleMessage>;
+type Mailbox = Map<number, SampleMessage>;
 
-function createSession(inbox: Folder, trash: Folder | null, uidValidity: string): MailSession {
+function createSession(inbox: Mailbox, trash: Mailbox | null, uidValidity: string): MailSession {
   return {
     openInbox: () => Promise.resolve({ uidValidity, uidNext: null }),
     searchUids: (criteria) => {
@@ -56,7 +56,7 @@ function createSession(inbox: Folder, trash: Folder | null, uidValidity: string)
 export async function createSampleMailbox(sampleOrigin: string): Promise<MailGatewayDecorator> {
   const messages = await createSampleMessages(sampleOrigin);
   const uidValidity = String(Date.now());
-  const mailboxes = new Map<string, { inbox: Folder; trash: Folder }>();
+  const mailboxes = new Map<string, { inbox: Mailbox; trash: Mailbox }>();
 
   return (imapGateway) => ({
     async runSession(login, operation) {

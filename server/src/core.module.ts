@@ -9,7 +9,7 @@ import { RateLimiterService } from "./rate-limiting/rate-limiter.service.js";
 
 export interface ApplicationOptions {
   config: Config;
-  /** Defaults to the system resolver and public unicast addresses only. */
+  /** Defaults to the system's name servers and public unicast addresses only. */
   network?: NetworkOptions;
   /** Wraps the IMAP gateway, for example to serve some hosts from memory. */
   decorateMailGateway?: MailGatewayDecorator;

@@ -1,14 +1,22 @@
+import { randomBytes } from "node:crypto";
 import { gzipSync } from "node:zlib";
-import { describe, expect, test } from "vitest";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { createSampleNetwork } from "../dev/sample-network.js";
 import { getTimeFromNow } from "../src/database/database.js";
 import { DatabaseLifecycleService } from "../src/database/database-lifecycle.service.js";
+import { FeedCacheKey } from "../src/fetch-proxy/feed-cache-key.js";
+import { FeedCacheRepository } from "../src/fetch-proxy/feed-cache.repository.js";
 import { fetchLines, fetchResult } from "./support/device-requests.js";
 import { setUpOrigin, setUpServer } from "./support/server-fixture.js";
 
 const { server, database, startReplica } = await setUpServer();
 const device = await server.registerDevice();
+const cache = server.application.get(FeedCacheRepository);
 const FEED = "<rss><script>kept\0</script></rss>";
+
+function clearCache() {
+  return database.deleteFrom("feedCache").execute();
+}
 
 function expireCache(seconds = 1) {
   return database
@@ -103,7 +111,7 @@ describe("cache", () => {
   test("recognises an unchanged body when the origin sends no validators", async () => {
     const origin = await setUpOrigin((_, response) => response.end(FEED));
     const { validators } = await fetchResult(device, origin.url);
-    await database.deleteFrom("feedCache").execute();
+    await clearCache();
     expect(await fetchResult(device, origin.url, { validators })).toEqual({
       status: "notModified",
       validators,
@@ -149,6 +157,47 @@ describe("cache", () => {
     expect(origin.requests).toHaveLength(2);
   });
 
+  test("stores neither the URL nor the text of a private feed", async () => {
+    const origin = await setUpOrigin((_, response) => response.end("<rss>secret</rss>"));
+    await clearCache();
+    await fetchResult(device, `${origin.url}/feed?token=secret`);
+    const row = await database.selectFrom("feedCache").selectAll().executeTakeFirstOrThrow();
+    expect(Object.values(row).join()).not.toMatch(/secret|localhost/);
+    const otherKey = new FeedCacheKey(new URL(`${origin.url}/feed`));
+    expect(() => otherKey.decryptText(row.body)).toThrow();
+  });
+
+  test("downloads a feed again whose entry is deleted between two reads", async () => {
+    const origin = await setUpOrigin(respondConditionally);
+    await fetchResult(device, origin.url);
+    const getResult = vi.spyOn(cache, "getResult").mockImplementationOnce(async (key) => {
+      await clearCache();
+      return cache.getResult(key);
+    });
+    onTestFinished(() => getResult.mockRestore());
+    expect((await fetchResult(device, origin.url)).body).toBe(FEED);
+  });
+
+  test("downloads a feed again whose entry is deleted during revalidation", async () => {
+    const origin = await setUpOrigin(async (request, response) => {
+      if (request.headers["if-none-match"]) await clearCache();
+      respondConditionally(request, response);
+    });
+    await fetchResult(device, origin.url);
+    await expireCache();
+    expect((await fetchResult(device, origin.url)).body).toBe(FEED);
+  });
+
+  test("evicts the feeds that were requested longest ago", async () => {
+    const body = randomBytes(10_000).toString("base64");
+    const origin = await setUpOrigin((_, response) => response.end(body));
+    await clearCache();
+    for (const path of ["a", "b", "c"]) await fetchResult(device, `${origin.url}/${path}`);
+    await cache.evictEntries(25_000);
+    for (const path of ["a", "b", "c"]) await fetchResult(device, `${origin.url}/${path}`);
+    expect(origin.requests.map(({ url }) => url)).toEqual(["/a", "/b", "/c", "/a"]);
+  });
+
   test("deletes feeds a day after their expiry", async () => {
     const origin = await setUpOrigin((_, response) => response.end(FEED));
     await fetchResult(device, origin.url);
@@ -176,9 +225,7 @@ describe("batches", () => {
     expect(response.headers.get("Content-Encoding")).toBe("gzip");
     expect(JSON.parse(text)).toMatchObject({ index: 99, result: { status: "ok" } });
     // Leaving the loop disconnected the client, which must end the upstream requests.
-    await expect
-      .poll(() => stalled.requests.every(({ socket }) => socket.destroyed), { timeout: 10_000 })
-      .toBe(true);
+    await expect.poll(() => stalled.requests.every(({ socket }) => socket.destroyed)).toBe(true);
   });
 
   test("an invalid URL fails only its own request", async () => {

@@ -1,5 +1,6 @@
 import sharp from "sharp";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
+import { UpstreamService } from "../src/fetch-proxy/upstream.service.js";
 import { setUpOrigin, setUpServer } from "./support/server-fixture.js";
 
 const { server } = await setUpServer();
@@ -56,6 +57,14 @@ test("refuses more than 50 megapixels", async () => {
 test("refuses bytes that are not an image", async () => {
   const response = await fetchImage("Not found", 800);
   expect(response).toMatchObject({ status: 422, body: { code: "unsupportedContent" } });
+});
+
+test("a client that disconnects ends the download", async () => {
+  const origin = await setUpOrigin(() => request.abort());
+  const request = device.http.post("/image").send({ url: origin.url, width: 1 });
+  const download = vi.spyOn(server.application.get(UpstreamService), "download");
+  await expect(request).rejects.toThrow();
+  await expect.poll(() => download.mock.calls[0][0].signal.aborted).toBe(true);
 });
 
 test("applies the address check", async () => {

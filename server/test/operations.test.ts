@@ -14,14 +14,14 @@ import {
   pushRecords,
 } from "./support/device-requests.js";
 import { setUpOrigin, setUpServer } from "./support/server-fixture.js";
-import { spawnEntryPoint, startServerProcess } from "./support/server-process.js";
+import { spawnNode, startServerProcess, SWC_ARGUMENTS } from "./support/server-process.js";
 import { createAgent, registerDevice } from "./support/test-server.js";
 
 const { server, database, databaseUrl, startReplica } = await setUpServer();
 const records = [createSetting("theme", "dark")];
 
 async function runToExit(args, environment) {
-  const child = spawnEntryPoint(args, environment);
+  const child = spawnNode([...SWC_ARGUMENTS, ...args], environment);
   const [stdout, stderr, [exitCode]] = await Promise.all([
     text(child.stdout),
     text(child.stderr),
@@ -45,9 +45,7 @@ async function interruptPush(device, interrupt) {
     .send({ records })
     .catch((error) => error);
   const waiting = sql`select 1 from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-  await expect
-    .poll(async () => (await waiting.execute(database)).rows, { timeout: 20_000 })
-    .toHaveLength(1);
+  await expect.poll(async () => (await waiting.execute(database)).rows).toHaveLength(1);
   await interrupt();
   await transaction.rollback().execute();
   return outcome;

@@ -3,10 +3,12 @@ import { StartupError } from "../common/startup-error.js";
 import type { Database } from "./database.js";
 import * as createTables from "./migrations/0001-create-tables.js";
 import * as cascadeScopeIds from "./migrations/0002-cascade-scope-ids.js";
+import * as encryptFeedCache from "./migrations/0003-encrypt-feed-cache.js";
 
 const MIGRATIONS = {
   "0001-create-tables": createTables,
   "0002-cascade-scope-ids": cascadeScopeIds,
+  "0003-encrypt-feed-cache": encryptFeedCache,
 };
 
 function createMigrator(db: Database): Migrator {

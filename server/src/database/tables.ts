@@ -33,8 +33,9 @@ export interface Tables {
     version: Generated<number>;
     expiresAt: Generated<Date>;
     leaseExpiresAt: Date | null;
-    metadataJson: string | null;
     errorJson: string | null;
+    /** The metadata and the body are encrypted by `FeedCacheKey`. */
+    metadata: Buffer | null;
     body: Buffer | null;
   };
   /** The layout that rate-limiter-flexible requires. */

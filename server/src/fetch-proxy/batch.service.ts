@@ -1,17 +1,25 @@
 import { Injectable } from "@nestjs/common";
 import pLimit, { type LimitFunction } from "p-limit";
+import { ConcurrencyLimiter } from "../rate-limiting/concurrency-limiter.js";
+import { MemoryQuota } from "../rate-limiting/memory-quota.js";
 import { FeedService } from "./feed.service.js";
-import { toErrorResult } from "./fetch-error.js";
+import { FetchError, toErrorResult } from "./fetch-error.js";
 import type { FetchLine, FetchRequest, FetchResult } from "./fetch.schemas.js";
 import { PageService } from "./page.service.js";
-import { parseUpstreamUrl } from "./upstream-request.js";
+import { type FetchCaller, parseUpstreamUrl } from "./upstream-request.js";
 
-const MAX_CONCURRENT_REQUESTS = 50;
-/** Keeps one slow host from occupying all of a batch's concurrency. */
+export const REQUEST_CONCURRENCY = { perInstallation: 100, perProcess: 1_000 };
+/** Keeps one slow host from occupying all of an installation's concurrency. */
 const MAX_CONCURRENT_REQUESTS_PER_HOST = 8;
+/** Bounds the bodies that wait for clients that read slowly. */
+const UNSENT_CHARACTER_LIMITS = { perInstallation: 64 * 1024 ** 2, perProcess: 512 * 1024 ** 2 };
+const UNSENT_LIMIT_RESULT = new FetchError("rateLimited", { retryAfterSeconds: 30 }).result;
 
 @Injectable()
 export class BatchService {
+  private readonly concurrency = new ConcurrencyLimiter(REQUEST_CONCURRENCY);
+  private readonly unsentCharacters = new MemoryQuota(UNSENT_CHARACTER_LIMITS);
+
   constructor(
     private readonly feeds: FeedService,
     private readonly pages: PageService,
@@ -24,9 +32,9 @@ export class BatchService {
   async fetchBatch(
     requests: FetchRequest[],
     writeLine: (line: FetchLine) => Promise<void>,
-    signal: AbortSignal,
+    caller: FetchCaller,
   ): Promise<void> {
-    const limitBatch = pLimit(MAX_CONCURRENT_REQUESTS);
+    const { installationId, signal } = caller;
     const hostLimits = new Map<string | undefined, LimitFunction>();
     await Promise.all(
       requests.map((request, index) => {
@@ -34,20 +42,25 @@ export class BatchService {
         const limitHost = hostLimits.get(host) ?? pLimit(MAX_CONCURRENT_REQUESTS_PER_HOST);
         hostLimits.set(host, limitHost);
         return limitHost(() =>
-          limitBatch(async () => {
+          this.concurrency.runTask(installationId, async () => {
             if (signal.aborted) return;
-            const result = await this.fetchResource(request, signal).catch(toErrorResult);
-            await writeLine({ index, result });
+            const result = await this.fetchResource(request, caller).catch(toErrorResult);
+            const size = result.status === "ok" ? result.body.length : 0;
+            const write = () => writeLine({ index, result });
+            if (!(await this.unsentCharacters.tryTask(installationId, size, write))) {
+              // Not awaited: the refused body stays in memory until this task ends.
+              void writeLine({ index, result: UNSENT_LIMIT_RESULT });
+            }
           }),
         );
       }),
     );
   }
 
-  private async fetchResource(request: FetchRequest, signal: AbortSignal): Promise<FetchResult> {
+  private async fetchResource(request: FetchRequest, caller: FetchCaller): Promise<FetchResult> {
     const url = parseUpstreamUrl(request.url);
     return request.kind === "feed"
-      ? this.feeds.fetchFeed(url, request.validators)
-      : this.pages.fetchPage(url, request.validators, signal);
+      ? this.feeds.fetchFeed(url, request.validators, caller.installationId)
+      : this.pages.fetchPage(url, request.validators, caller);
   }
 }

@@ -1,15 +1,17 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { Inject, Injectable } from "@nestjs/common";
-import { hashText } from "../common/hashing.js";
 import { CONFIG, type Config } from "../config/config.js";
+import { FeedCacheKey } from "./feed-cache-key.js";
 import {
   FeedCacheRepository,
+  type FeedLease,
   type FeedMetadata,
   type FeedOutcome,
 } from "./feed-cache.repository.js";
-import { FetchError, toErrorResult } from "./fetch-error.js";
+import { FetchError } from "./fetch-error.js";
 import { createOkResult, getNotModifiedResult, refreshValidators } from "./fetch-results.js";
 import type { FetchResult, Validators } from "./fetch.schemas.js";
+import { HostLimitError } from "./host-limits.js";
 import { UpstreamService } from "./upstream.service.js";
 
 const ACCEPT =
@@ -17,8 +19,15 @@ const ACCEPT =
 /** Feeds arrive under many wrong media types, so only those that cannot be text are refused. */
 const BINARY_MEDIA_TYPE_PATTERN = /^(image|audio|video|font)\/|^application\/(pdf|zip)$/;
 const UNCACHEABLE_PATTERN = /\b(no-store|no-cache|private|max-age=0)(?![\w-])/i;
-const MAX_ERROR_FRESH_SECONDS = 5;
+/** Applies to an error without Retry-After. Either way, only the failed URL is paused. */
+const ERROR_FRESH_SECONDS = 5;
 const LEASE_POLL_MILLISECONDS = 100;
+
+interface FeedRequest {
+  url: URL;
+  key: FeedCacheKey;
+  installationId: string;
+}
 
 /**
  * Serves feeds from the shared cache. Concurrent readers of one URL share one upstream request:
@@ -34,50 +43,75 @@ export class FeedService {
     @Inject(CONFIG) private readonly config: Config,
   ) {}
 
-  async fetchFeed(url: URL, validators: Validators | undefined): Promise<FetchResult> {
-    const urlHash = hashText(url.href);
-    let pendingOutcome = this.pendingOutcomes.get(urlHash);
-    if (!pendingOutcome) {
-      pendingOutcome = this.getOutcome(url, urlHash).finally(() =>
-        this.pendingOutcomes.delete(urlHash),
-      );
-      this.pendingOutcomes.set(urlHash, pendingOutcome);
-    }
-    const outcome = await pendingOutcome;
+  async fetchFeed(
+    url: URL,
+    validators: Validators | undefined,
+    installationId: string,
+  ): Promise<FetchResult> {
+    const key = new FeedCacheKey(url);
+    const outcome = await this.getSharedOutcome({ url, key, installationId });
     if (outcome.status === "error") return outcome;
     const { body } = outcome;
     return (
       getNotModifiedResult(outcome.validators, validators) ??
-      (body === undefined ? this.cache.getResult(urlHash) : { ...outcome, body })
+      (body === undefined ? await this.cache.getResult(key) : { ...outcome, body }) ??
+      // The entry was deleted after its metadata was read.
+      this.fetchFeed(url, validators, installationId)
     );
   }
 
-  private async getOutcome(url: URL, urlHash: string): Promise<FeedOutcome> {
-    let entry = await this.cache.getEntry(urlHash);
+  private getSharedOutcome(request: FeedRequest): Promise<FeedOutcome> {
+    const { urlHash } = request.key;
+    const pendingOutcome = this.pendingOutcomes.get(urlHash);
+    if (pendingOutcome) {
+      return pendingOutcome.catch((error: unknown) => {
+        if (error instanceof HostLimitError) return this.getSharedOutcome(request);
+        throw error;
+      });
+    }
+    const outcome = this.getOutcome(request).finally(() => this.pendingOutcomes.delete(urlHash));
+    this.pendingOutcomes.set(urlHash, outcome);
+    return outcome;
+  }
+
+  private async getOutcome(request: FeedRequest): Promise<FeedOutcome> {
+    let entry = await this.cache.getEntry(request.key);
     const initialVersion = entry.version;
     for (;;) {
-      const outcome = entry.error ?? entry.metadata;
-      if (outcome && (entry.isFresh || entry.version > initialVersion)) return outcome;
-      if (await this.cache.acquireLease(urlHash, entry.version)) {
-        const refreshed = await this.requestFeed(url, entry.metadata).catch((error: unknown) => ({
-          outcome: toErrorResult(error),
-          freshSeconds: Math.min(this.config.FEED_CACHE_SECONDS, MAX_ERROR_FRESH_SECONDS),
-        }));
-        await this.cache.saveOutcome(urlHash, refreshed.outcome, refreshed.freshSeconds);
-        return refreshed.outcome;
-      }
+      if (entry.outcome && (entry.isFresh || entry.version > initialVersion)) return entry.outcome;
+      const lease = await this.cache.acquireLease(request.key, entry.version);
+      if (lease) return this.refreshEntry(request, lease);
       await sleep(LEASE_POLL_MILLISECONDS);
-      entry = await this.cache.getEntry(urlHash);
+      entry = await this.cache.getEntry(request.key);
     }
+  }
+
+  private async refreshEntry(request: FeedRequest, lease: FeedLease): Promise<FeedOutcome> {
+    const { outcome, freshSeconds } = await this.requestFeed(request, lease.metadata).catch(
+      async (error: unknown) => {
+        if (!(error instanceof FetchError) || error instanceof HostLimitError) {
+          await this.cache.releaseLease(lease);
+          throw error;
+        }
+        const pauseSeconds = error.result.retryAfterSeconds ?? ERROR_FRESH_SECONDS;
+        return {
+          outcome: error.result,
+          freshSeconds: Math.min(pauseSeconds, this.config.FEED_CACHE_SECONDS),
+        };
+      },
+    );
+    await this.cache.saveOutcome(lease, outcome, freshSeconds);
+    return outcome;
   }
 
   /** Sends only the cache's validators: a 304 to a client's would leave no body to share. */
   private async requestFeed(
-    url: URL,
+    { url, installationId }: FeedRequest,
     cached: FeedMetadata | null,
   ): Promise<{ outcome: FeedOutcome; freshSeconds: number }> {
     const response = await this.upstream.download({
       url,
+      installationId,
       accept: ACCEPT,
       isMediaTypeAccepted: (mediaType) => !BINARY_MEDIA_TYPE_PATTERN.test(mediaType),
       validators: cached?.validators,

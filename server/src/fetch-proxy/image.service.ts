@@ -3,11 +3,14 @@ import { HttpStatus, Injectable } from "@nestjs/common";
 import pLimit from "p-limit";
 import sharp from "sharp";
 import { ApiException } from "../common/api-exception.js";
+import { ConcurrencyLimiter } from "../rate-limiting/concurrency-limiter.js";
 import { FetchError, toErrorResult } from "./fetch-error.js";
 import type { IMAGE_SIZE_HEADERS, ImageRequest } from "./fetch.schemas.js";
-import { parseUpstreamUrl } from "./upstream-request.js";
+import { type FetchCaller, parseUpstreamUrl } from "./upstream-request.js";
 import { UpstreamService } from "./upstream.service.js";
 
+/** An image counts from the start of its download to the end of its conversion. */
+export const IMAGE_CONCURRENCY = { perInstallation: 8, perProcess: 64 };
 const MAX_PIXEL_COUNT = 50_000_000;
 const MAX_WEBP_DIMENSION = 16_383;
 const SCALE_TIMEOUT_SECONDS = 10;
@@ -29,19 +32,23 @@ export interface ScaledImage {
 
 @Injectable()
 export class ImageService {
-  /** Leaves threads of the libuv pool to DNS lookups and compression. */
+  private readonly concurrency = new ConcurrencyLimiter(IMAGE_CONCURRENCY);
+  /** Leaves threads of the libuv pool to compression. */
   private readonly limitScaling = pLimit(Math.min(2, availableParallelism()));
 
   constructor(private readonly upstream: UpstreamService) {}
 
-  async fetchImage({ url, width }: ImageRequest): Promise<ScaledImage> {
+  async fetchImage({ url, width }: ImageRequest, caller: FetchCaller): Promise<ScaledImage> {
     try {
-      const { bytes } = await this.upstream.download({
-        url: parseUpstreamUrl(url),
-        accept: ACCEPT,
-        isMediaTypeAccepted: (mediaType) => !/^(text\/html$|audio\/|video\/)/.test(mediaType),
+      return await this.concurrency.runTask(caller.installationId, async () => {
+        const { bytes } = await this.upstream.download({
+          url: parseUpstreamUrl(url),
+          accept: ACCEPT,
+          isMediaTypeAccepted: (mediaType) => !/^(text\/html$|audio\/|video\/)/.test(mediaType),
+          ...caller,
+        });
+        return this.limitScaling(() => scaleImage(bytes ?? Buffer.alloc(0), width));
       });
-      return await this.limitScaling(() => scaleImage(bytes ?? Buffer.alloc(0), width));
     } catch (error) {
       // A 5xx status would tell the app that this server, rather than the origin, is down.
       const { code, retryAfterSeconds } = toErrorResult(error);

@@ -1,4 +1,3 @@
-import { setMaxListeners } from "node:events";
 import { PassThrough } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import { constants, createGzip } from "node:zlib";
@@ -10,14 +9,11 @@ const HEARTBEAT_MILLISECONDS = 5_000;
 /** Frees the buffered results of a client that stopped reading. */
 const SOCKET_TIMEOUT_MILLISECONDS = 60_000;
 
-type ProduceLines = (
-  writeLine: (line: unknown) => Promise<void>,
-  signal: AbortSignal,
-) => Promise<void>;
+type ProduceLines = (writeLine: (line: unknown) => Promise<void>) => Promise<void>;
 
 /**
  * Streams JSON lines, each compressed and flushed by itself. `writeLine` resolves when the socket
- * has room for more, and `signal` aborts when the client disconnects.
+ * has room for more, or has closed.
  */
 export async function streamJsonLines(
   response: Response,
@@ -33,14 +29,12 @@ export async function streamJsonLines(
   response.setTimeout(SOCKET_TIMEOUT_MILLISECONDS, () => response.destroy());
   response.flushHeaders();
 
-  const controller = new AbortController();
-  setMaxListeners(0, controller.signal);
-  const sent = pipeline(stream, response).catch(() => controller.abort());
+  const sent = pipeline(stream, response).catch(() => undefined);
   const writeText = (text: string) =>
     Promise.race([sent, new Promise<void>((resolve) => stream.write(text, () => resolve()))]);
   const heartbeat = setInterval(() => void writeText("\n"), HEARTBEAT_MILLISECONDS);
   try {
-    await produceLines((line) => writeText(`${JSON.stringify(line)}\n`), controller.signal);
+    await produceLines((line) => writeText(`${JSON.stringify(line)}\n`));
   } finally {
     clearInterval(heartbeat);
   }

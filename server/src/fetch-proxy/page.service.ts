@@ -3,6 +3,7 @@ import { FetchError } from "./fetch-error.js";
 import { createOkResult, getNotModifiedResult, refreshValidators } from "./fetch-results.js";
 import type { FetchResult, Validators } from "./fetch.schemas.js";
 import { stripPage } from "./strip-page.js";
+import type { FetchCaller } from "./upstream-request.js";
 import { UpstreamService } from "./upstream.service.js";
 
 const ACCEPT = "text/html, application/xhtml+xml, */*;q=0.5";
@@ -16,14 +17,14 @@ export class PageService {
   async fetchPage(
     url: URL,
     validators: Validators | undefined,
-    signal: AbortSignal,
+    caller: FetchCaller,
   ): Promise<FetchResult> {
     const response = await this.upstream.download({
       url,
       accept: ACCEPT,
       isMediaTypeAccepted: (mediaType) => PAGE_MEDIA_TYPE_PATTERN.test(mediaType),
       validators,
-      signal,
+      ...caller,
     });
     if (response.bytes) {
       const result = createOkResult(response, response.bytes, stripPage);

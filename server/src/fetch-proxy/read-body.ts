@@ -1,4 +1,3 @@
-import type { LimitFunction } from "p-limit";
 import { FetchError } from "./fetch-error.js";
 
 export const MAX_BODY_BYTES = 15 * 1024 * 1024;
@@ -10,7 +9,7 @@ const LARGE_BODY_BYTES = 1024 * 1024;
  */
 export async function readBody(
   body: ReadableStream<Uint8Array>,
-  limitLargeBodies: LimitFunction,
+  limitLargeBodies: (read: () => Promise<boolean>) => Promise<boolean>,
 ): Promise<Buffer> {
   const reader = body.getReader();
   const chunks: Uint8Array[] = [];

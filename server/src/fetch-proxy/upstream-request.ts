@@ -5,8 +5,16 @@ const MAX_URL_LENGTH = 8_192;
 const USER_AGENT = "Mozilla/5.0 (compatible; Endpaper/1.0; feed reader)";
 const HEADER_VALUE_PATTERN = /^[\x20-\x7e\x80-\xff]{1,1024}$/;
 
+/** The client of a request. `signal` aborts when it disconnects. */
+export interface FetchCaller {
+  installationId: string;
+  signal: AbortSignal;
+}
+
 export interface UpstreamRequest {
   url: URL;
+  /** The installation whose limits the request counts toward. */
+  installationId: string;
   accept: string;
   /** Receives the lowercase media type, or an empty string. False skips the download. */
   isMediaTypeAccepted: (mediaType: string) => boolean;

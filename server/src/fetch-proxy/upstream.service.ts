@@ -1,20 +1,18 @@
 import { Injectable, type OnApplicationShutdown } from "@nestjs/common";
-import pLimit from "p-limit";
 import { Agent, errors, fetch, type Headers, type Response } from "undici";
 import { AddressNotAllowedError, NetworkPolicy } from "../network/network-policy.js";
-import { RateLimiterService, RateLimitException } from "../rate-limiting/rate-limiter.service.js";
+import { ConcurrencyLimiter } from "../rate-limiting/concurrency-limiter.js";
+import { RateLimiterService } from "../rate-limiting/rate-limiter.service.js";
 import { parseContentType } from "./decode-body.js";
 import { FetchError } from "./fetch-error.js";
+import { consumeHostLimits } from "./host-limits.js";
 import { MAX_BODY_BYTES, readBody } from "./read-body.js";
 import { buildHeaders, parseUpstreamUrl, type UpstreamRequest } from "./upstream-request.js";
 
 export const FETCH_TIMEOUT_SECONDS = 15;
 const MAX_REDIRECT_COUNT = 5;
-const MAX_CONCURRENT_LARGE_BODIES = 8;
+const LARGE_BODY_CONCURRENCY = { perInstallation: 8, perProcess: 24 };
 const MAX_RETRY_AFTER_SECONDS = 3_600;
-/** One URL's Retry-After pauses its host for every reader, so that pause is kept short. */
-const MAX_HOST_PAUSE_SECONDS = 60;
-const HOST_LIMIT = { name: "requests per host", maxCount: 6_000, windowSeconds: 60 };
 const REDIRECT_STATUSES = new Set([301, 302, 303, 307, 308]);
 const PERMANENT_REDIRECT_STATUSES = new Set([301, 308]);
 
@@ -30,7 +28,7 @@ export interface UpstreamResponse {
 @Injectable()
 export class UpstreamService implements OnApplicationShutdown {
   private readonly dispatcher: Agent;
-  private readonly limitLargeBodies = pLimit(MAX_CONCURRENT_LARGE_BODIES);
+  private readonly largeBodies = new ConcurrencyLimiter(LARGE_BODY_CONCURRENCY);
 
   constructor(
     networkPolicy: NetworkPolicy,
@@ -50,6 +48,7 @@ export class UpstreamService implements OnApplicationShutdown {
     const abort = () => controller.abort(new FetchError("timeout"));
     const timer = setTimeout(abort, FETCH_TIMEOUT_SECONDS * 1000);
     request.signal?.addEventListener("abort", abort);
+    if (request.signal?.aborted) abort();
     try {
       return await this.followRedirects(request, controller.signal);
     } finally {
@@ -67,7 +66,7 @@ export class UpstreamService implements OnApplicationShutdown {
     const redirectStatuses: number[] = [];
     let { url } = request;
     while (redirectStatuses.length <= MAX_REDIRECT_COUNT) {
-      await this.consumeHostLimit(url);
+      await consumeHostLimits(this.rateLimiter, request.installationId, url);
       const response = await fetch(url, {
         dispatcher: this.dispatcher,
         headers: buildHeaders(url, request),
@@ -80,7 +79,7 @@ export class UpstreamService implements OnApplicationShutdown {
         const isPermanentRedirect =
           redirectStatuses.length > 0 &&
           redirectStatuses.every((hopStatus) => PERMANENT_REDIRECT_STATUSES.has(hopStatus));
-        const bytes = await this.readResponse(url, response, request);
+        const bytes = await this.readResponse(response, request);
         return { url, isPermanentRedirect, headers, bytes };
       }
       await response.body?.cancel().catch(throwFetchError);
@@ -92,17 +91,12 @@ export class UpstreamService implements OnApplicationShutdown {
   }
 
   private async readResponse(
-    url: URL,
     { status, ok, headers, body }: Response,
     request: UpstreamRequest,
   ): Promise<Buffer | null> {
     if (status === 304 && request.validators) return null;
     if (!ok) {
       const retryAfterSeconds = parseRetryAfter(headers.get("Retry-After"));
-      if (retryAfterSeconds && (status === 429 || status === 503)) {
-        const pauseSeconds = Math.min(retryAfterSeconds, MAX_HOST_PAUSE_SECONDS);
-        await this.rateLimiter.block(HOST_LIMIT, url.host, pauseSeconds);
-      }
       const code = status === 429 ? "rateLimited" : "httpError";
       throw new FetchError(code, { httpStatus: status, retryAfterSeconds });
     }
@@ -110,18 +104,9 @@ export class UpstreamService implements OnApplicationShutdown {
     if (!request.isMediaTypeAccepted(mediaType)) throw new FetchError("unsupportedContent");
     if (Number(headers.get("Content-Length")) > MAX_BODY_BYTES) throw new FetchError("tooLarge");
     if (!body) return Buffer.alloc(0);
-    return readBody(body as ReadableStream<Uint8Array>, this.limitLargeBodies).catch(
-      throwFetchError,
-    );
-  }
-
-  private async consumeHostLimit(url: URL): Promise<void> {
-    try {
-      await this.rateLimiter.consume(HOST_LIMIT, url.host);
-    } catch (error) {
-      if (!(error instanceof RateLimitException)) throw error;
-      throw new FetchError("rateLimited", { retryAfterSeconds: error.retryAfterSeconds });
-    }
+    return readBody(body as ReadableStream<Uint8Array>, (read) =>
+      this.largeBodies.runTask(request.installationId, read),
+    ).catch(throwFetchError);
   }
 }
 

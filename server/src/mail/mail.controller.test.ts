@@ -1,34 +1,16 @@
 import { randomUUID } from "node:crypto";
 import supertest from "supertest";
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import {
   createSampleMailbox,
   SAMPLE_MAIL_HOST,
   SAMPLE_MAIL_PASSWORD,
 } from "../../dev/sample-mailbox.js";
-import { createSampleNetwork } from "../../dev/sample-network.js";
-import { createTestDatabase } from "../../test/support/test-database.js";
-import { registerDevice } from "../../test/support/test-server.js";
-import { createApplication } from "../application.js";
-import { parseConfig } from "../config/config.js";
+import { setUpServer } from "../../test/support/server-fixture.js";
 import { INSTALLATION_LOGIN_LIMIT } from "./mail.service.js";
 
-let database, application, serverUrl;
-
-beforeAll(async () => {
-  database = await createTestDatabase();
-  application = await createApplication({
-    config: parseConfig({ DATABASE_URL: database.url }),
-    network: createSampleNetwork({ sampleHostsOnly: true }),
-    decorateMailGateway: await createSampleMailbox("http://tideline.localhost"),
-  });
-  await application.listen(0, "127.0.0.1");
-  serverUrl = await application.getUrl();
-});
-
-afterAll(async () => {
-  await application.close();
-  await database.drop();
+const { server } = await setUpServer({
+  decorateMailGateway: await createSampleMailbox("http://tideline.localhost"),
 });
 
 function createLogin(overrides = {}) {
@@ -37,12 +19,12 @@ function createLogin(overrides = {}) {
 }
 
 async function createPoster() {
-  const { http } = await registerDevice(serverUrl);
+  const { http } = await server.registerDevice();
   return async (path, body) => (await http.post(path).send(body).expect(200)).body;
 }
 
 test("mail routes need an installation", async () => {
-  await supertest(serverUrl).post("/mail/login").send({ login: createLogin() }).expect(401);
+  await supertest(server.url).post("/mail/login").send({ login: createLogin() }).expect(401);
 });
 
 test("a wrong password is a result with the mail server's message", async () => {
@@ -55,7 +37,7 @@ test("a wrong password is a result with the mail server's message", async () => 
 });
 
 test("a line break in the username is an invalid request", async () => {
-  const { http } = await registerDevice(serverUrl);
+  const { http } = await server.registerDevice();
   const login = createLogin({ username: "ama\r\nA1 LOGOUT" });
   await http.post("/mail/login").send({ login }).expect(400);
 });

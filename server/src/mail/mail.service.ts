@@ -1,4 +1,5 @@
 import { Inject, Injectable } from "@nestjs/common";
+import { ConcurrencyLimiter } from "../rate-limiting/concurrency-limiter.js";
 import {
   type RateLimit,
   RateLimiterService,
@@ -19,6 +20,9 @@ const NETWORK_LOGIN_LIMIT: RateLimit = {
   windowSeconds: 900,
 };
 
+/** The login limits count open sessions too, which bounds the queue. */
+const SESSION_CONCURRENCY = { perInstallation: 2, perProcess: 64 };
+
 export interface MailCaller {
   installationId: string;
   clientNetwork: string;
@@ -28,6 +32,8 @@ export type MailResult<Payload> = ({ status: "ok" } & Payload) | MailFailure;
 
 @Injectable()
 export class MailService {
+  private readonly sessions = new ConcurrencyLimiter(SESSION_CONCURRENCY);
+
   constructor(
     @Inject(MAIL_GATEWAY) private readonly gateway: MailGateway,
     private readonly rateLimiter: RateLimiterService,
@@ -52,7 +58,10 @@ export class MailService {
         refundableCounters.push(counter);
         await this.rateLimiter.consume(counter.limit, counter.key);
       }
-      return { status: "ok", ...(await this.gateway.runSession(login, operation)) };
+      const payload = await this.sessions.runTask(caller.installationId, () =>
+        this.gateway.runSession(login, operation),
+      );
+      return { status: "ok", ...payload };
     } catch (error) {
       if (error instanceof RateLimitException) {
         return { status: "error", code: "rateLimited", serverMessage: null };

@@ -1,7 +1,8 @@
 import type { LookupAddress } from "node:dns";
-import { lookup } from "node:dns/promises";
+import { Resolver } from "node:dns/promises";
 import ipaddr from "ipaddr.js";
 import type { buildConnector } from "undici";
+import { resolveHost } from "./resolve-host.js";
 
 /** Decides where outbound connections may go. */
 export interface NetworkOptions {
@@ -22,7 +23,9 @@ export function isPublicAddress(address: string): boolean {
   );
 }
 
+const resolver = new Resolver({ timeout: 2_000, tries: 2 });
+
 export const PUBLIC_NETWORK: NetworkOptions = {
-  resolveHost: (hostname) => lookup(hostname, { all: true }),
+  resolveHost: (hostname) => resolveHost(resolver, hostname),
   isAddressAllowed: isPublicAddress,
 };

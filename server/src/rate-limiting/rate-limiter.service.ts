@@ -38,11 +38,6 @@ export class RateLimiterService {
     await this.getLimiter(limit).reward(hashText(key));
   }
 
-  /** Refuses every attempt for `key` during the next `seconds`. */
-  async block(limit: RateLimit, key: string, seconds: number): Promise<void> {
-    await this.getLimiter(limit).block(hashText(key), seconds);
-  }
-
   private getLimiter({ name, maxCount, windowSeconds }: RateLimit): RateLimiterPostgres {
     const limiter =
       this.limiters.get(name) ??

@@ -5,6 +5,7 @@ import { connect, createServer, type AddressInfo } from "node:net";
 import { tmpdir, userInfo } from "node:os";
 import { join } from "node:path";
 import { setTimeout as delay } from "node:timers/promises";
+import { createTestCertificate } from "../support/test-certificates.js";
 
 export const DOVECOT_HOST = "imap.localhost";
 export const DOVECOT_PASSWORD = "correct horse";
@@ -13,6 +14,8 @@ const START_TIMEOUT_MS = 20_000;
 export interface DovecotOptions {
   /** "mdbox" is indexed. With "maildir", the default, Dovecot reads a list of all files per login. */
   mailFormat?: "maildir" | "mdbox";
+  /** Listens in plain text and offers STARTTLS, instead of implicit TLS. */
+  usesStartTls?: boolean;
   /** Replaces the advertised capability list. */
   capabilities?: string;
   /** Mailboxes beside INBOX, each with its special-use attribute or null. */
@@ -21,6 +24,7 @@ export interface DovecotOptions {
 
 export interface DovecotServer {
   port: number;
+  /** The certificate authority that a client must trust. */
   certificate: string;
   /** Writes messages to the user's inbox as files, which is much faster than APPEND. */
   deliverMessages(username: string, messages: { source: string; receivedAt: Date }[]): void;
@@ -107,10 +111,10 @@ function createConfiguration(directory: string, port: number, options: DovecotOp
     service imap-login {
       chroot =
       inet_listener imap {
-        port = 0
+        port = ${options.usesStartTls ? port : 0}
       }
       inet_listener imaps {
-        port = ${port}
+        port = ${options.usesStartTls ? 0 : port}
       }
     }
   `;
@@ -129,8 +133,9 @@ export async function startDovecot(options: DovecotOptions = {}): Promise<Doveco
   };
   fs.chmodSync(directory, 0o755);
   createMailDirectory();
-  const certificateArguments = `req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -days 2 -subj /CN=${DOVECOT_HOST} -addext subjectAltName=DNS:${DOVECOT_HOST} -keyout key.pem -out certificate.pem`;
-  execFileSync("openssl", certificateArguments.split(" "), { cwd: directory, stdio: "ignore" });
+  const { key, cert, ca } = await createTestCertificate(DOVECOT_HOST);
+  fs.writeFileSync(join(directory, "key.pem"), key);
+  fs.writeFileSync(join(directory, "certificate.pem"), cert);
   fs.writeFileSync(join(directory, "passwords"), `reader:{PLAIN}${DOVECOT_PASSWORD}\n`);
   const configurationPath = join(directory, "dovecot.conf");
   fs.writeFileSync(configurationPath, createConfiguration(directory, port, options));
@@ -146,7 +151,7 @@ export async function startDovecot(options: DovecotOptions = {}): Promise<Doveco
   let deliveryCount = 0;
   return {
     port,
-    certificate: fs.readFileSync(join(directory, "certificate.pem"), "utf8"),
+    certificate: ca,
     deliverMessages(username, messages) {
       const needsImport = options.mailFormat === "mdbox";
       const maildirName = needsImport ? `import-${deliveryCount}` : username;

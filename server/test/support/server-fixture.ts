@@ -1,4 +1,3 @@
-import type { RequestListener } from "node:http";
 import { afterAll, onTestFinished } from "vitest";
 import { Database } from "../../src/database/database.js";
 import { createTestDatabase } from "./test-database.js";
@@ -14,9 +13,9 @@ export interface ServerFixture {
 }
 
 /** Starts a server on its own database, for all tests of the calling file. */
-export async function setUpServer(): Promise<ServerFixture> {
+export async function setUpServer(options?: TestServerOptions): Promise<ServerFixture> {
   const testDatabase = await createTestDatabase();
-  const server = await startTestServer(testDatabase.url);
+  const server = await startTestServer(testDatabase.url, options);
   afterAll(async () => {
     await server.close();
     await testDatabase.drop();
@@ -25,8 +24,8 @@ export async function setUpServer(): Promise<ServerFixture> {
     server,
     database: server.application.get(Database),
     databaseUrl: testDatabase.url,
-    async startReplica(options) {
-      const replica = await startTestServer(testDatabase.url, options);
+    async startReplica(replicaOptions) {
+      const replica = await startTestServer(testDatabase.url, replicaOptions);
       onTestFinished(() => replica.close());
       return replica;
     },
@@ -34,8 +33,10 @@ export async function setUpServer(): Promise<ServerFixture> {
 }
 
 /** Starts an origin that runs until the current test ends. */
-export async function setUpOrigin(listener: RequestListener): Promise<TestOrigin> {
-  const origin = await startTestOrigin(listener);
+export async function setUpOrigin(
+  ...args: Parameters<typeof startTestOrigin>
+): Promise<TestOrigin> {
+  const origin = await startTestOrigin(...args);
   onTestFinished(() => origin.close());
   return origin;
 }

@@ -1,6 +1,8 @@
 import { once } from "node:events";
 import { createServer, type IncomingMessage, type RequestListener } from "node:http";
+import { createServer as createHttpsServer } from "node:https";
 import type { AddressInfo } from "node:net";
+import type { TestCertificate } from "./test-certificates.js";
 
 export interface TestOrigin {
   /** Ends without a slash, for example `http://news.localhost:4000`. */
@@ -10,17 +12,23 @@ export interface TestOrigin {
   close(): void;
 }
 
-/** Starts a loopback HTTP server that records its requests. */
-export async function startTestOrigin(listener: RequestListener): Promise<TestOrigin> {
+/** Starts a loopback server that records its requests. With `certificate` it speaks HTTPS. */
+export async function startTestOrigin(
+  listener: RequestListener,
+  certificate?: TestCertificate,
+): Promise<TestOrigin> {
   const requests: IncomingMessage[] = [];
-  const server = createServer((request, response) => {
+  const handleRequest: RequestListener = (request, response) => {
     requests.push(request);
     listener(request, response);
-  });
+  };
+  const server = certificate
+    ? createHttpsServer(certificate, handleRequest)
+    : createServer(handleRequest);
   await once(server.listen(0, "127.0.0.1"), "listening");
   const { port } = server.address() as AddressInfo;
   return {
-    url: `http://news.localhost:${port}`,
+    url: `${certificate ? "https" : "http"}://news.localhost:${port}`,
     port,
     requests,
     close() {

@@ -3,8 +3,8 @@ import supertest from "supertest";
 import { createSampleNetwork } from "../../dev/sample-network.js";
 import { createApplication } from "../../src/application.js";
 import { parseConfig } from "../../src/config/config.js";
+import type { ApplicationOptions } from "../../src/core.module.js";
 import type { Registration } from "../../src/installations/installations.schemas.js";
-import type { NetworkOptions } from "../../src/network/network-options.js";
 
 /** A registered installation, and a supertest agent that sends its bearer token. */
 export type TestDevice = Registration & { http: supertest.Agent };
@@ -16,9 +16,8 @@ export interface TestServer {
   close(): Promise<void>;
 }
 
-export interface TestServerOptions {
-  /** Defaults to a network that admits only `*.localhost`. */
-  network?: NetworkOptions;
+/** `network` defaults to one that admits only `*.localhost`. */
+export interface TestServerOptions extends Omit<ApplicationOptions, "config"> {
   environment?: Record<string, string>;
 }
 
@@ -38,14 +37,15 @@ export async function registerDevice(serverUrl: string, deviceName = "Phone"): P
 /** Starts the application in this process, on a free loopback port. */
 export async function startTestServer(
   databaseUrl: string,
-  { network = createSampleNetwork({ sampleHostsOnly: true }), environment }: TestServerOptions = {},
+  { environment, ...options }: TestServerOptions = {},
 ): Promise<TestServer> {
   const config = parseConfig({
     DATABASE_URL: databaseUrl,
     DATABASE_POOL_SIZE: "5",
     ...environment,
   });
-  const application = await createApplication({ config, network });
+  const network = createSampleNetwork({ sampleHostsOnly: true });
+  const application = await createApplication({ config, network, ...options });
   await application.listen(0, "127.0.0.1");
   const url = await application.getUrl();
   return {
