@@ -24,13 +24,14 @@ function SyncStopped({ mode }: { mode: "unlinked" | "off" }) {
       title={t(`devices.${mode}.title`)}
       message={t(`devices.${mode}.message`)}
     >
-      <EnterCodeButton variant={mode === "off" ? "secondary" : "primary"} />
+      {mode === "unlinked" && <EnterCodeButton variant="primary" />}
       <Button
         label={t(`devices.${mode}.enable`)}
-        variant="secondary"
+        variant={mode === "off" ? "primary" : "secondary"}
         isLoading={enabling.isPending}
         onPress={() => enabling.mutate()}
       />
+      {mode === "off" && <EnterCodeButton variant="secondary" />}
     </EmptyState>
   );
 }
