@@ -1,4 +1,10 @@
-import { getPlainText, getTextRuns, type Block } from "@/domain/content/blocks";
+import {
+  getPlainText,
+  getRichTextString,
+  getTextRuns,
+  type Block,
+  type FigureBlock,
+} from "@/domain/content/blocks";
 
 import {
   getBlockLinkDensity,
@@ -44,8 +50,17 @@ function isNotice(block: Block): boolean {
   );
 }
 
+/** A picture whose whole caption is a linked headline advertises another article. */
+function isTeaser({ caption }: FigureBlock, pageUrl: string): boolean {
+  return (
+    getRichTextString(caption).length > MAX_FRAGMENT_LENGTH &&
+    caption.every(({ text, href }) => (href ? isSameSite(href, pageUrl) : text.trim() === ""))
+  );
+}
+
 /** Links that stand alone promote the site or a shop. Those to other sites are usually sources. */
 function isPromotionalLink(block: Block, pageUrl: string): boolean {
+  if (block.type === "figure") return isTeaser(block, pageUrl);
   if (block.type === "quote" || block.type === "table") return false;
   const density = getBlockLinkDensity(block);
   if (density < MIN_LINK_BLOCK_DENSITY) return false;

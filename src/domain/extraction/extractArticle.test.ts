@@ -207,3 +207,27 @@ describe("failure", () => {
     expect(extractArticle(html, PAGE_URL)).toMatchObject({ state: "failed", blocks: [] });
   });
 });
+
+describe("metadata that is not what it claims to be", () => {
+  const readMetadata = (tag) => extractArticle(`<head>${tag}</head>`, "https://news.example.org/a");
+
+  test.each(["Photo: Ada Obi", "admin"])("the author %j is no byline", (author) => {
+    expect(readMetadata(`<meta name="author" content="${author}">`).byline).toBeNull();
+  });
+
+  test.each([
+    ["Harbour Times | The coast's best news", "Harbour Times"],
+    ["https://news.example.org", null],
+  ])("the site name %j becomes %j", (name, expected) => {
+    expect(readMetadata(`<meta property="og:site_name" content="${name}">`).siteName).toBe(
+      expected,
+    );
+  });
+});
+
+test("a picture that links to another article by its headline is removed", () => {
+  const headline = "Goats clear the railway cutting in record time, and stay for the winter";
+  const caption = `<figcaption><a href="/goats">${headline}</a></figcaption>`;
+  const { blocks } = extractWithInsert(`<figure><img src="/goats.jpg">${caption}</figure>`);
+  expect(getImageUrls(blocks)).toEqual([]);
+});

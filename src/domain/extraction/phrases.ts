@@ -27,7 +27,7 @@ const CROSS_REFERENCES =
   (?:lesen sie |lies )auch, auch (?:interessant|lesenswert), mehr zum thema, zum thema, siehe auch,
   ähnliche (?:artikel|beiträge), das könnte (?:sie|dich|dir) auch [a-z]+, schlagw[oö]rter?,
   (?:[aà] )?(?:lire|voir) (?:aussi|également), sur le même sujet, (?:lee|lea|leer|ver) (?:también|más),
-  (?:también )?te puede interesar, (?:leia|veja) (?:também|mais), leggi anche, lees (?:ook|meer),
+  para saber más, (?:también )?te puede interesar, (?:leia|veja) (?:também|mais), leggi anche, lees (?:ook|meer),
   (?:czytaj|zobacz) (?:też|także|również), l[äæe]s (?:också|også|mer), читайте также, baca juga,
   soma pia, [اإ]قرأ أيض[اً]+, (?:ये|यह) भी पढ़ें, 相关(?:阅读|新闻|文章), 延伸閱讀, 関連記事, 관련 ?기사`);
 

@@ -81,3 +81,17 @@ test("an image that most entries share is not their lead image", () => {
     "https://news.example.org/guest.jpg",
   ]);
 });
+
+test.each([
+  ["no link", ""],
+  ["the site's link", "<link>https://news.example.org/</link>"],
+])("an episode with %s opens its audio file and keeps the feed's text", (_, link) => {
+  const enclosure = '<enclosure type="audio/mpeg" url="https://cdn.example.net/1.mp3"/>';
+  expect(readEntries([`<title>Episode 1</title>${link}${enclosure}`])).toMatchObject([
+    {
+      url: "https://cdn.example.net/1.mp3",
+      newsroomKey: "example.org",
+      content: { hasOwnPage: false },
+    },
+  ]);
+});

@@ -9,6 +9,8 @@ import type { Feed, FeedItem } from "./types";
 const FEED_PROXY_PATTERN = /^feedproxy\.google\.com$|(?:^|\.)(?:feedburner|feedblitz)\.com$/;
 
 const MIN_SHARED_IMAGE_COUNT = 3;
+/** An updated article may be listed twice. A link that more entries share is an index page. */
+const MAX_ENTRIES_PER_ARTICLE = 2;
 
 export interface FeedLocation {
   sourceId: string;
@@ -21,13 +23,12 @@ export function* createEntries(
   { sourceId, feedUrl }: FeedLocation,
 ): Steps<SourceEntry[]> {
   const homeUrl = feed.siteUrl ?? feedUrl;
-  const sharedKeys = findSharedLinkKeys(feed, feedUrl);
+  const linkCounts = countLinks(feed, feedUrl);
   const sharedImageUrl = findSharedImage(feed);
   const usedIds = new Set<string>();
 
-  function createId(item: FeedItem): string {
-    const linkKey = item.url === null ? null : getUrlKey(item.url);
-    if (item.url !== null && !sharedKeys.has(linkKey)) return createItemId(item.url);
+  function createId(item: FeedItem, linkKey: string | null): string {
+    if (item.url !== null && linkCounts.get(linkKey) === 1) return createItemId(item.url);
     const scope = linkKey ?? sourceId;
     const guidKey = item.guid === null ? linkKey : getUrlKey(item.guid);
     if (guidKey !== null && guidKey !== linkKey) {
@@ -39,14 +40,17 @@ export function* createEntries(
   }
 
   return yield* mapInSteps(feed.items.filter(hasContent), (item): SourceEntry => {
-    const id = createId(item);
+    const linkKey = item.url === null ? null : getUrlKey(item.url);
+    const id = createId(item, linkKey);
     usedIds.add(id);
     const isPublisherLink = item.url !== null && !FEED_PROXY_PATTERN.test(getDisplayHost(item.url));
+    const hasOwnPage = (linkCounts.get(linkKey) ?? Infinity) <= MAX_ENTRIES_PER_ARTICLE;
+    const url = hasOwnPage ? item.url : (item.mediaUrl ?? item.url);
     const { summaryHtml, bodyHtml, baseUrl } = item;
     return {
       id,
       kind: "article",
-      url: item.url === null ? null : cleanUrl(item.url),
+      url: url === null ? null : cleanUrl(url),
       title: item.title,
       author: item.author,
       publishedAt: item.publishedAt,
@@ -54,7 +58,7 @@ export function* createEntries(
       imageUrl: item.imageUrl === sharedImageUrl ? null : item.imageUrl,
       newsroomKey: getNewsroomKey((isPublisherLink && item.url) || homeUrl),
       contentWarning: null,
-      content: { type: "html", summaryHtml, bodyHtml, baseUrl },
+      content: { type: "html", summaryHtml, bodyHtml, baseUrl, hasOwnPage },
     };
   });
 }
@@ -74,14 +78,15 @@ function findSharedImage({ items }: Feed): string | null {
   return null;
 }
 
-/** Returns the keys of links that identify no single entry: repeated links and the feed's own. */
-function findSharedLinkKeys(feed: Feed, feedUrl: string): Set<string | null> {
-  const sharedKeys = new Set<string | null>([feedUrl, feed.siteUrl ?? feedUrl].map(getUrlKey));
-  const seenKeys = new Set<string>();
+/** Counts the entries by link key. The feed's own address and its site's count as infinite. */
+function countLinks(feed: Feed, feedUrl: string): Map<string | null, number> {
+  const counts = new Map<string | null, number>(
+    [feedUrl, feed.siteUrl ?? feedUrl].map((url) => [getUrlKey(url), Infinity]),
+  );
   for (const { url } of feed.items) {
     if (url === null) continue;
     const key = getUrlKey(url);
-    (seenKeys.has(key) ? sharedKeys : seenKeys).add(key);
+    counts.set(key, (counts.get(key) ?? 0) + 1);
   }
-  return sharedKeys;
+  return counts;
 }

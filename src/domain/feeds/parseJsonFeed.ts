@@ -27,6 +27,7 @@ const itemSchema = z.object({
   content_text: optionalText,
   image: optionalText,
   banner_image: optionalText,
+  attachments: createListSchema(z.object({ url: optionalText })).catch([]),
   date_published: optionalText,
   date_modified: optionalText,
 });
@@ -73,6 +74,7 @@ function readItem(item: JsonFeed["items"][number], feed: JsonFeed, baseUrl: stri
     language: parseLanguageTag(item.language || feed.language),
     imageUrl: resolveUrl(item.image || item.banner_image, baseUrl),
     embedUrl: null,
+    mediaUrl: resolveUrl(item.attachments[0]?.url ?? "", baseUrl),
     summaryHtml: convertTextToHtml(item.summary),
     bodyHtml: item.content_html || convertTextToHtml(item.content_text) || null,
     baseUrl: url ?? baseUrl,

@@ -130,6 +130,14 @@ function findLink(parent: XmlElement, baseUrl: string): string | null {
   return pageUrl ?? otherUrl;
 }
 
+function findMediaUrl(elements: XmlElement[], baseUrl: string): string | null {
+  const enclosure = elements.find(
+    ({ name, attributes: { rel, type = "" } }) =>
+      (name === "enclosure" || rel === "enclosure") && /^(?:audio|video)\//.test(type),
+  );
+  return resolveUrl(enclosure?.attributes.url ?? enclosure?.attributes.href ?? "", baseUrl);
+}
+
 function readAuthor(fields: Fields): string | null {
   const element = findField(fields, AUTHOR_NAMES);
   const nameElement = element?.children.find((child) => child.name.endsWith("name"));
@@ -182,6 +190,7 @@ function readItem(element: XmlElement, context: FeedContext): FeedItem {
     language: readLanguage(element, fields) ?? context.language,
     imageUrl: findDeclaredImage(elements, baseUrl),
     embedUrl: resolveUrl(player?.attributes.url ?? "", baseUrl),
+    mediaUrl: findMediaUrl(elements, baseUrl),
     summaryHtml: readSummary(fields),
     bodyHtml: readHtml(bodyElement) || null,
     baseUrl: applyXmlBase(bodyElement, hasXmlBase ? baseUrl : (url ?? baseUrl)),

@@ -10,6 +10,8 @@ export interface FeedItem {
   imageUrl: string | null;
   /** The player URL from Media RSS. */
   embedUrl: string | null;
+  /** The audio or video file of a podcast episode. */
+  mediaUrl: string | null;
   summaryHtml: string;
   bodyHtml: string | null;
   /** The base of relative URLs in `summaryHtml` and `bodyHtml`. */

@@ -1,4 +1,6 @@
-import { createItemContent } from "./itemContent";
+import { createItem } from "@test/factories";
+
+import { applyExtraction, createItemContent } from "./itemContent";
 
 function createContent(overrides, sourceTitle = "Harbour Times") {
   const entry = {
@@ -29,4 +31,12 @@ test.each([
   ["Tides and weather - a daily report", "Tides and weather - a daily report"],
 ])("the feed title %j appears on a pill as %j", (sourceTitle, expected) => {
   expect(createContent({}, sourceTitle).sourceName).toBe(expected);
+});
+
+test.each([
+  ["Fares rise | Harbour Times", "Fares rise"],
+  ["Fares rise again", "Fares rise again"],
+])("the feed's title %j becomes %j after extraction", (title, expected) => {
+  const page = { title: "Fares rise", description: null, leadImageUrl: null, blocks: [] };
+  expect(applyExtraction(createItem({ title }), page).title).toBe(expected);
 });

@@ -15,6 +15,7 @@ import type { Item } from "./types";
 
 /** Languages that share the Latin script cannot be told apart by fewer words. */
 const MIN_DETECTABLE_WORD_COUNT = 8;
+const SITE_SUFFIX_PATTERN = /^ [-–—|] .{1,40}$/;
 const LATIN_TEXT_PATTERN = /^[\0-\u024f\u2000-\u206f]*$/;
 
 /** The stored fields of an item that its source or page determines, with its body. */
@@ -46,7 +47,7 @@ function convertEntryContent({ content, title, url }: SourceEntry) {
   return {
     blocks,
     summary: createSummary(summaryBlocks, title) || createSummary(blocks, title),
-    isComplete: url === null || isCompleteText(blocks),
+    isComplete: url === null || !content.hasOwnPage || isCompleteText(blocks),
   };
 }
 
@@ -85,11 +86,20 @@ export function createItemContent(
   };
 }
 
+/** Returns the page's headline when `title` is that headline followed by the site's name. */
+function removeSiteSuffix(title: string, { title: headline }: ExtractionResult): string {
+  if (!headline || !title.startsWith(headline)) return title;
+  return SITE_SUFFIX_PATTERN.test(title.slice(headline.length)) ? headline : title;
+}
+
 /** Combines an item with its successfully extracted page. The feed's own metadata comes first. */
 export function applyExtraction(item: Item, page: ExtractionResult): ItemContent {
   // An address that the reader added has no metadata until its page arrives.
   const isBareAddress = item.kind === "webpage" && item.extractionState !== "ok";
-  const title = truncateText((isBareAddress && page.title) || item.title, MAX_TITLE_LENGTH);
+  const title = truncateText(
+    (isBareAddress && page.title) || removeSiteSuffix(item.title, page),
+    MAX_TITLE_LENGTH,
+  );
   return {
     ...item,
     title,

@@ -37,7 +37,14 @@ export interface SourceEntry {
   contentWarning: string | null;
   /** HTML is converted only for entries that are admitted; blocks are final content. */
   content:
-    | { type: "html"; summaryHtml: string; bodyHtml: string | null; baseUrl: string }
+    | {
+        type: "html";
+        summaryHtml: string;
+        bodyHtml: string | null;
+        baseUrl: string;
+        /** False when `url` is missing, a media file or an index page, so the feed's text is final. */
+        hasOwnPage: boolean;
+      }
     | { type: "blocks"; blocks: Block[] };
 }
 

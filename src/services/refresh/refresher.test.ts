@@ -133,3 +133,14 @@ test("unchanged sources are stored in a few writes", async () => {
   expect(sources.map((source) => source.lastFetchedAt)).toEqual(Array(20).fill(now));
   expect(listener.mock.calls.length).toBeLessThan(10);
 });
+
+test("notices that share one link keep their own text and stay separate stories", async () => {
+  const notices = ["Dock shut", "Market moved", "Tram late"].map(
+    (text) => `<title>${text}</title><link>/notices</link><description>${text}.</description>`,
+  );
+  const page = `<article>${"<p>The office lists every notice on this page.</p>".repeat(20)}</article>`;
+  services.web.replies.set((await followSource()).url, createRss(notices));
+  services.web.replies.set("https://news.example.org/notices", page);
+  await services.refresher.refreshSources();
+  expect(new Set((await getStoredItems()).map((item) => item.storyId)).size).toBe(3);
+});
