@@ -83,7 +83,11 @@ export class FakeScope {
       .slice(0, PAGE_RECORD_COUNT)
       .filter((row) => (byteCount += getSize(row.record)) <= PAGE_BYTES);
     const cursor = rows.at(-1)?.revision ?? start;
-    return { records: rows.map((row) => row.record), cursor, hasMore: cursor < this.revision };
+    return {
+      records: rows.map((row) => row.record),
+      cursor,
+      hasMore: rows.length > 0 && cursor < this.revision,
+    };
   }
 
   private mergePush(pushed: FakeRecord, now: number): FakeRecord {
