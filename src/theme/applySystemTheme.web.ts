@@ -9,7 +9,10 @@ export function applySystemTheme({ scheme, colors }: Theme): void {
     html, body { background-color: ${colors.surface}; -webkit-font-smoothing: antialiased; }
     ::selection { background-color: ${colors.accent}40; }
     :focus-visible { outline: 2px solid ${colors.accent}; outline-offset: 1px; }
-    :is(input, textarea, [tabindex="-1"]):focus-visible { outline: none; }
+    :is(input, textarea, [tabindex="-1"], [data-card-link]):focus-visible { outline: none; }
+    article:has([data-card-link]:focus-visible) {
+      outline: 2px solid ${colors.accent}; outline-offset: 7px; border-radius: 4px;
+    }
   `;
   document.querySelector('meta[name="theme-color"]')?.setAttribute("content", colors.surface);
 }

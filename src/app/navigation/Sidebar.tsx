@@ -131,7 +131,7 @@ function PaperRows({ isPaperShown }: { isPaperShown: boolean }) {
 
 function SourcesRow({ isSelected }: { isSelected: boolean }) {
   const { t } = useTranslation();
-  const sourceCount = useSources().data?.length ?? 0;
+  const sourceCount = useSources().data?.length;
   const isUnlocked = useIsUnlocked();
   const formatCount = useCountFormatter();
   return (
@@ -139,7 +139,7 @@ function SourcesRow({ isSelected }: { isSelected: boolean }) {
       icon={Rss}
       label={t("navigation.sources")}
       detail={
-        isUnlocked
+        isUnlocked || sourceCount === undefined
           ? formatCount(sourceCount)
           : t("navigation.sourceUsage", { sourceCount, limit: FREE_SOURCE_LIMIT })
       }

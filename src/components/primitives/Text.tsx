@@ -24,6 +24,8 @@ export interface TextProps extends NativeTextProps {
   isCentered?: boolean;
   /** Takes direction and alignment from the text itself, not from the interface language. */
   isContent?: boolean;
+  /** The direction of content whose children are not a single string. */
+  direction?: Direction;
   headingLevel?: 1 | 2 | 3;
 }
 
@@ -44,12 +46,13 @@ function getTextAlign(textDirection: Direction, layoutDirection: Direction) {
 }
 
 export function Text(props: TextProps) {
-  const { variant, tone, isCentered, isContent, headingLevel, style, children, ...rest } = props;
+  const { variant, tone, isCentered, isContent, direction, headingLevel, ...otherProps } = props;
+  const { style, children, ...rest } = otherProps;
   const theme = useTheme();
   const isNested = use(IsNestedContext);
   const layoutDirection = useDirection();
   const contentDirection =
-    isContent && typeof children === "string" ? detectDirection(children) : undefined;
+    isContent && typeof children === "string" ? detectDirection(children) : direction;
   const isLarge = variant === "display" || variant === "masthead" || variant === "leadHeadline";
 
   return (

@@ -1,9 +1,11 @@
-import { ScrollView } from "react-native";
+import { type RefObject, useEffect, useRef } from "react";
+import { ScrollView, type View } from "react-native";
 
 import { createStyles } from "@/theme";
 
 import { Chip } from "../primitives/Chip";
 import type { IconComponent } from "../primitives/Icon";
+import { revealInRow } from "./revealInRow";
 
 interface FilterTabsProps<Value extends string> {
   label: string;
@@ -15,9 +17,19 @@ interface FilterTabsProps<Value extends string> {
 /** Place it inside a gutter: it extends over the gutter so that tabs scroll to the screen's edge. */
 export function FilterTabs<Value extends string>(props: FilterTabsProps<Value>) {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const selectedRef = useRef<View>(null);
+  const revealSelection = () =>
+    revealInRow(scrollRef.current, contentRef.current, selectedRef.current);
+  useEffect(revealSelection, [props.value]);
+
   return (
     <ScrollView
+      ref={scrollRef}
+      innerViewRef={contentRef as RefObject<View>}
       horizontal
+      onContentSizeChange={revealSelection}
       role="tablist"
       aria-label={props.label}
       showsHorizontalScrollIndicator={false}
@@ -28,6 +40,7 @@ export function FilterTabs<Value extends string>(props: FilterTabsProps<Value>) 
       {props.options.map(({ value, label, icon }) => (
         <Chip
           key={value}
+          ref={value === props.value ? selectedRef : undefined}
           role="tab"
           label={label}
           icon={icon}

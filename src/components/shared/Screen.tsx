@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { NavigationContext } from "@react-navigation/native";
-import { type ReactNode, use, useEffect } from "react";
+import { type ReactNode, use, useEffect, useRef } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { type ContentWidth, createStyles, SPACING, useBreakpoint } from "@/theme";
 
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
+import { useScreenFocus } from "./useScreenFocus";
 
 /** Space kept between a focused field and the keyboard, for its error and a footer. */
 const KEYBOARD_CLEARANCE = 112;
@@ -49,12 +50,14 @@ export function Screen(props: ScreenProps) {
   const contentInsets = useContentInsets(maxWidth);
   const { isWide, paneWidth, gutter } = useBreakpoint(maxWidth);
   const gutterStyle = { paddingHorizontal: gutter };
+  const mainRef = useRef<View>(null);
 
+  useScreenFocus(mainRef);
   useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top + (isWide ? SPACING.md : 0) }]}>
-      <View role="main" style={[styles.pane, { maxWidth: paneWidth }]}>
+      <View ref={mainRef} role="main" style={[styles.pane, { maxWidth: paneWidth }]}>
         {header !== "none" && (
           <View style={gutterStyle}>
             <ScreenHeader {...props} variant={header} />

@@ -28,11 +28,13 @@ export function useHeaderModel(
   const hiddenCount = versions.length - pillCount;
   const isComplete = item.extractionState === "ok";
   const hasSummary = isComplete && !isConcealed && item.wordCount >= MIN_SUMMARIZED_WORD_COUNT;
+  const titleSize = item.title.length > MAX_FULL_SIZE_TITLE_LENGTH ? "compact" : "full";
 
   return {
     sourceName: item.sourceName,
     title: item.title,
-    isTitleCompact: item.kind === "post" || item.title.length > MAX_FULL_SIZE_TITLE_LENGTH,
+    // A post's title is only the start of its text.
+    titleStyle: item.kind === "post" ? "hidden" : titleSize,
     metadata: [
       item.author !== item.sourceName && item.author,
       formatShortDate(item.publishedAt),

@@ -82,7 +82,8 @@ export function Dateline({ edition, isRefreshing }: DatelineProps) {
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  dateline: { borderTopWidth: 2, borderColor: colors.ink },
+  // The padding keeps scrolled text off the progress bar.
+  dateline: { paddingBottom: spacing.xs, borderTopWidth: 2, borderColor: colors.ink },
   line: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -1,3 +1,4 @@
+import CloudOff from "lucide-react-native/icons/cloud-off";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -25,7 +26,7 @@ import { PaperSwitcher } from "./PaperSwitcher";
 import { usePaperOpening } from "./usePaperOpening";
 import { ViewTabs } from "./ViewTabs";
 
-function useManualRefresh(paperId: string) {
+function useManualRefresh(paperId: string, onStart: () => void) {
   const { t } = useTranslation();
   const refresh = useAction(async ({ editions }) => {
     if (await editions.refreshPaper(paperId)) announce(t("paper.refresh.built"));
@@ -33,7 +34,13 @@ function useManualRefresh(paperId: string) {
       showToast({ message: t("paper.refresh.nothingNew") });
     }
   });
-  return { isRefreshing: refresh.isPending, onRefresh: () => refresh.mutate() };
+
+  function startRefresh(): void {
+    onStart();
+    refresh.mutate();
+  }
+
+  return { isRefreshing: refresh.isPending, onRefresh: startRefresh };
 }
 
 export function PaperPage({ paper, papers }: { paper: Paper; papers: Paper[] }) {
@@ -42,7 +49,7 @@ export function PaperPage({ paper, papers }: { paper: Paper; papers: Paper[] }) 
   const [view, setView] = useState<PaperView>("all");
   const { data: edition, isError: isUnreadable } = useCurrentEdition(paper.id);
   const opening = usePaperOpening(paper, edition);
-  const refresh = useManualRefresh(paper.id);
+  const refresh = useManualRefresh(paper.id, () => opening.isError && opening.reset());
   const isConnected = useConnectionStatus() === "connected";
   const refreshError = useStore(useServices().refresher.status, (status) => status.error);
   const error = opening.error ?? refreshError;
@@ -62,6 +69,7 @@ export function PaperPage({ paper, papers }: { paper: Paper; papers: Paper[] }) 
     if (isConnected) return null;
     return (
       <ErrorState
+        icon={CloudOff}
         title={t("paper.connection.emptyTitle")}
         message={t("paper.connection.emptyMessage")}
         onRetry={refresh.onRefresh}
@@ -92,7 +100,7 @@ export function PaperPage({ paper, papers }: { paper: Paper; papers: Paper[] }) 
       {placeholder ?? (
         <>
           <Dateline edition={edition ?? null} isRefreshing={isRefreshing} />
-          {edition && (hasStories || !opening.isPending) ? (
+          {edition && (hasStories || !isRefreshing) ? (
             <EditionList
               key={`${edition.id} ${view}`}
               edition={edition}

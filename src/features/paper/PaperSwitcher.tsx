@@ -4,6 +4,7 @@ import Lock from "lucide-react-native/icons/lock";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Icon, Menu, Text, Touchable, useMenu } from "@/components";
 import type { Paper } from "@/domain/papers/paper";
@@ -20,7 +21,7 @@ export function PaperSwitcher({ paper, papers }: { paper: Paper; papers: Paper[]
   const unreadCounts = useUnreadCounts(menuProps.isVisible);
 
   return (
-    <>
+    <View role="heading" aria-level={1} style={styles.name}>
       <Touchable
         ref={anchorRef}
         aria-label={t("paper.switcher.label", { name: getPaperName(paper) })}
@@ -52,7 +53,7 @@ export function PaperSwitcher({ paper, papers }: { paper: Paper; papers: Paper[]
           },
         ]}
       />
-    </>
+    </View>
   );
 }
 

@@ -99,7 +99,7 @@ export const StoryCardView = memo(function StoryCardView(props: StoryCardViewPro
       <View style={isWideLead && styles.wideLeadText}>
         <Touchable
           {...accessibilityProps}
-          {...(IS_WEB && { onContextMenu: openContextMenu })}
+          {...(IS_WEB && { onContextMenu: openContextMenu, dataSet: { cardLink: true } })}
           id={getCardElementId(card)}
           onPress={openLead}
           onLongPress={openMenu}
@@ -126,7 +126,7 @@ export const StoryCardView = memo(function StoryCardView(props: StoryCardViewPro
               label={t("paper.actions.menu")}
               aria-haspopup="menu"
               onPress={openMenu}
-              style={styles.menuButton}
+              style={variant === "column" ? styles.raisedMenuButton : styles.menuButton}
             />
           )}
         </View>
@@ -136,13 +136,14 @@ export const StoryCardView = memo(function StoryCardView(props: StoryCardViewPro
   );
 });
 
-const useStyles = createStyles(({ spacing, radius }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   wideLead: { flexDirection: "row", alignItems: "center", gap: 28 },
   wideLeadText: { flex: 1 },
-  // The padding keeps the focus ring clear of the text.
-  link: { gap: 10, margin: -6, padding: 6, borderRadius: radius.tile },
+  link: { gap: 10 },
   rowLink: { flexDirection: "row-reverse", gap: spacing.lg },
   footer: { flexDirection: "row", alignItems: "center", gap: spacing.xs, marginTop: spacing.sm },
   pills: { flex: 1 },
   menuButton: { marginVertical: -spacing.sm, marginStart: -spacing.md, marginEnd: -13 },
+  // Beside the metadata, so that two pills fit on one line of a column.
+  raisedMenuButton: { position: "absolute", top: -38, end: -13 },
 }));

@@ -1,7 +1,13 @@
 import Lock from "lucide-react-native/icons/lock";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type NativeScrollEvent, ScrollView, useWindowDimensions, View } from "react-native";
+import {
+  type NativeScrollEvent,
+  Platform,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from "react-native";
 
 import { Icon, Text, Touchable } from "@/components";
 import { canUseTypeface } from "@/domain/entitlements/policy";
@@ -52,9 +58,13 @@ export function TypefacePicker({ rowCount }: { rowCount: number }) {
   });
   const [seenRange, setSeenRange] = useState({ first: initialIndex, last: initialIndex });
 
-  function handleScroll({ contentOffset }: NativeScrollEvent) {
-    // For the same reason, scrolling it loads every sample.
-    const index = isRightToLeft ? columns.length : Math.floor(contentOffset.x / TILE_STRIDE);
+  function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+    // In a right-to-left row, browsers count down from zero, and phones from the left edge.
+    const distance =
+      isRightToLeft && Platform.OS !== "web"
+        ? contentSize.width - layoutMeasurement.width - contentOffset.x
+        : Math.abs(contentOffset.x);
+    const index = Math.max(0, Math.floor(distance / TILE_STRIDE));
     const { first, last } = seenRange;
     if (index >= first && index <= last) return;
     setSeenRange({ first: Math.min(first, index), last: Math.max(last, index) });

@@ -4,12 +4,12 @@ import { View, type StyleProp, type ViewStyle } from "react-native";
 
 import { NewsroomAvatar, Text, Touchable } from "@/components";
 import type { Item } from "@/domain/items/types";
-import { createStyles } from "@/theme";
+import { createStyles, MIN_TARGET_SIZE } from "@/theme";
 
 import { useLanguageCode } from "./storyText";
 import { VersionsSheet } from "./VersionsSheet";
 
-const PILL_HIT_SLOP = { top: 8, bottom: 8, left: 3, right: 3 };
+const PILL_HEIGHT = 28;
 
 interface NewsroomPillsProps {
   /** The first version is the one on show. */
@@ -31,21 +31,22 @@ export function NewsroomPills({ versions, maxVisibleCount, onSelect, style }: Ne
   return (
     <View style={[styles.pills, hiddenCount === 0 && styles.wrapped, style]}>
       {visibleVersions.map((version, index) => (
-        <Touchable
-          key={version.id}
-          hitSlop={PILL_HIT_SLOP}
-          onPress={() => onSelect(version)}
-          style={[styles.pill, index === 0 && styles.firstPill]}
-        >
-          <NewsroomAvatar name={version.sourceName} />
-          <Text variant={index === 0 ? "kicker" : "metadata"} numberOfLines={1} style={styles.name}>
-            {version.sourceName}
-          </Text>
-          {getLanguageCode(version) && (
-            <Text variant="kicker" tone="secondary" style={styles.languageCode}>
-              {getLanguageCode(version)}
+        <Touchable key={version.id} onPress={() => onSelect(version)} style={styles.target}>
+          <View style={[styles.pill, index === 0 && styles.firstPill]}>
+            <NewsroomAvatar name={version.sourceName} />
+            <Text
+              variant={index === 0 ? "kicker" : "metadata"}
+              numberOfLines={1}
+              style={styles.name}
+            >
+              {version.sourceName}
             </Text>
-          )}
+            {getLanguageCode(version) && (
+              <Text variant="kicker" tone="secondary" style={styles.languageCode}>
+                {getLanguageCode(version)}
+              </Text>
+            )}
+          </View>
         </Touchable>
       ))}
       {hiddenCount > 0 && (
@@ -53,11 +54,12 @@ export function NewsroomPills({ versions, maxVisibleCount, onSelect, style }: Ne
           <Touchable
             aria-label={t("paper.versions.more", { count: hiddenCount })}
             aria-haspopup="dialog"
-            hitSlop={PILL_HIT_SLOP}
             onPress={() => setIsSheetVisible(true)}
-            style={[styles.pill, styles.countPill]}
+            style={[styles.target, styles.countTarget]}
           >
-            <Text variant="metadata">{t("paper.versions.count", { value: hiddenCount })}</Text>
+            <View style={[styles.pill, styles.countPill]}>
+              <Text variant="metadata">{t("paper.versions.count", { value: hiddenCount })}</Text>
+            </View>
           </Touchable>
           <VersionsSheet
             isVisible={isSheetVisible}
@@ -74,9 +76,17 @@ export function NewsroomPills({ versions, maxVisibleCount, onSelect, style }: Ne
 const useStyles = createStyles(({ colors, radius }) => ({
   pills: { flexDirection: "row", alignItems: "center", gap: 6 },
   wrapped: { flexWrap: "wrap" },
-  pill: {
-    minHeight: 28,
+  // The target overhangs the pill, and takes no more room than it.
+  target: {
     flexShrink: 1,
+    marginVertical: (PILL_HEIGHT - MIN_TARGET_SIZE) / 2,
+    paddingVertical: (MIN_TARGET_SIZE - PILL_HEIGHT) / 2,
+    borderRadius: radius.full,
+    outlineOffset: -2,
+  },
+  countTarget: { flexShrink: 0, marginHorizontal: -5, paddingHorizontal: 5 },
+  pill: {
+    minHeight: PILL_HEIGHT,
     flexDirection: "row",
     alignItems: "center",
     gap: 5,
@@ -88,7 +98,6 @@ const useStyles = createStyles(({ colors, radius }) => ({
   },
   firstPill: { borderColor: colors.outline, backgroundColor: colors.fill },
   countPill: {
-    flexShrink: 0,
     minWidth: 34,
     justifyContent: "center",
     paddingStart: 6,

@@ -11,7 +11,7 @@ export function Header({ direction }: { direction?: "ltr" | "rtl" }) {
       <div dir={direction}>
         <p className="kicker">{header.sourceName}</p>
         <h1
-          className={header.isTitleCompact ? "compact" : undefined}
+          className={header.titleStyle}
           dir={getTextDirection(header.title)}
           lang={language ?? ""}
         >

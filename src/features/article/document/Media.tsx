@@ -9,7 +9,7 @@ import { Link, Spans } from "./TextRun";
 import { useLazyImage } from "./useLazyImage";
 
 export function Figure({ figure }: { figure: FigureBlock }) {
-  const { labels, onEvent } = useDocument();
+  const { appearance, labels, onEvent } = useDocument();
   const { url, alt, caption, width, height } = figure;
   const { frameRef, state, isPermitted, requestImage, reportFailure } = useLazyImage(url);
   if (!isPermitted) return null;
@@ -42,7 +42,7 @@ export function Figure({ figure }: { figure: FigureBlock }) {
         </button>
       )}
       {(state.status === "withheld" || state.status === "failed") && (
-        <button className="panel image-missing" onClick={requestImage}>
+        <button className="panel image-missing" dir={appearance.direction} onClick={requestImage}>
           <Glyph name="image" />
           <span>
             {state.status === "withheld" ? labels.imageWithheld : labels.imageFailed}

@@ -20,6 +20,20 @@
   font-family: var(--font-bold);
 }
 
+.article-page h1.hidden {
+  position: absolute;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  clip-path: inset(50%);
+}
+
+.article-page .kicker:has(+ h1.hidden) {
+  margin-bottom: 6px;
+  color: var(--ink);
+  font: 800 var(--title-size) / 1.21 var(--font-title);
+}
+
 .article-page h1:lang(ar) {
   line-height: 1.5;
 }

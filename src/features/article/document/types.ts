@@ -54,7 +54,8 @@ export interface HeaderModel {
   sourceName: string;
   title: string;
   /** Set for a long title, and for a post, whose title is only its opening words. */
-  isTitleCompact: boolean;
+  /** "hidden" keeps the title for screen readers only. */
+  titleStyle: "full" | "compact" | "hidden";
   metadata: MetadataParts;
   /** Starts with the version on show; empty for a story with one version. */
   pills: VersionPill[];
