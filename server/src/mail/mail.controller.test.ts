@@ -1,15 +1,17 @@
 import { randomUUID } from "node:crypto";
+import { sql } from "kysely";
 import supertest from "supertest";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import {
   createSampleMailbox,
   SAMPLE_MAIL_HOST,
   SAMPLE_MAIL_PASSWORD,
 } from "../../dev/sample-mailbox.js";
 import { setUpServer } from "../../test/support/server-fixture.js";
-import { INSTALLATION_LOGIN_LIMIT } from "./mail.service.js";
+import { MAIL_GATEWAY } from "./mail-gateway.js";
+import { INSTALLATION_LOGIN_LIMIT, SESSION_CONCURRENCY } from "./mail.service.js";
 
-const { server } = await setUpServer({
+const { server, database } = await setUpServer({
   decorateMailGateway: await createSampleMailbox("http://tideline.localhost"),
 });
 
@@ -56,6 +58,38 @@ test("successful logins are not limited", async () => {
   const post = await createPoster();
   for (let index = 0; index <= INSTALLATION_LOGIN_LIMIT.maxCount; index++) {
     expect(await post("/mail/login", { login: createLogin() })).toEqual({ status: "ok" });
+  }
+});
+
+test("a device's sessions queue, and another device does not wait", async () => {
+  const { perInstallation } = SESSION_CONCURRENCY;
+  let endSessions;
+  const ended = new Promise((resolve) => (endSessions = resolve));
+  const runSession = vi.spyOn(server.application.get(MAIL_GATEWAY), "runSession");
+  runSession.mockReturnValue(ended);
+  onTestFinished(() => runSession.mockRestore());
+  const [post, postFromOtherDevice] = [await createPoster(), await createPoster()];
+  const body = { login: createLogin() };
+  const results = Array.from({ length: perInstallation + 2 }, () => post("/mail/login", body));
+  await expect.poll(() => runSession).toHaveBeenCalledTimes(perInstallation);
+  results.push(postFromOtherDevice("/mail/login", body));
+  await expect.poll(() => runSession).toHaveBeenCalledTimes(perInstallation + 1);
+  endSessions({});
+  await Promise.all(results);
+  expect(runSession).toHaveBeenCalledTimes(results.length);
+});
+
+test("the database holds nothing of the login or the mail", async () => {
+  const post = await createPoster();
+  const login = createLogin();
+  const { headers } = await post("/mail/headers", { login, cursor: null, since: 0 });
+  await post("/mail/bodies", { login, messages: headers });
+  const { rows } = await sql`select schema_to_xml('public', false, false, '') as dump`.execute(
+    database,
+  );
+  expect(rows[0].dump).toContain("failed mail logins");
+  for (const text of [login.host, login.username, login.password, "ferry", "tideline"]) {
+    expect(rows[0].dump).not.toContain(text);
   }
 });
 

@@ -21,7 +21,7 @@ const NETWORK_LOGIN_LIMIT: RateLimit = {
 };
 
 /** The login limits count open sessions too, which bounds the queue. */
-const SESSION_CONCURRENCY = { perInstallation: 2, perProcess: 64 };
+export const SESSION_CONCURRENCY = { perInstallation: 2, perProcess: 64 };
 
 export interface MailCaller {
   installationId: string;
