@@ -3,6 +3,8 @@ import { randomUUID } from "node:crypto";
 
 import { PORTS } from "./support/environment";
 import { expect, test } from "./support/fixtures";
+import { refreshPaper } from "./support/paper";
+import { selectText } from "./support/reader";
 
 // The login of server/dev/sample-mailbox.ts, whose second host presents the Trash as an inbox.
 const INBOX_HOST = "mail.localhost";
@@ -107,9 +109,42 @@ test("a failed move shows on the mailbox's row in Sources", async ({ page }) => 
   await expect(page.getByText(/This mailbox has no trash folder/)).toBeVisible();
 });
 
-test("a newsletter is found by a word of its body", async ({ page }) => {
+test("a newsletter is highlighted, and search finds the highlight and the body", async ({
+  page,
+}) => {
+  const passage = "A school choir has recorded";
   await connectMailbox(page, randomUUID());
-  await expect(page.getByText(NEWSLETTER_SUBJECT)).toBeVisible();
+  await openNewsletter(page);
+  await selectText(page, passage);
+  await page.getByRole("button", { name: "Highlight", exact: true }).click();
+  await expect(page.locator("mark")).toHaveText(passage);
+
   await page.goto("/search?query=umbrellas");
   await expect(page.getByText(NEWSLETTER_SUBJECT).filter({ visible: true })).toBeVisible();
+  await page.getByRole("searchbox").fill("choir");
+  await page.getByText(passage, { exact: true }).click();
+  await expect(page.getByRole("article").locator("mark")).toBeInViewport();
+});
+
+test("a newsletter is readable offline with its inline image, and moves once online", async ({
+  page,
+  context,
+  request,
+}) => {
+  const username = randomUUID();
+  const listSubjects = await createSubjectReader(request, username);
+  await connectMailbox(page, username);
+  await expect(page.getByText(NEWSLETTER_SUBJECT)).toBeVisible();
+
+  await context.setOffline(true);
+  await openNewsletter(page);
+  const chart = page.locator('img[alt^="Ferry passengers"]');
+  await expect.poll(() => chart.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
+  await page.goBack();
+
+  await context.setOffline(false);
+  await expect(async () => {
+    await refreshPaper(page);
+    expect(await listSubjects(TRASH_HOST)).toEqual([NEWSLETTER_SUBJECT]);
+  }).toPass();
 });

@@ -24,11 +24,14 @@ export function createFakeMailbox() {
     failureCode: null as Schemas["MailFailure"]["code"] | null,
     /** While set, every move of a message in the inbox has this outcome. */
     moveFailure: null as Schemas["MailMoveOutcome"] | null,
+    /** Runs before each request is answered. */
+    onRequest: (_path: string): unknown => undefined,
     requests: [] as { path: string; body: any }[],
     deliverMessage,
     fetch: (async (url: string, { body }: RequestInit) => {
       const request = { path: new URL(url).pathname, body: JSON.parse(body as string) };
       mailbox.requests.push(request);
+      await mailbox.onRequest(request.path);
       return Response.json(handleRequest(request.path, request.body));
     }) as typeof fetch,
   };

@@ -6,6 +6,9 @@ import { getSenderId, type MailMessage, type MailMessageState } from "@/domain/m
 export const USER_OVERRIDE_SQL = `(SELECT data ->> 'userOverride' FROM records
   WHERE kind = 'mailSender' AND id = sender_id)`;
 
+const IS_UNFILED_NEWSLETTER_SQL = `(state = 'listed'
+  AND coalesce(${USER_OVERRIDE_SQL}, category = 'newsletter'))`;
+
 export function selectMailMessages(
   database: Database,
   clauses: string,
@@ -20,7 +23,7 @@ export function selectMailMessages(
   );
 }
 
-/** A known message keeps its state and takes the new UID, so a restored one is not moved again. */
+/** A known message takes the new UID. One that is back from the trash is never moved again. */
 export async function saveMailMessages(database: Database, messages: MailMessage[]): Promise<void> {
   if (messages.length === 0) return;
   const rows = messages.map((message) => ({
@@ -35,7 +38,8 @@ export async function saveMailMessages(database: Database, messages: MailMessage
             value ->> 'category', value ->> 'uidValidity', value ->> 'uid',
             value ->> 'messageId', value ->> 'fingerprint'
      FROM json_each(?) WHERE true
-     ON CONFLICT (item_id) DO UPDATE SET uid_validity = excluded.uid_validity, uid = excluded.uid`,
+     ON CONFLICT (item_id) DO UPDATE SET uid_validity = excluded.uid_validity, uid = excluded.uid,
+       state = iif(state = 'removed', 'kept', state)`,
     [JSON.stringify(rows)],
   );
   database.notifyChange("mail");
@@ -44,8 +48,7 @@ export async function saveMailMessages(database: Database, messages: MailMessage
 export function getUnfiledNewsletters(database: Database, limit: number): Promise<MailMessage[]> {
   return selectMailMessages(
     database,
-    `WHERE state = 'listed' AND coalesce(${USER_OVERRIDE_SQL}, category = 'newsletter')
-     ORDER BY received_at LIMIT ?`,
+    `WHERE ${IS_UNFILED_NEWSLETTER_SQL} ORDER BY received_at LIMIT ?`,
     [limit],
   );
 }
@@ -74,15 +77,16 @@ export async function deleteMailMessage(database: Database, itemId: string): Pro
   database.notifyChange("mail");
 }
 
-/** Deletes the headers of messages that were not filed and arrived before `cutoffTime`. */
+/** Deletes the headers of messages that arrived before `cutoffTime` and will not be filed. */
 export function deleteExpiredHeaders(database: Database, cutoffTime: number): Promise<void> {
   return database.run(
-    "DELETE FROM mail_messages WHERE state IN ('listed', 'skipped') AND received_at < ?",
+    `DELETE FROM mail_messages
+     WHERE state IN ('listed', 'skipped') AND received_at < ? AND NOT ${IS_UNFILED_NEWSLETTER_SQL}`,
     [cutoffTime],
   );
 }
 
-/** Keeps only the newsletters whose move was undone, so that reconnecting does not move them. */
+/** Keeps only the newsletters that the reader took back, so that reconnecting does not move them. */
 export async function clearMailMessages(database: Database): Promise<void> {
   await database.run("DELETE FROM mail_messages WHERE state != 'kept'");
   database.notifyChange("mail");

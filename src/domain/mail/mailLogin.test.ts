@@ -8,6 +8,7 @@ test.each([
   ["imaps://imap.post.example./", { host: "imap.post.example", port: 993 }],
   ["[2001:db8::1]:1993", { host: "2001:db8::1", port: 1993 }],
   ["ama@post.example", null],
+  ["imap..post.example", null],
   ["imap post", null],
   ["imap.post.example:70000", null],
 ])("parseMailServer(%j) returns %j", (text, expected) => {

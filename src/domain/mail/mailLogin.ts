@@ -6,7 +6,9 @@ const DEFAULT_IMAP_PORT = 993;
 const MAX_PORT = 65_535;
 const MAX_FIELD_LENGTH = 255;
 const SERVER_PATTERN =
-  /^(?:imaps?:\/\/)?([a-z0-9](?:[a-z0-9.-]*[a-z0-9])?|\[[0-9a-f:]+\])\.?(?::(\d{1,5}))?\/?$/;
+  /^(?:imaps?:\/\/)?([a-z0-9.-]*[a-z0-9]|\[[0-9a-f:]+\])\.?(?::(\d{1,5}))?\/?$/;
+
+const hostSchema = z.union([z.hostname(), z.ipv6()]);
 
 export interface MailLogin {
   host: string;
@@ -17,10 +19,12 @@ export interface MailLogin {
 
 /** Parses "host", "host:port" or an imaps URL. Returns null for any other text. */
 export function parseMailServer(text: string): { host: string; port: number } | null {
-  const [, host, portText] = SERVER_PATTERN.exec(text.trim().toLowerCase()) ?? [];
+  const [, hostText = "", portText] = SERVER_PATTERN.exec(text.trim().toLowerCase()) ?? [];
+  const host = hostText.replace(/[[\]]/g, "");
   const port = portText ? Number(portText) : DEFAULT_IMAP_PORT;
-  if (!host || host.length > MAX_FIELD_LENGTH || port < 1 || port > MAX_PORT) return null;
-  return { host: host.replace(/[[\]]/g, ""), port };
+  return hostSchema.safeParse(host).success && port >= 1 && port <= MAX_PORT
+    ? { host, port }
+    : null;
 }
 
 /** The inverse of `parseMailServer`; the default port is omitted. */

@@ -47,7 +47,8 @@ export interface MailAccount extends Omit<MailLogin, "password"> {
 
 /**
  * "listed": only the header is known. "filed": the body is saved as an item. "queued": read, and
- * waiting for its move. "removed": no longer in the inbox. "kept": the reader undid the move.
+ * waiting for its move. "removed": no longer in the inbox. "kept": the reader undid the move
+ * or restored the message.
  * "skipped": too large or without readable content, so it stays in the inbox.
  */
 export type MailMessageState = "listed" | "filed" | "queued" | "removed" | "kept" | "skipped";

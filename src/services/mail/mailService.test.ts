@@ -76,6 +76,13 @@ describe("connecting", () => {
     expect(names).toEqual(["Parcelbox", "The Tideline"]);
   });
 
+  test("an unfinished review keeps only the newsletters' headers after 14 days", async () => {
+    const { mail, database } = await createMailServices("reviewing");
+    jest.spyOn(Date, "now").mockReturnValue(Date.now() + 15 * DAY);
+    await mail.syncMailbox();
+    expect(await getMailSenders(database)).toMatchObject([{ name: "The Tideline" }]);
+  });
+
   test("synced records name neither the account nor a sender", async () => {
     const { database } = await createMailServices("connected");
     await setSenderOverride(database, "efua@family.example", false);

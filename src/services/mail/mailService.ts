@@ -41,13 +41,17 @@ export function createMailService(dependencies: MailServiceDependencies) {
   const { database, secureStorage } = dependencies;
   const runExclusively = createLimiter(1);
 
+  function testLogin(login: MailLogin) {
+    return createMailClient(dependencies, async () => login).testLogin();
+  }
+
   /** Resolves to the form of `login` that the mail server accepts. */
-  async function testLogin(login: MailLogin): Promise<MailLogin> {
+  async function findAcceptedLogin(login: MailLogin): Promise<MailLogin> {
     let refusal: unknown;
     for (const username of getUsernameCandidates(login)) {
       const candidate = { ...login, username };
       try {
-        await createMailClient(dependencies, async () => candidate).testLogin();
+        await testLogin(candidate);
         return candidate;
       } catch (error) {
         if (!(error instanceof MailError) || error.code !== "authenticationFailed") throw error;
@@ -115,21 +119,15 @@ export function createMailService(dependencies: MailServiceDependencies) {
 
     /** Tests `login` and stores it. Rejects with a `MailError`, and then stores nothing. */
     async connectMailbox(login: MailLogin): Promise<void> {
-      const { password, ...address } = await testLogin(login);
+      const { password, ...address } = await findAcceptedLogin(login);
       await secureStorage.setSecret(PASSWORD_KEY, password);
       const progress = { isReviewed: false, cursor: null, lastSyncAt: null, lastError: null };
       await setMailAccount(database, { ...address, ...progress });
     },
 
     /** Tests and stores a password for the existing account, which enables it again. */
-    async replacePassword(account: MailAccount, password: string): Promise<void> {
-      const { host, port, username } = account;
-      await createMailClient(dependencies, async () => ({
-        host,
-        port,
-        username,
-        password,
-      })).testLogin();
+    async replacePassword({ host, port, username }: MailAccount, password: string): Promise<void> {
+      await testLogin({ host, port, username, password });
       await secureStorage.setSecret(PASSWORD_KEY, password);
       await updateMailAccount(database, { lastError: null });
     },
@@ -139,11 +137,12 @@ export function createMailService(dependencies: MailServiceDependencies) {
       return runUnattendedTask(async (client, account) => {
         await listNewMessages(database, client, account);
         if (account.isReviewed && (await isSourceActive())) {
-          await moveDueMessages(database, client);
+          // Filing comes first, so that a mailbox that refuses changes still delivers.
           await fileNewsletters(database, client);
-          await deleteExpiredHeaders(database, Date.now() - MAIL_SCAN_WINDOW);
+          await moveDueMessages(database, client);
           await saveFetchSuccess(database, MAILBOX_SOURCE_ID, { validators: null });
         }
+        await deleteExpiredHeaders(database, Date.now() - MAIL_SCAN_WINDOW);
         await updateMailAccount(database, { lastError: null });
       });
     },

@@ -101,11 +101,16 @@ export async function fileNewsletters(database: Database, client: MailClient): P
 
 /** Moves the queued messages that are due. A message that fails stays queued with its error. */
 export async function moveDueMessages(database: Database, client: MailClient): Promise<void> {
-  const dueMessages = await getDueMoves(database, Date.now());
-  for (let start = 0; start < dueMessages.length; start += BATCH_SIZE) {
-    const messages = dueMessages.slice(start, start + BATCH_SIZE);
+  const attemptedIds = new Set<string>();
+  for (;;) {
+    // Each batch reads the queue again, since the reader can withdraw a message meanwhile.
+    const messages = (await getDueMoves(database, Date.now()))
+      .filter(({ itemId }) => !attemptedIds.has(itemId))
+      .slice(0, BATCH_SIZE);
+    if (messages.length === 0) return;
     const outcomes = await client.moveToTrash(messages);
     for (const [index, { itemId }] of messages.entries()) {
+      attemptedIds.add(itemId);
       const outcome = outcomes[index] ?? "refused";
       if (outcome === "moved" || outcome === "gone") {
         await setMailMessageState(database, itemId, "removed");

@@ -1,6 +1,11 @@
+import { FAKE_MAIL_LOGIN } from "@test/createFakeMailbox";
 import { createMailServices } from "@test/createMailServices";
 
-import { cancelMoves, getFailedMoves } from "@/database/repositories/mailMoveQueue";
+import {
+  cancelMoves,
+  getFailedMoves,
+  updateMoveQueue,
+} from "@/database/repositories/mailMoveQueue";
 import { setSenderOverride } from "@/database/repositories/mailSenders";
 import { setStoriesRead } from "@/database/repositories/readStates";
 import { deleteSource } from "@/database/repositories/sources";
@@ -102,6 +107,43 @@ test("a newsletter that the reader restores from the trash is not moved again", 
   await mail.syncMailbox();
   await advancePastDelay();
   expect(mailbox.trash).toEqual([]);
+});
+
+test("a restored newsletter also stays after the mailbox is connected again", async () => {
+  const { mail, mailbox } = await readNewsletter();
+  await advancePastDelay();
+  mailbox.deliverMessage({ ...mailbox.trash.pop(), uid: 4 });
+  await mail.syncMailbox();
+  await mail.disconnectMailbox();
+  await mail.connectMailbox(FAKE_MAIL_LOGIN);
+  await mail.syncMailbox();
+  const review = mail.finishReview("Newsletters", []);
+  await advancePastDelay();
+  await review;
+  expect(mailbox.trash).toEqual([]);
+});
+
+test("a mailbox that refuses changes still delivers newsletters", async () => {
+  const { mail, mailbox, getItems } = await readNewsletter();
+  mailbox.onRequest = (path) => {
+    mailbox.failureCode = path === "/mail/trash" ? "commandRefused" : null;
+  };
+  await advancePastDelay();
+  mailbox.deliverMessage({ subject: "Next issue" });
+  await Promise.all([mail.syncMailbox(), advancePastDelay()]);
+  expect(await getItems()).toHaveLength(2);
+});
+
+test("newsletters that are marked unread during an earlier batch are not moved", async () => {
+  const { mail, mailbox, database, getItems } = await createMailServices("connected");
+  for (let index = 0; index < 20; index++) mailbox.deliverMessage({ subject: `Issue ${index}` });
+  await mail.syncMailbox();
+  const itemIds = (await getItems()).map((item) => item.id);
+  await setStoriesRead(database, itemIds, true);
+  await updateMoveQueue(database, 0);
+  mailbox.onRequest = () => setStoriesRead(database, itemIds, false);
+  await mail.moveDueMessages();
+  expect(mailbox.trash).toHaveLength(20);
 });
 
 test("deleting the source erases the password", async () => {
