@@ -1,13 +1,35 @@
+/** Name prefixes of the packages that ship ES modules, JSX, Flow or fonts. */
+const TRANSFORMED_PACKAGES = [
+  "@exodus/",
+  "@expo",
+  "@fontsource",
+  "@noble/",
+  "@preeternal/",
+  "@react-native",
+  "@react-navigation/",
+  "@shopify/",
+  "any-ascii",
+  "boolbase|css-select|css-what|linkedom|nth-check",
+  "dom-serializer|domelementtype|domhandler|domutils|entities|htmlparser2",
+  "encoding-sniffer",
+  "expo",
+  "collapse-white-space|franc|n-gram|trigram-utils",
+  "is-network-error|p-limit|p-retry|yocto-queue",
+  "lucide-react-native",
+  "open-dyslexic",
+  "react-native",
+  "standard-navigation",
+  "tinyqueue",
+];
+
 const shared = {
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/src/$1",
     "^@assets/(.*)$": "<rootDir>/assets/$1",
     "^@test/(.*)$": "<rootDir>/test/$1",
   },
-  // Many dependencies ship only ES modules, so every package is transformed except the largest
-  // CommonJS ones and the Babel plugins themselves.
   transformIgnorePatterns: [
-    "/node_modules/(@babel|@jest|jest-[^e]|babel-|core-js|node-sqlite3-wasm|onnxruntime-web|fast-check|pure-rand|zod|date-fns|react-dom|react-test-renderer|react/|sharp|typescript)",
+    `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
     "/node_modules/react-native-(reanimated|worklets)/plugin/",
     "/node_modules/@react-native/babel-preset/",
   ],

@@ -1,11 +1,14 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import type { TFunction } from "i18next";
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
+import { DAY, HOUR, MINUTE } from "@/domain/time";
 
 type Time = number | Date;
+
+/** Keeps right-to-left text, such as an Arabic name, from reordering the numbers beside it. */
+function isolateDirection(text: string): string {
+  return /[\u0590-\u08ff]/.test(text) ? `\u2068${text}\u2069` : text;
+}
 
 /** Uses only the parts of Intl that Hermes has: DateTimeFormat and NumberFormat. */
 export function createFormatters(locale: string, t: TFunction) {
@@ -48,10 +51,10 @@ export function createFormatters(locale: string, t: TFunction) {
     formatRelativeTime(time: Time, now = Date.now()): string {
       const ageMs = now - Number(time);
       const countUnits = (unitMs: number) => ({ count: Math.floor(ageMs / unitMs) });
-      if (ageMs < MINUTE_MS) return t("common.time.now");
-      if (ageMs < HOUR_MS) return t("common.time.minutesAgo", countUnits(MINUTE_MS));
-      if (ageMs < DAY_MS) return t("common.time.hoursAgo", countUnits(HOUR_MS));
-      if (ageMs < 7 * DAY_MS) return t("common.time.daysAgo", countUnits(DAY_MS));
+      if (ageMs < MINUTE) return t("common.time.now");
+      if (ageMs < HOUR) return t("common.time.minutesAgo", countUnits(MINUTE));
+      if (ageMs < DAY) return t("common.time.hoursAgo", countUnits(HOUR));
+      if (ageMs < 7 * DAY) return t("common.time.daysAgo", countUnits(DAY));
       return formatShortDate(time, now);
     },
 
@@ -67,7 +70,7 @@ export function createFormatters(locale: string, t: TFunction) {
 
     /** "6 min read · 2 h ago". Empty parts are left out. */
     formatMetadata: (parts: (string | null | undefined | false)[]) =>
-      parts.filter(Boolean).join(" · "),
+      parts.flatMap((part) => (part ? [isolateDirection(part)] : [])).join(" · "),
   };
 }
 
