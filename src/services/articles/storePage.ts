@@ -12,17 +12,24 @@ import { runInSlices } from "@/services/runInSlices";
 export interface Page {
   html: string;
   url: string;
+  /** True when the server fetched the page, and absent when the reader's browser loaded it. */
+  isProxied?: true;
 }
 
 type FailureState = "failed" | "blocked";
 
-function* extractContent(item: Item, { html, url }: Page): Steps<ItemContent | FailureState> {
+function* extractContent(
+  item: Item,
+  { html, url, isProxied }: Page,
+): Steps<ItemContent | FailureState> {
   try {
     const page = yield* extractArticleInSteps(html, url);
     if (page.state !== "ok") return page.state;
     yield;
     const content = applyExtraction(item, page);
-    return isLossOfText(item, content) ? "failed" : content;
+    // The page that the reader's browser shows replaces a feed's excerpt of any length.
+    const isStoredTextProtected = isProxied || item.extractionState === "ok";
+    return isStoredTextProtected && isLossOfText(item, content) ? "failed" : content;
   } catch {
     // An item that stayed pending would stop every later run at the same page.
     return "failed";
@@ -60,7 +67,8 @@ export function storeFetchResult(
   item: Item,
   result: FetchResult,
 ): Promise<ExtractionState> {
-  if (result.status === "ok") return storePage(database, item, { ...result, html: result.body });
+  if (result.status === "ok")
+    return storePage(database, item, { url: result.url, html: result.body, isProxied: true });
   if (result.status === "notModified") return storeFailure(database, item.id, "failed");
   return storeFailure(database, item.id, isBlockingError(result) ? "blocked" : "failed", (count) =>
     getPageRetryTime(result, count, Date.now()),
