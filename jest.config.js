@@ -9,7 +9,7 @@ const TRANSFORMED_PACKAGES = [
   "@react-navigation/",
   "@shopify/",
   "any-ascii",
-  "boolbase|css-select|css-what|linkedom|nth-check",
+  "boolbase|css-select|css-what|cssomnom|linkedom|nth-check",
   "dom-serializer|domelementtype|domhandler|domutils|entities|htmlparser2",
   "encoding-sniffer",
   "expo",

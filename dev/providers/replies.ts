@@ -3,7 +3,7 @@ import type { Request, Response } from "express";
 /** Every stand-in answers 429 for this account name. */
 export const RATE_LIMITED_ACCOUNT = "limited";
 
-/** Sends no Retry-After, which would make the server pause the host for every other test. */
+/** Sends no Retry-After, which would make the server pause the address for later tests. */
 export function sendRateLimit(response: Response, body: object | string): void {
   response.status(429).send(body);
 }
