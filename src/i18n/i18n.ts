@@ -8,7 +8,7 @@ import { initReactI18next } from "react-i18next";
 import { type Language, LANGUAGES, type Settings } from "@/domain/settings";
 
 import { applyDirection } from "./direction";
-import { en } from "./en";
+import en from "./locales/en.json";
 
 export const i18n = createInstance();
 
