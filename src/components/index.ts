@@ -19,6 +19,7 @@ export { detectDirection, Text, type Tone } from "./primitives/Text";
 export { FormTextField, TextField } from "./primitives/TextField";
 export { Touchable } from "./primitives/Touchable";
 export { Banner } from "./shared/Banner";
+export { ButtonRow } from "./shared/ButtonRow";
 export { EmptyState, ErrorState } from "./shared/EmptyState";
 export { ErrorBoundary } from "./shared/ErrorBoundary";
 export { FilterTabs } from "./shared/FilterTabs";

@@ -37,6 +37,24 @@ const SHELF_ROWS = [
   { shelfId: HIGHLIGHTS_SHELF_ID, icon: Highlighter, labelKey: "navigation.highlights" },
 ] as const;
 
+/** The row that stays selected while a screen below it is shown. */
+const SECTIONS: Partial<Record<CurrentRoute["name"], "sources" | "settings">> = {
+  Sources: "sources",
+  SourceDetail: "sources",
+  AddSources: "sources",
+  ImportOpml: "sources",
+  Settings: "settings",
+  ReadingSettings: "settings",
+  Mutes: "settings",
+  Mail: "settings",
+  Devices: "settings",
+  Backup: "settings",
+  Storage: "settings",
+  SiteLogins: "settings",
+  Privacy: "settings",
+  About: "settings",
+};
+
 /** Rendered beside the stack, so it navigates through `navigationRef`. */
 export function Sidebar({ route }: { route: CurrentRoute | undefined }) {
   const { t } = useTranslation();
@@ -48,6 +66,7 @@ export function Sidebar({ route }: { route: CurrentRoute | undefined }) {
     ...shelves.map(({ id, name }) => ({ shelfId: id, icon: Folder, label: name })),
   ];
   const formatCount = useCountFormatter();
+  const section = route && SECTIONS[route.name];
   const library =
     route?.name === "Library"
       ? { shelfId: route.params?.shelfId ?? SAVED_SHELF_ID, kind: route.params?.kind ?? "article" }
@@ -94,11 +113,11 @@ export function Sidebar({ route }: { route: CurrentRoute | undefined }) {
         ))}
 
         <View style={styles.spacer} />
-        <SourcesRow isSelected={route?.name === "Sources"} />
+        <SourcesRow isSelected={section === "sources"} />
         <SidebarRow
           icon={Settings}
           label={t("navigation.settings")}
-          isSelected={route?.name === "Settings"}
+          isSelected={section === "settings"}
           onPress={() => navigationRef.navigate("Settings", undefined, { pop: true })}
         />
       </ScrollView>

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { createStyles, MIN_TARGET_SIZE, useBreakpoint } from "@/theme";
+import { createStyles, MIN_TARGET_SIZE, SIDEBAR_WIDTH, SPACING, useBreakpoint } from "@/theme";
 
 import { Text } from "../primitives/Text";
 import { Touchable } from "../primitives/Touchable";
@@ -20,9 +20,13 @@ export function Toast({ layerId }: { layerId?: string }) {
   );
   if (!toast) return null;
 
-  const bottom = insets.bottom + (isWide ? EDGE_CLEARANCE : TAB_BAR_CLEARANCE);
+  const paneStyle = isWide
+    ? { bottom: insets.bottom + EDGE_CLEARANCE, marginStart: SIDEBAR_WIDTH }
+    : { bottom: insets.bottom + TAB_BAR_CLEARANCE };
+  // At the bottom, it would cover the fields and buttons of a sheet.
+  const layerStyle = { top: insets.top + SPACING.sm };
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View style={[styles.container, layerId === undefined ? paneStyle : layerStyle]}>
       <View style={styles.toast}>
         <Text tone="inverse" style={styles.message}>
           {toast.message}

@@ -71,11 +71,16 @@ const useStyles = createStyles(({ colors, spacing, radius }) => ({
     borderWidth: 1,
     borderColor: "transparent",
   },
-  regular: { minHeight: 50, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  regular: {
+    minHeight: 50,
+    minWidth: 120,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
   small: { minHeight: 34, paddingHorizontal: 14, paddingVertical: spacing.xs },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.fill, borderColor: colors.outline },
   destructive: { backgroundColor: colors.fill, borderColor: colors.outline },
-  text: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 10 },
+  text: { minHeight: MIN_TARGET_SIZE, minWidth: 0, paddingHorizontal: 10 },
   label: { flexShrink: 1 },
 }));

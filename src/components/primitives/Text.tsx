@@ -14,6 +14,15 @@ const TONE_COLORS = {
 } as const;
 const STARTS_WITH_RTL_LETTER = /^\P{L}*[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/u;
 const MAX_HEADING_SCALE = 1.6;
+/** Centred text avoids a lone word on its last line, in each platform's own way. */
+const CENTERED_STYLE = {
+  textAlign: "center",
+  ...(Platform.OS === "web" && { textWrapStyle: "balance" }),
+} as const;
+const BALANCED_LINE_PROPS = {
+  textBreakStrategy: "balanced",
+  lineBreakStrategyIOS: "push-out",
+} as const;
 
 export type Tone = keyof typeof TONE_COLORS;
 
@@ -59,6 +68,7 @@ export function Text(props: TextProps) {
     <NativeText
       maxFontSizeMultiplier={isLarge ? MAX_HEADING_SCALE : undefined}
       {...(headingLevel && { "role": "heading", "aria-level": headingLevel })}
+      {...(isCentered && BALANCED_LINE_PROPS)}
       {...rest}
       style={[
         !isNested && {
@@ -69,7 +79,7 @@ export function Text(props: TextProps) {
         },
         variant && theme.text[variant],
         tone && { color: getToneColor(theme, tone) },
-        isCentered && { textAlign: "center" },
+        isCentered && CENTERED_STYLE,
         // A line limit clips at the tight line box, which would cut off descenders.
         isLarge && rest.numberOfLines !== undefined && { paddingBottom: 4, marginBottom: -4 },
         style,

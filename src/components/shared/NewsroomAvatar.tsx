@@ -4,7 +4,7 @@ import { AVATAR_COLORS, AVATAR_INK } from "@/theme";
 
 import { Text } from "../primitives/Text";
 
-const LEADING_ARTICLE = /^(?:(?:the|les?|la)\s+|l['’])/i;
+const LEADING_ARTICLE = /^(?:(?:the|les?|la)\s+|l['’]|ال(?=..))/i;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 /** The same `name` gives the same colour on every device. */

@@ -6,7 +6,7 @@ import Upload from "lucide-react-native/icons/upload";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { announce, Banner, Button, Divider, Screen, Text } from "@/components";
+import { announce, Banner, Button, ButtonRow, Divider, Screen, Text } from "@/components";
 import { BackupError, MAX_BACKUP_BYTES } from "@/domain/backup/backupFile";
 import { useFormatters } from "@/i18n/useFormatters";
 import { exportBackup, restoreBackup } from "@/services/backup/backup";
@@ -73,12 +73,14 @@ export function BackupScreen() {
       <View style={styles.section}>
         <SectionText action="export" />
         {exporting.error && <FailureBanner error={exporting.error} action="export" />}
-        <Button
-          label={t("settings.backup.export.action")}
-          icon={Download}
-          isLoading={exporting.isPending}
-          onPress={() => exporting.mutate()}
-        />
+        <ButtonRow>
+          <Button
+            label={t("settings.backup.export.action")}
+            icon={Download}
+            isLoading={exporting.isPending}
+            onPress={() => exporting.mutate()}
+          />
+        </ButtonRow>
       </View>
       <Divider />
       <View style={styles.section}>
@@ -87,13 +89,15 @@ export function BackupScreen() {
         {restoring.data ? (
           <Banner variant="info" icon={CircleCheck} message={restoring.data} />
         ) : null}
-        <Button
-          label={t("settings.backup.restore.action")}
-          icon={Upload}
-          variant="secondary"
-          isLoading={restoring.isPending}
-          onPress={() => restoring.mutate()}
-        />
+        <ButtonRow>
+          <Button
+            label={t("settings.backup.restore.action")}
+            icon={Upload}
+            variant="secondary"
+            isLoading={restoring.isPending}
+            onPress={() => restoring.mutate()}
+          />
+        </ButtonRow>
       </View>
     </Screen>
   );

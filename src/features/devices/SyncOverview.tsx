@@ -9,6 +9,7 @@ import { View } from "react-native";
 import {
   Banner,
   Button,
+  ButtonRow,
   confirmAction,
   ListRow,
   SectionHeader,
@@ -100,8 +101,10 @@ export function SyncOverview(props: { statusLabel: string; isQuotaExceeded: bool
         <Text variant="standfirst" tone="secondary" style={styles.message}>
           {t("devices.introduction")}
         </Text>
-        <ShowCodeButton />
-        <EnterCodeButton variant="secondary" />
+        <ButtonRow>
+          <ShowCodeButton />
+          <EnterCodeButton variant="secondary" />
+        </ButtonRow>
       </View>
       <DeviceList />
       <SectionHeader title={t("devices.syncTitle")} />

@@ -33,7 +33,6 @@ export function LibraryEmptyState({ variant, onAddAddress }: LibraryEmptyStatePr
       message={t(`library.empty.${variant}.message`)}
     >
       <Button
-        variant="secondary"
         label={t(onAddAddress ? "library.address.action" : "library.empty.action")}
         onPress={onAddAddress ?? (() => openTab("Paper"))}
       />

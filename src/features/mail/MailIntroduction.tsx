@@ -25,6 +25,6 @@ export function MailIntroduction({ icon, title, message }: MailIntroductionProps
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  introduction: { gap: spacing.xs, paddingTop: spacing.sm },
+  introduction: { gap: 6, paddingTop: spacing.sm },
   title: { marginTop: spacing.md },
 }));

@@ -2,7 +2,7 @@ import Inbox from "lucide-react-native/icons/inbox";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, ErrorState, ErrorText, ListSkeleton, Screen } from "@/components";
+import { Button, ButtonRow, ErrorState, ErrorText, ListSkeleton, Screen } from "@/components";
 import { MAILBOX_SOURCE_ID, type MailAccount } from "@/domain/mail/mailbox";
 import { DEFAULT_PAPER_ID } from "@/domain/papers/paper";
 import { openTab } from "@/features/navigation/navigationRef";
@@ -88,11 +88,13 @@ export function MailReviewView({ account }: { account: MailAccount }) {
   const footer = (
     <>
       {completion.error && <ErrorText message={describeMailError(t, completion.error)} />}
-      <Button
-        label={t("mail.review.finish")}
-        isLoading={completion.isPending}
-        onPress={() => completion.mutate()}
-      />
+      <ButtonRow>
+        <Button
+          label={t("mail.review.finish")}
+          isLoading={completion.isPending}
+          onPress={() => completion.mutate()}
+        />
+      </ButtonRow>
     </>
   );
   return (

@@ -76,6 +76,7 @@ export function MailSettingsView({ overview, account }: MailSettingsViewProps) {
             label={t("mail.checkNow")}
             disabled={sync.isPending}
             onPress={startSync}
+            style={{ marginEnd: -6 }}
           />
         }
       />

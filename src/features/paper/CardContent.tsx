@@ -1,6 +1,6 @@
 import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Icon, Text } from "@/components";
 import type { StoryCard } from "@/domain/editions/types";
@@ -72,6 +72,7 @@ export function CardContent(props: CardContentProps) {
   const styles = useStyles();
   const theme = useTheme();
   const kicker = useKicker(props);
+  const { fontScale } = useWindowDimensions();
   const standfirstLineCount = getStandfirstLineCount(props);
   return (
     <View style={styles.content}>
@@ -84,7 +85,7 @@ export function CardContent(props: CardContentProps) {
         variant={HEADLINE_VARIANTS[variant] ?? "headline"}
         tone={card.isRead ? "secondary" : "ink"}
         isContent
-        numberOfLines={variant === "tile" ? 5 : 4}
+        numberOfLines={Math.ceil((variant === "tile" ? 5 : 4) * Math.max(1, fontScale))}
         style={[
           variant === "tile" && styles.tileHeadline,
           card.isRead && { fontFamily: theme.getFontFamily("reading", 400) },

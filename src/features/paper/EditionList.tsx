@@ -3,17 +3,17 @@ import { useCallback, useMemo, useRef, useState } from "react";
 import { FlatList, RefreshControl, View, type ViewToken } from "react-native";
 
 import { useContentInsets } from "@/components";
-import type { EditionContent } from "@/domain/editions/types";
+import type { EditionContent, StoryCard } from "@/domain/editions/types";
 import { isInView, type PaperView } from "@/domain/editions/views";
-import { useSettings } from "@/stores/settingsStore";
-import { createStyles, SPACING, useBreakpoint, useTheme } from "@/theme";
+import { createStyles, useTheme } from "@/theme";
 
-import { arrangeRows, type StoryRow } from "./arrangeRows";
+import type { CardRow } from "./arrangeRows";
 import { useCardActions, type CardActions } from "./cardActions";
 import { FinalCard } from "./FinalCard";
 import { StoryCardView } from "./StoryCardView";
 import { SwipeActions } from "./SwipeActions";
 import { useCardShortcuts } from "./useCardShortcuts";
+import { useRows } from "./useRows";
 import { ViewEndCard } from "./ViewEndCard";
 
 const VIEWABILITY = { itemVisiblePercentThreshold: 35 };
@@ -29,8 +29,6 @@ interface EditionListProps {
 /** Key it by edition and view, so that each of them starts at the top. */
 export function EditionList({ edition, view, onShowAll, refresh }: EditionListProps) {
   const { colors } = useTheme();
-  const { layout } = useSettings();
-  const { contentWidth } = useBreakpoint("wide");
   const contentInsets = useContentInsets("wide");
   const isFocused = useIsFocused();
   const actions = useCardActions(edition.id);
@@ -41,10 +39,8 @@ export function EditionList({ edition, view, onShowAll, refresh }: EditionListPr
     () => edition.cards.filter((card) => isInView(card, view)),
     [edition.cards, view],
   );
-  const rows = useMemo(
-    () => [...arrangeRows(cards, layout, contentWidth), "end" as const],
-    [cards, layout, contentWidth],
-  );
+  const storyRows = useRows(cards);
+  const rows = useMemo(() => [...storyRows, "end" as const], [storyRows]);
   const trackEndVisibility = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken[] }) =>
       setIsEndVisible(viewableItems.some((token) => token.item === "end")),
@@ -71,7 +67,7 @@ export function EditionList({ edition, view, onShowAll, refresh }: EditionListPr
         data={rows}
         keyExtractor={(row) => (row === "end" ? row : (row.cards[0]?.lead.id ?? ""))}
         renderItem={({ item: row }) =>
-          row === "end" ? endCard : <CardRow row={row} width={contentWidth} actions={actions} />
+          row === "end" ? endCard : <StoryRow row={row} actions={actions} />
         }
         initialNumToRender={4}
         maxToRenderPerBatch={3}
@@ -94,11 +90,9 @@ export function EditionList({ edition, view, onShowAll, refresh }: EditionListPr
   );
 }
 
-function CardRow({ row, width, actions }: { row: StoryRow; width: number; actions: CardActions }) {
+function StoryRow({ row, actions }: { row: CardRow<StoryCard>; actions: CardActions }) {
   const styles = useStyles();
-  const { variant, columnCount, cards } = row;
-  const gap = variant === "tile" ? SPACING.md : SPACING.xl;
-  const cardWidth = Math.floor((width - gap * (columnCount - 1)) / columnCount);
+  const { variant, columnCount, cards, cardWidth, gap } = row;
   return (
     <View style={[styles.row, { gap }, variant === "tile" ? styles.tileRow : styles.ruledRow]}>
       {cards.map((card) => {

@@ -3,25 +3,40 @@ import { View } from "react-native";
 import { Skeleton, SkeletonGroup } from "@/components";
 import { createStyles, useBreakpoint } from "@/theme";
 
-export function EditionSkeleton() {
+import { type CardVariant, getImageSize } from "./arrangeRows";
+import { useRows } from "./useRows";
+
+const PLACEHOLDER_CARDS = Array.from({ length: 12 }, (_, index) => index);
+
+function CardSkeleton({ variant, width }: { variant: CardVariant; width: number }) {
   const styles = useStyles();
-  const { gutter, contentWidth } = useBreakpoint("wide");
+  const isWideLead = variant === "wideLead";
+  const lineHeight = isWideLead ? 28 : 16;
+  const isRow = variant === "row";
   return (
-    <SkeletonGroup style={[styles.page, { paddingHorizontal: gutter }]}>
+    <View style={[styles.card, { width }, isRow && styles.rowCard, isWideLead && styles.wideLead]}>
+      {variant !== "line" && <Skeleton {...getImageSize(variant, width)} />}
       <View style={styles.lines}>
-        <Skeleton height={Math.min(290, contentWidth * 0.54)} />
-        <Skeleton width="92%" height={22} />
-        <Skeleton width="70%" height={22} />
+        <Skeleton width="95%" height={lineHeight} />
+        <Skeleton width="65%" height={lineHeight} />
         <Skeleton width="35%" height={12} />
       </View>
-      {[0, 1, 2].map((index) => (
-        <View key={index} style={styles.row}>
-          <View style={[styles.lines, styles.rowLines]}>
-            <Skeleton width="95%" height={16} />
-            <Skeleton width="65%" height={16} />
-            <Skeleton width="35%" height={12} />
-          </View>
-          <Skeleton width={100} height={75} />
+    </View>
+  );
+}
+
+/** Has the rows of the chosen layout, so that nothing jumps when the stories arrive. */
+export function EditionSkeleton() {
+  const styles = useStyles();
+  const { gutter } = useBreakpoint("wide");
+  const rows = useRows(PLACEHOLDER_CARDS);
+  return (
+    <SkeletonGroup style={[styles.page, { paddingHorizontal: gutter }]}>
+      {rows.map(({ variant, cards, cardWidth, gap }) => (
+        <View key={cards[0]} style={[styles.row, { gap }]}>
+          {cards.map((index) => (
+            <CardSkeleton key={index} variant={variant} width={cardWidth} />
+          ))}
         </View>
       ))}
     </SkeletonGroup>
@@ -30,7 +45,9 @@ export function EditionSkeleton() {
 
 const useStyles = createStyles(({ spacing }) => ({
   page: { flex: 1, overflow: "hidden", gap: spacing.xxl, paddingTop: spacing.lg },
-  lines: { gap: 10 },
-  row: { flexDirection: "row", gap: spacing.lg },
-  rowLines: { flex: 1 },
+  row: { flexDirection: "row" },
+  card: { gap: spacing.md },
+  rowCard: { flexDirection: "row-reverse" },
+  wideLead: { flexDirection: "row", alignItems: "center", gap: 28 },
+  lines: { flexGrow: 1, gap: 10 },
 }));

@@ -15,6 +15,7 @@ import { isStorageFullError } from "@/services/storageErrors";
 import { useAction } from "@/services/query/useAction";
 import { useServices } from "@/services/ServicesContext";
 import { getConnectionStatus, useConnectionStatus } from "@/stores/connectionStore";
+import { useBreakpoint } from "@/theme";
 
 import { Dateline } from "./Dateline";
 import { EditionList } from "./EditionList";
@@ -57,6 +58,8 @@ export function PaperPage({ paper, papers }: { paper: Paper; papers: Paper[] }) 
   const isRefreshing = opening.isPending || refresh.isRefreshing;
   const hasStories = edition != null && edition.cards.length > 0;
   const isFirstRun = paper.sourceIds.length === 0 && papers.length === 1;
+  // In a wide window, the sidebar already shows the name of the app.
+  const showsAppName = !useBreakpoint().isWide && isFirstRun;
   useShortcuts({ r: refresh.onRefresh });
 
   function selectPlaceholder() {
@@ -80,7 +83,7 @@ export function PaperPage({ paper, papers }: { paper: Paper; papers: Paper[] }) 
   const placeholder = selectPlaceholder();
   return (
     <Screen
-      title={isFirstRun ? t("common.appName") : getPaperName(paper)}
+      title={showsAppName ? t("common.appName") : getPaperName(paper)}
       header="large"
       maxWidth="wide"
       isScrollable={placeholder !== null}

@@ -1,7 +1,7 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, View, type GestureResponderEvent } from "react-native";
+import { Platform, useWindowDimensions, View, type GestureResponderEvent } from "react-native";
 
 import { IconButton, Touchable, useMenu } from "@/components";
 import type { StoryCard } from "@/domain/editions/types";
@@ -11,14 +11,12 @@ import { StoryImage } from "@/features/stories/StoryImage";
 import { useFormatters } from "@/i18n/useFormatters";
 import { createStyles } from "@/theme";
 
-import type { CardVariant } from "./arrangeRows";
+import { type CardVariant, getImageSize } from "./arrangeRows";
 import type { CardActions } from "./cardActions";
 import { CardContent, CardMetadata, useCardMetadata, useKicker } from "./CardContent";
 import { CardMenu } from "./CardMenu";
 import { getCardElementId } from "./cardElementId";
 
-const THUMBNAIL_SIZE = { width: 100, height: 75 };
-const WIDE_LEAD_IMAGE_SHARE = 0.53;
 const PILL_WIDTH = 145;
 const IS_WEB = Platform.OS === "web";
 
@@ -27,12 +25,6 @@ interface StoryCardViewProps {
   variant: CardVariant;
   width: number;
   actions: CardActions;
-}
-
-function getImageSize(variant: CardVariant, cardWidth: number) {
-  if (variant === "row") return THUMBNAIL_SIZE;
-  const width = Math.round(variant === "wideLead" ? cardWidth * WIDE_LEAD_IMAGE_SHARE : cardWidth);
-  return { width, height: Math.round(width * (variant === "tile" ? 0.62 : 0.54)) };
 }
 
 /** On a phone the card is one screen-reader stop, so its pills and menu become its actions. */
@@ -73,7 +65,8 @@ export const StoryCardView = memo(function StoryCardView(props: StoryCardViewPro
   const openLead = () => actions.openVersion(card.lead);
   const isWideLead = variant === "wideLead";
   const imageSize = getImageSize(variant, width);
-  const footerWidth = isWideLead ? width - imageSize.width : width;
+  const { fontScale } = useWindowDimensions();
+  const footerWidth = (isWideLead ? width - imageSize.width : width) / fontScale;
   const hasMenuButton = variant !== "tile" && variant !== "line";
   const image = variant !== "line" && (
     <StoryImage

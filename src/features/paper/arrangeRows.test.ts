@@ -21,3 +21,10 @@ test("the grid keeps two columns on the smallest phone", () => {
 test("a paper without cards has no rows", () => {
   expect(arrangeRows([], "paper", 350)).toEqual([]);
 });
+
+test.each(["paper", "grid"])("the %s layout stacks its cards at a doubled text size", (layout) => {
+  expect(arrangeRows(cards, layout, 350, 2).at(-1)).toMatchObject({
+    variant: "feature",
+    cardWidth: 350,
+  });
+});

@@ -1,20 +1,32 @@
-import type { StoryCard } from "@/domain/editions/types";
 import type { Layout } from "@/domain/settings";
+import { SPACING } from "@/theme/tokens/layout";
 
+/** In a narrower text width, a headline has no room beside a thumbnail or another card. */
+const STACKED_WIDTH = 220;
 const MULTI_COLUMN_WIDTH = 480;
 const WIDE_LEAD_WIDTH = 720;
+const THUMBNAIL_SIZE = { width: 100, height: 75 };
+const WIDE_LEAD_IMAGE_SHARE = 0.53;
 
 export type CardVariant = "lead" | "wideLead" | "row" | "column" | "feature" | "tile" | "line";
 
-export interface StoryRow {
+const COLUMN_GAPS: Partial<Record<CardVariant, number>> = { tile: SPACING.md, line: SPACING.xxxl };
+
+interface Arrangement {
   variant: CardVariant;
   columnCount: number;
-  cards: StoryCard[];
 }
 
-function getBodyArrangement(layout: Layout, width: number): Omit<StoryRow, "cards"> {
+export interface CardRow<Card> extends Arrangement {
+  cards: Card[];
+  cardWidth: number;
+  gap: number;
+}
+
+function getBodyArrangement(layout: Layout, width: number): Arrangement {
   const countColumns = (minColumnWidth: number) => Math.max(2, Math.floor(width / minColumnWidth));
   const isNarrow = width < MULTI_COLUMN_WIDTH;
+  if (width < STACKED_WIDTH && layout !== "list") return { variant: "feature", columnCount: 1 };
   switch (layout) {
     case "paper":
       return isNarrow
@@ -29,17 +41,28 @@ function getBodyArrangement(layout: Layout, width: number): Omit<StoryRow, "card
   }
 }
 
-/** Splits `cards` into the rows of `layout` for a content area that is `width` points wide. */
-export function arrangeRows(cards: StoryCard[], layout: Layout, width: number): StoryRow[] {
-  const body = getBodyArrangement(layout, width);
-  const leadCount = layout === "paper" ? Math.min(1, cards.length) : 0;
-  const rows: StoryRow[] = cards.slice(0, leadCount).map((card) => ({
-    variant: width < WIDE_LEAD_WIDTH ? "lead" : "wideLead",
+/** Splits `cards` into the rows of `layout`. A larger `fontScale` counts as a smaller `width`. */
+export function arrangeRows<Card>(cards: Card[], layout: Layout, width: number, fontScale = 1) {
+  const textWidth = width / Math.max(1, fontScale);
+  const body = getBodyArrangement(layout, textWidth);
+  const lead: Arrangement = {
+    variant: textWidth < WIDE_LEAD_WIDTH ? "lead" : "wideLead",
     columnCount: 1,
-    cards: [card],
-  }));
-  for (let index = leadCount; index < cards.length; index += body.columnCount) {
-    rows.push({ ...body, cards: cards.slice(index, index + body.columnCount) });
+  };
+  const rows: CardRow<Card>[] = [];
+  for (let index = 0; index < cards.length;) {
+    const { variant, columnCount } = index === 0 && layout === "paper" ? lead : body;
+    const gap = COLUMN_GAPS[variant] ?? SPACING.xl;
+    const cardWidth = Math.floor((width - gap * (columnCount - 1)) / columnCount);
+    const rowCards = cards.slice(index, index + columnCount);
+    rows.push({ variant, columnCount, gap, cardWidth, cards: rowCards });
+    index += columnCount;
   }
   return rows;
+}
+
+export function getImageSize(variant: CardVariant, cardWidth: number) {
+  if (variant === "row") return THUMBNAIL_SIZE;
+  const width = Math.round(variant === "wideLead" ? cardWidth * WIDE_LEAD_IMAGE_SHARE : cardWidth);
+  return { width, height: Math.round(width * (variant === "tile" ? 0.62 : 0.54)) };
 }

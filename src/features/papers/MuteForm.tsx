@@ -8,7 +8,15 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { z } from "zod";
 
-import { announce, Button, Chip, FormTextField, Text, useDiscardGuard } from "@/components";
+import {
+  announce,
+  Button,
+  ButtonRow,
+  Chip,
+  FormTextField,
+  Text,
+  useDiscardGuard,
+} from "@/components";
 import { saveMutes } from "@/database/repositories/mutes";
 import { useFormatters } from "@/i18n/useFormatters";
 import { useAction } from "@/services/query/useAction";
@@ -92,7 +100,9 @@ export function MuteForm() {
           />
         </View>
       </View>
-      <Button label={t("papers.mutes.submit")} isLoading={mute.isPending} onPress={submitForm} />
+      <ButtonRow>
+        <Button label={t("papers.mutes.submit")} isLoading={mute.isPending} onPress={submitForm} />
+      </ButtonRow>
       <MuteDateSheet
         isVisible={isPickingDate}
         date={date}

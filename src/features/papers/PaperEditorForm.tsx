@@ -9,6 +9,7 @@ import { View } from "react-native";
 import {
   Banner,
   Button,
+  ButtonRow,
   ErrorText,
   FormTextField,
   Screen,
@@ -89,11 +90,13 @@ export function PaperEditorForm(props: PaperEditorFormProps) {
       footer={
         <>
           {sourcesError ? <ErrorText message={sourcesError} /> : null}
-          <Button
-            label={t(isNew ? "papers.editor.create" : "common.save")}
-            isLoading={save.isPending}
-            onPress={handleSubmit((content) => save.mutate(content))}
-          />
+          <ButtonRow>
+            <Button
+              label={t(isNew ? "papers.editor.create" : "common.save")}
+              isLoading={save.isPending}
+              onPress={handleSubmit((content) => save.mutate(content))}
+            />
+          </ButtonRow>
         </>
       }
     >

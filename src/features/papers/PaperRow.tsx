@@ -92,7 +92,13 @@ export function PaperRow({ paper, papers, unreadCount }: PaperRowProps) {
             </Text>
           )
         }
-        trailing={<MenuButton label={t("papers.actions", { name })} items={menuItems} />}
+        trailing={
+          <MenuButton
+            label={t("papers.actions", { name })}
+            items={menuItems}
+            style={{ marginEnd: -11 }}
+          />
+        }
         onPress={() => navigation.navigate("PaperEditor", { paperId: paper.id })}
       />
       <NamePrompt

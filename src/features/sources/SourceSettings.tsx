@@ -95,6 +95,7 @@ export function SourceSettings({ source, onDelete }: { source: Source; onDelete:
             size={19}
             tone="secondary"
             onPress={() => copyAddress.mutate()}
+            style={{ marginEnd: -12 }}
           />
         }
       />

@@ -8,6 +8,7 @@ import { View } from "react-native";
 
 import {
   Button,
+  ButtonRow,
   confirmAction,
   ErrorState,
   Icon,
@@ -110,14 +111,18 @@ export function StorageScreen() {
 
       <SectionHeader title={t("storage.cache.title")} />
       <View style={styles.cache}>
-        <Text tone="secondary">{t("storage.cache.message")}</Text>
-        <Button
-          variant="secondary"
-          label={t("storage.cache.clear")}
-          isLoading={clearing.isPending}
-          onPress={() => void confirmClearing()}
-        />
-        <Text variant="metadata" tone="secondary" isCentered>
+        <Text variant="standfirst" tone="secondary">
+          {t("storage.cache.message")}
+        </Text>
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t("storage.cache.clear")}
+            isLoading={clearing.isPending}
+            onPress={() => void confirmClearing()}
+          />
+        </ButtonRow>
+        <Text variant="metadata" tone="secondary">
           {t("storage.cache.automatic", { count: MAX_CACHE_DAYS })}
         </Text>
       </View>
