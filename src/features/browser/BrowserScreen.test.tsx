@@ -37,7 +37,13 @@ beforeEach(() => {
 });
 
 async function storeItem(overrides) {
-  const item = createItem({ url: PAGE_URL, extractionState: "blocked", blocks: [], ...overrides });
+  const item = createItem({
+    url: PAGE_URL,
+    extractionState: "blocked",
+    blocks: [],
+    wordCount: 0,
+    ...overrides,
+  });
   await saveItem(services.database, item);
   return item;
 }
