@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { navigationRef } from "@/features/navigation/navigationRef";
 import type { CurrentRoute } from "@/features/navigation/routes";
@@ -18,6 +19,8 @@ export function AppNavigator() {
   const { colors, scheme } = useTheme();
   const { isWide } = useBreakpoint();
   const direction = useDirection();
+  const { left, right } = useSafeAreaInsets();
+  const [paddingStart, paddingEnd] = direction === "rtl" ? [right, left] : [left, right];
   const [route, setRoute] = useState<CurrentRoute>();
   const updateRoute = () => setRoute(navigationRef.getCurrentRoute() as CurrentRoute | undefined);
 
@@ -46,7 +49,7 @@ export function AppNavigator() {
       onReady={updateRoute}
       onStateChange={updateRoute}
     >
-      <View {...getDirectionProps(direction)} style={styles.shell}>
+      <View {...getDirectionProps(direction)} style={[styles.shell, { paddingStart, paddingEnd }]}>
         {isWide && <Sidebar route={route} />}
         <View style={styles.pane}>
           <RootStack />

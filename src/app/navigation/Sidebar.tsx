@@ -73,7 +73,12 @@ export function Sidebar({ route }: { route: CurrentRoute | undefined }) {
       : undefined;
 
   return (
-    <SafeAreaView role="navigation" aria-label={t("navigation.main")} style={styles.sidebar}>
+    <SafeAreaView
+      edges={["top", "bottom"]}
+      role="navigation"
+      aria-label={t("navigation.main")}
+      style={styles.sidebar}
+    >
       <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
         <Text variant="masthead" numberOfLines={1} style={styles.wordmark}>
           {t("common.appName")}

@@ -113,7 +113,11 @@ function SheetPanel(props: SheetProps) {
         // On the web, Reanimated inlines styles, and "box-none" has no inline form.
         pointerEvents="box-none"
         keyboardVerticalOffset={isWide ? 0 : -insets.bottom}
-        style={[styles.container, isWide && (isDimmed ? styles.centered : styles.cornered)]}
+        style={[
+          styles.container,
+          { paddingHorizontal: Math.max(insets.left, insets.right) },
+          isWide && (isDimmed ? styles.centered : styles.cornered),
+        ]}
       >
         <Animated.View
           onLayout={(event) => panelHeight.set(event.nativeEvent.layout.height)}
