@@ -4,7 +4,7 @@ import { getPaper } from "@/database/repositories/papers";
 import { getEffectiveSettings } from "@/domain/entitlements/policy";
 import { DEFAULT_PAPER_ID } from "@/domain/papers/paper";
 import type { Settings } from "@/domain/settings";
-import { i18n, resolveLanguage } from "@/i18n/i18n";
+import { getTranslator, i18n, resolveLanguage } from "@/i18n/i18n";
 import type { Services } from "@/services/createServices";
 import type { PaperPreview } from "@/services/editions/editionService";
 import { loadSettings, useSettingsStore } from "@/stores/settingsStore";
@@ -62,7 +62,7 @@ export async function loadWidgetSnapshot({
   const { settings: storedSettings, isUnlocked } = useSettingsStore.getState();
   const settings = getEffectiveSettings(storedSettings, isUnlocked);
   const language = resolveLanguage(settings.language);
-  const t = i18n.getFixedT(language);
+  const t = getTranslator(language);
   const paper = await getPaper(database, DEFAULT_PAPER_ID);
   const preview = await editions.previewPaper(DEFAULT_PAPER_ID);
   return {
