@@ -1,3 +1,4 @@
+import punycode from "punycode.js";
 import { getDomain } from "tldts";
 
 import { createStableId } from "./hashing";
@@ -28,7 +29,11 @@ export function resolveUrl(reference: string, baseUrl?: string | null): string |
   if (CANONICAL_URL_PATTERN.test(trimmedReference)) return trimmedReference;
   try {
     const url = new URL(trimmedReference, baseUrl || undefined);
-    return url.protocol === "http:" || url.protocol === "https:" ? url.href : null;
+    if (url.protocol !== "http:" && url.protocol !== "https:") return null;
+    // Expo's URL class keeps a Unicode host name, so ids would differ between phone and browser.
+    if (/[^ -~]/.test(url.hostname))
+      url.hostname = punycode.toASCII(url.hostname.normalize("NFKC"));
+    return url.href;
   } catch {
     return null;
   }
