@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect, useId } from "react";
-import { Modal, Platform, Pressable, StyleSheet, View } from "react-native";
+import { type ReactNode, useEffect, useId, useLayoutEffect } from "react";
+import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { FullWindowOverlay } from "react-native-screens";
 
@@ -25,6 +25,10 @@ export function ModalLayer({ label, onDismiss, backdrop, children }: ModalLayerP
   const layerId = useId();
   const direction = useDirection();
   useEffect(() => registerLayer(layerId), [layerId]);
+  useLayoutEffect(() => {
+    // Unlike a Modal, a window overlay leaves the focused field as it is, and the keyboard on top.
+    if (Platform.OS === "ios") Keyboard.dismiss();
+  }, []);
 
   const content = (
     <GestureHandlerRootView style={styles.root}>

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
 
 import { renderWithTheme } from "@test/renderWithTheme";
 
@@ -30,6 +31,13 @@ test.each([
   });
   await pressButton(buttonName);
   await expect(result).resolves.toBe(expected);
+});
+
+test("a confirmation closes the keyboard, which would cover its buttons", async () => {
+  await renderAndFlush(<></>);
+  const dismiss = jest.spyOn(Keyboard, "dismiss");
+  act(() => void confirmAction({ title: "Discard changes?", confirmLabel: "Discard" }));
+  expect(dismiss).toHaveBeenCalledTimes(1);
 });
 
 test("a toast's action runs once and dismisses the toast", async () => {
