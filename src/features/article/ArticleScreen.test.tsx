@@ -52,6 +52,20 @@ test("opening marks the story read, and not again after Mark as unread", async (
   expect(await getReadAt(item)).toBeNull();
 });
 
+test.each(["onContentProcessDidTerminate", "onRenderProcessGone"])(
+  "after %s, a new document opens at the passage that was being read",
+  async (callbackName) => {
+    await openItem();
+    await sendEvent({ type: "scroll", textOffset: 7 });
+    const previousDocument = screen.getByTestId("article-document");
+
+    await act(async () => getDocumentProps().dom[callbackName]());
+
+    expect(screen.getByTestId("article-document") === previousDocument).toBe(false);
+    expect(getDocumentProps().startOffset).toBe(7);
+  },
+);
+
 test.each(["pending", "failed"])("a %s article is fetched on opening", async (extractionState) => {
   services.web.replies.set("https://news.example/a", createPage(STORY));
 

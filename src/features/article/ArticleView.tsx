@@ -1,12 +1,11 @@
-import type { DOMProps } from "expo/dom";
-import { useEffect, useMemo, useRef, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Screen } from "@/components";
 import type { Highlight } from "@/database/repositories/highlights";
 import { saveReadingPosition } from "@/database/repositories/readingPositions";
-import { setStoriesRead } from "@/database/repositories/readStates";
+import { markItemOpened } from "@/database/repositories/readStates";
 import type { VideoBlock } from "@/domain/content/blocks";
 import { ConnectionBanner } from "@/features/connection/ConnectionBanner";
 import { useShortcuts } from "@/features/keyboard/useShortcuts";
@@ -29,19 +28,13 @@ import { addLeadImage } from "./leadImage";
 import { ListenBar } from "./ListenBar";
 import { useAppearance } from "./useAppearance";
 import { useArticleActions } from "./useArticleActions";
+import { useDocumentHost } from "./useDocumentHost";
 import { useFooterModel } from "./useFooterModel";
 import { useHeaderModel } from "./useHeaderModel";
 import { useHighlighting } from "./useHighlighting";
 import type { ReadingSession } from "./useReadingSession";
 import { useTextStatus } from "./useTextStatus";
 import { VideoPlayer } from "./VideoPlayer";
-
-/** The page scrolls inside the document, so iOS's outer scroll view must neither move nor inset. */
-const WEB_VIEW_PROPS: DOMProps = {
-  scrollEnabled: false,
-  contentInsetAdjustmentBehavior: "never",
-  automaticallyAdjustContentInsets: false,
-};
 
 interface ArticleViewProps {
   article: Article;
@@ -60,12 +53,11 @@ export function ArticleView(props: ArticleViewProps) {
   const { t } = useTranslation();
   const { database, images } = useServices();
   const [openSheet, setOpenSheet] = useState<"panel" | "shelves" | "versions" | null>(null);
-  const [isReady, setIsReady] = useState(false);
   const [isRevealed, setIsRevealed] = useState(highlightId !== undefined);
   const [spokenOffset, setSpokenOffset] = useState<number | null>(null);
   const [viewedImage, setViewedImage] = useState<ViewedImage | null>(null);
   const [video, setVideo] = useState<VideoBlock | null>(null);
-  const offsetRef = useRef(initialOffset);
+  const host = useDocumentHost(initialOffset);
 
   const { isLoading, notice } = useTextStatus(item);
   const warning: Notice | null =
@@ -86,7 +78,7 @@ export function ArticleView(props: ArticleViewProps) {
   const imagePermission = useRemoteImagePermission(item);
   const isConnected = useConnectionStatus() === "connected";
 
-  const { mutate: markRead } = useAction(() => setStoriesRead(database, [item.id], true));
+  const { mutate: markRead } = useAction(() => markItemOpened(database, item.id));
   useEffect(() => markRead(), [markRead]);
 
   useShortcuts({
@@ -109,7 +101,7 @@ export function ArticleView(props: ArticleViewProps) {
   async function handleEvent(event: DocumentEvent): Promise<void> {
     switch (event.type) {
       case "ready":
-        return setIsReady(true);
+        return host.reportReady();
       case "action":
         return documentActions[event.id]();
       case "openItem":
@@ -126,7 +118,7 @@ export function ArticleView(props: ArticleViewProps) {
       case "openHighlight":
         return highlighting.open(event.highlightId);
       case "scroll":
-        offsetRef.current = event.textOffset;
+        host.reportOffset(event.textOffset);
         return saveReadingPosition(database, item.id, event.textOffset);
     }
   }
@@ -138,7 +130,8 @@ export function ArticleView(props: ArticleViewProps) {
 
   const closeSheet = () => setOpenSheet(null);
   const showsBlocks = !isLoading && warning === null;
-  const startOffset = highlightId === undefined ? initialOffset : highlighting.targetOffset;
+  const startOffset =
+    host.restartOffset ?? (highlightId === undefined ? initialOffset : highlighting.targetOffset);
 
   return (
     <Screen
@@ -159,7 +152,7 @@ export function ArticleView(props: ArticleViewProps) {
         isSpeaking && (
           <ListenBar
             article={showsBlocks ? article : { ...article, blocks: [] }}
-            getStartOffset={() => offsetRef.current}
+            getStartOffset={host.getOffset}
             onPassageChange={setSpokenOffset}
             onFinish={session.continueListening}
             onClose={() => session.setIsListening(false)}
@@ -171,9 +164,10 @@ export function ArticleView(props: ArticleViewProps) {
         <VideoPlayer video={video} onOpenLink={actions.openLink} onClose={() => setVideo(null)} />
       )}
       <View style={{ flex: 1 }}>
-        {!isReady && <ArticleSkeleton />}
+        {!host.isReady && <ArticleSkeleton />}
         <ArticleDocument
-          dom={WEB_VIEW_PROPS}
+          key={host.instanceKey}
+          dom={host.domProps}
           appearance={appearance}
           labels={t("article.document", { returnObjects: true })}
           header={header}
