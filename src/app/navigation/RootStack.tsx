@@ -49,7 +49,12 @@ export function RootStack() {
       )}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="Edition" component={EditionScreen} />
+      {/* From iOS 26, a swipe anywhere goes back, which would take the cards' swipe action. */}
+      <Stack.Screen
+        name="Edition"
+        component={EditionScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="Article" component={ArticleScreen} />
       <Stack.Screen name="Browser" component={BrowserScreen} />
       <Stack.Screen name="SiteLogins" component={SiteLoginsScreen} />

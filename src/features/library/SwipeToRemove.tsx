@@ -5,7 +5,10 @@ import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { Icon } from "@/components";
+import { useDirection } from "@/i18n/direction";
 import { createStyles } from "@/theme";
+
+const MIN_DRAG_DISTANCE = 24;
 
 export interface SwipeToRemoveProps {
   onRemove: () => void;
@@ -15,17 +18,21 @@ export interface SwipeToRemoveProps {
 export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps) {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isRtl = useDirection() === "rtl";
+  const renderAction = () => (
+    <View aria-hidden style={styles.action}>
+      <Icon icon={Trash} tone="danger" />
+    </View>
+  );
   return (
     <Swipeable
       ref={swipeableRef}
-      dragOffsetFromRightEdge={24}
+      dragOffsetFromLeftEdge={MIN_DRAG_DISTANCE}
+      dragOffsetFromRightEdge={MIN_DRAG_DISTANCE}
       containerStyle={styles.container}
       childrenContainerStyle={styles.content}
-      renderRightActions={() => (
-        <View aria-hidden style={styles.action}>
-          <Icon icon={Trash} tone="danger" />
-        </View>
-      )}
+      renderLeftActions={isRtl ? renderAction : undefined}
+      renderRightActions={isRtl ? undefined : renderAction}
       onSwipeableOpen={() => {
         // The list recycles this view for another row.
         swipeableRef.current?.reset();

@@ -3,7 +3,7 @@ import { createItem, createSource } from "@test/factories";
 import { renderScreens } from "@test/renderScreens";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
-import { AppState, FlatList, Text } from "react-native";
+import { AppState, FlatList, I18nManager, Text } from "react-native";
 
 import { getCurrentEdition } from "@/database/repositories/editions";
 import { getItem, linkItemsToSource, saveItem } from "@/database/repositories/items";
@@ -82,11 +82,16 @@ test("a long press marks a story read and advances the dateline", async () => {
   expect(await screen.findByText("1 of 2 read · 2 min left")).toBeOnTheScreen();
 });
 
-test("a swipe to the left adds the story to Read Later", async () => {
+test.each([
+  ["left", false],
+  ["right", true],
+])("a swipe to the %s adds the story to Read Later when isRTL is %s", async (direction, isRtl) => {
+  const replacedProperty = jest.replaceProperty(I18nManager, "isRTL", isRtl);
   await storeItems({ id: "bridge", title: "Bridge opens" });
   renderPaper();
   await findCard("Bridge opens");
-  fireEvent(screen.UNSAFE_getByType(SwipeActions).children[0], "swipeableOpen", "left");
+  fireEvent(screen.UNSAFE_getByType(SwipeActions).children[0], "swipeableOpen", direction);
+  replacedProperty.restore();
   await screen.findByText("Added to Read Later");
   expect(await getItemShelfIds(services.database, "bridge")).toEqual(["readLater"]);
 });

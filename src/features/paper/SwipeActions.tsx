@@ -13,6 +13,7 @@ import Swipeable, {
 import { Icon, Text, type IconComponent } from "@/components";
 import type { StoryCard } from "@/domain/editions/types";
 import { READ_LATER_SHELF_ID } from "@/domain/library";
+import { useDirection } from "@/i18n/direction";
 import { createStyles } from "@/theme";
 
 import type { CardActions } from "./cardActions";
@@ -26,16 +27,19 @@ export interface SwipeActionsProps {
   children: ReactNode;
 }
 
-/** A swipe to the right toggles the read state, and one to the left toggles Read Later. */
+/** A swipe in the reading direction toggles the read state, and one against it Read Later. */
 export function SwipeActions({ card, actions, children }: SwipeActionsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  // The library's directions and sides are physical, also in a right-to-left layout.
+  const isRtl = useDirection() === "rtl";
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   function runAction(direction: SwipeDirection): void {
     swipeableRef.current?.close();
     void selectionAsync();
-    if (direction === SwipeDirection.RIGHT) actions.toggleRead(card);
+    if (direction === (isRtl ? SwipeDirection.LEFT : SwipeDirection.RIGHT))
+      actions.toggleRead(card);
     else actions.toggleShelf({ shelfId: READ_LATER_SHELF_ID, item: card.lead });
   }
 
@@ -47,6 +51,11 @@ export function SwipeActions({ card, actions, children }: SwipeActionsProps) {
       </Text>
     </View>
   );
+  const renderReadAction = () =>
+    card.isRead
+      ? renderAction(Circle, t("paper.actions.markUnread"))
+      : renderAction(Check, t("paper.actions.markRead"));
+  const renderReadLaterAction = () => renderAction(Clock, t("paper.shelves.readLater.add"));
 
   return (
     <Swipeable
@@ -56,12 +65,8 @@ export function SwipeActions({ card, actions, children }: SwipeActionsProps) {
       dragOffsetFromRightEdge={MIN_DRAG_DISTANCE}
       childrenContainerStyle={styles.card}
       containerStyle={styles.container}
-      renderLeftActions={() =>
-        card.isRead
-          ? renderAction(Circle, t("paper.actions.markUnread"))
-          : renderAction(Check, t("paper.actions.markRead"))
-      }
-      renderRightActions={() => renderAction(Clock, t("paper.shelves.readLater.add"))}
+      renderLeftActions={isRtl ? renderReadLaterAction : renderReadAction}
+      renderRightActions={isRtl ? renderReadAction : renderReadLaterAction}
       onSwipeableOpen={runAction}
     >
       {children}
