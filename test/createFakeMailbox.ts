@@ -11,6 +11,8 @@ export const FAKE_MAIL_LOGIN = {
 
 interface FakeMessage extends Omit<Schemas["MailMessageHeader"], "uidValidity"> {
   body: Schemas["MailMessageBody"];
+  /** Fails every request for bodies that names this message. */
+  isRefused?: boolean;
 }
 
 /** Implements the server's mail routes over a newsletter, a personal message and a login code. */
@@ -77,11 +79,17 @@ export function createFakeMailbox() {
       case "/mail/headers": {
         const headers = mailbox.inbox
           .filter(({ uid, receivedAt }) => uid > (cursor?.lastUid ?? 0) && receivedAt >= since)
-          .map(({ body: _body, ...header }) => ({ ...header, uidValidity: "1" }));
+          .map(({ body: _body, isRefused: _isRefused, ...header }) => ({
+            ...header,
+            uidValidity: "1",
+          }));
         const nextCursor = { uidValidity: "1", lastUid: nextUid - 1 };
         return { status: "ok", headers, cursor: nextCursor, hasMore: false };
       }
       case "/mail/bodies": {
+        if (messages.some((reference: any) => findMessage(reference)?.isRefused)) {
+          return { status: "error", code: "commandRefused", serverMessage: "Cannot read message" };
+        }
         const bodies = messages
           .map(findMessage)
           .map((message?: FakeMessage) => message?.body ?? { status: "gone" });

@@ -45,12 +45,19 @@ export async function saveMailMessages(database: Database, messages: MailMessage
   database.notifyChange("mail");
 }
 
-export function getUnfiledNewsletters(database: Database, limit: number): Promise<MailMessage[]> {
-  return selectMailMessages(
+/** Returns the latest `limit` unfiled newsletters, in order of arrival. */
+export async function getUnfiledNewsletters(
+  database: Database,
+  excludedItemIds: string[],
+  limit: number,
+): Promise<MailMessage[]> {
+  const messages = await selectMailMessages(
     database,
-    `WHERE ${IS_UNFILED_NEWSLETTER_SQL} ORDER BY received_at LIMIT ?`,
-    [limit],
+    `WHERE ${IS_UNFILED_NEWSLETTER_SQL} AND item_id NOT IN (SELECT value FROM json_each(?))
+     ORDER BY received_at DESC, uid DESC LIMIT ?`,
+    [JSON.stringify(excludedItemIds), limit],
   );
+  return messages.reverse();
 }
 
 export async function setMailMessageState(

@@ -155,6 +155,39 @@ describe("filing", () => {
   });
 });
 
+describe("a body that the mail server refuses", () => {
+  test.each([1, 30])("does not hold up a later newsletter, with %i refused", async (count) => {
+    const { mail, mailbox, getItems } = await createMailServices("connected");
+    for (let index = 0; index < count; index++) {
+      mailbox.deliverMessage({ subject: "Damaged issue", isRefused: true });
+    }
+    mailbox.deliverMessage({ subject: "Next issue" });
+    await mail.syncMailbox();
+    expect(getTitles(await getItems()).slice(1)).toEqual(["Next issue"]);
+  });
+
+  test("is reported, and filed once the server sends it", async () => {
+    const { mail, mailbox, database, getItems } = await createMailServices("connected");
+    mailbox.deliverMessage({ subject: "Damaged issue", isRefused: true });
+    await mail.syncMailbox();
+    expect((await getMailAccount(database)).lastError.serverMessage).toBe("Cannot read message");
+
+    mailbox.inbox.at(-1).isRefused = false;
+    await mail.syncMailbox();
+    expect(getTitles(await getItems())).toContain("Damaged issue");
+    expect((await getMailAccount(database)).lastError).toBeNull();
+  });
+
+  test("does not prevent the end of the review", async () => {
+    const { mail, mailbox, database, getItems } = await createMailServices("reviewing");
+    mailbox.deliverMessage({ subject: "Damaged issue", isRefused: true });
+    await mail.syncMailbox();
+    await mail.finishReview("Newsletters", [DEFAULT_PAPER_ID]);
+    expect((await getMailAccount(database)).isReviewed).toBe(true);
+    expect(getTitles(await getItems())).toEqual(["The river ferry returns"]);
+  });
+});
+
 describe("failures", () => {
   test("a refused login disables the account", async () => {
     const { mail, mailbox } = await createMailServices("connected");

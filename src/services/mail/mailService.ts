@@ -37,6 +37,10 @@ type MailTask = (client: MailClient, account: MailAccount) => Promise<void>;
 
 export type MailService = ReturnType<typeof createMailService>;
 
+function serializeError(error: MailError | null): MailAccount["lastError"] {
+  return error && { code: error.code, serverMessage: error.serverMessage };
+}
+
 export function createMailService(dependencies: MailServiceDependencies) {
   const { database, secureStorage } = dependencies;
   const runExclusively = createLimiter(1);
@@ -80,10 +84,9 @@ export function createMailService(dependencies: MailServiceDependencies) {
         );
       } catch (error) {
         if (error instanceof MailError) {
-          const { code, serverMessage } = error;
           const itemIds = (await getDueMoves(database, Date.now())).map(({ itemId }) => itemId);
-          await saveMoveError(database, itemIds, code);
-          await updateMailAccount(database, { lastError: { code, serverMessage } });
+          await saveMoveError(database, itemIds, error.code);
+          await updateMailAccount(database, { lastError: serializeError(error) });
         }
         throw error;
       }
@@ -136,26 +139,27 @@ export function createMailService(dependencies: MailServiceDependencies) {
     syncMailbox(): Promise<void> {
       return runUnattendedTask(async (client, account) => {
         await listNewMessages(database, client, account);
+        let refusal: MailError | null = null;
         if (account.isReviewed && (await isSourceActive())) {
           // Filing comes first, so that a mailbox that refuses changes still delivers.
-          await fileNewsletters(database, client);
+          refusal = await fileNewsletters(database, client);
           await moveDueMessages(database, client);
           await saveFetchSuccess(database, MAILBOX_SOURCE_ID, { validators: null });
         }
         await deleteExpiredHeaders(database, Date.now() - MAIL_SCAN_WINDOW);
-        await updateMailAccount(database, { lastError: null });
+        await updateMailAccount(database, { lastError: serializeError(refusal) });
       });
     },
 
     /** Files the chosen senders' messages, and only then adds the source to `paperIds`. */
     finishReview(sourceTitle: string, paperIds: string[]): Promise<void> {
       return runTask(async (client) => {
-        await fileNewsletters(database, client);
+        const lastError = serializeError(await fileNewsletters(database, client));
         await database.transaction(async (transaction) => {
           const source = await getRecord(transaction, "source", MAILBOX_SOURCE_ID);
           const newSource = createMailboxSource(sourceTitle, Date.now());
           await addSources(transaction, [source ?? newSource], paperIds);
-          await updateMailAccount(transaction, { isReviewed: true, lastError: null });
+          await updateMailAccount(transaction, { isReviewed: true, lastError });
         });
       });
     },

@@ -15,6 +15,7 @@ import {
   getNewsroomKey,
   MAIL_SCAN_WINDOW,
   MAILBOX_SOURCE_ID,
+  MailError,
   type MailAccount,
   type MailMessage,
 } from "@/domain/mail/mailbox";
@@ -25,6 +26,8 @@ import type { MailClient, MessageBody } from "./mailClient";
 
 /** The server accepts at most 20 messages a request. */
 const BATCH_SIZE = 20;
+/** Bounds the logins of one run against a mail server that refuses every body. */
+const MAX_REFUSED_BODY_COUNT = 5;
 
 /** Stores the headers that arrived after the account's cursor, each page with its new cursor. */
 export async function listNewMessages(
@@ -86,17 +89,42 @@ async function fileMessage(database: Database, message: MailMessage, body: Messa
   return setMailMessageState(database, message.itemId, "filed");
 }
 
-/** Fetches the bodies of the listed newsletters, and of no other message, and stores them as items. */
-export async function fileNewsletters(database: Database, client: MailClient): Promise<void> {
-  for (;;) {
-    const messages = await getUnfiledNewsletters(database, BATCH_SIZE);
-    if (messages.length === 0) return;
-    const bodies = await client.fetchBodies(messages);
-    for (const [index, message] of messages.entries()) {
-      const body = bodies[index];
-      if (body) await fileMessage(database, message, body);
+/** A damaged message makes the mail server refuse the command, or end the connection. */
+function isBodyRefusal(error: unknown): error is MailError {
+  return error instanceof MailError && ["commandRefused", "connectionFailed"].includes(error.code);
+}
+
+/**
+ * Fetches the bodies of the listed newsletters, and of no other message, and stores them as items.
+ * A refused message stays listed for the next run. Resolves to the last refusal, or null.
+ */
+export async function fileNewsletters(
+  database: Database,
+  client: MailClient,
+): Promise<MailError | null> {
+  const refusedIds: string[] = [];
+  let refusal: MailError | null = null;
+  let batchSize = BATCH_SIZE;
+  while (refusedIds.length < MAX_REFUSED_BODY_COUNT) {
+    const messages = await getUnfiledNewsletters(database, refusedIds, batchSize);
+    const [firstMessage] = messages;
+    if (!firstMessage) break;
+    try {
+      const bodies = await client.fetchBodies(messages);
+      for (const [index, message] of messages.entries()) {
+        const body = bodies[index];
+        if (body) await fileMessage(database, message, body);
+      }
+    } catch (error) {
+      if (!isBodyRefusal(error)) throw error;
+      // One message fails its whole request, so the batch is halved until that message is alone.
+      batchSize = messages.length > 1 ? Math.ceil(messages.length / 2) : BATCH_SIZE;
+      if (messages.length > 1) continue;
+      refusedIds.push(firstMessage.itemId);
+      refusal = error;
     }
   }
+  return refusal;
 }
 
 /** Moves the queued messages that are due. A message that fails stays queued with its error. */

@@ -134,6 +134,15 @@ test("a mailbox that refuses changes still delivers newsletters", async () => {
   expect(await getItems()).toHaveLength(2);
 });
 
+test("a body that the mail server refuses does not hold up a pending move", async () => {
+  const { mail, mailbox, stopWatching } = await readNewsletter();
+  stopWatching();
+  await advancePastDelay();
+  mailbox.deliverMessage({ subject: "Damaged issue", isRefused: true });
+  await Promise.all([mail.syncMailbox(), advancePastDelay()]);
+  expect(mailbox.trash.map((message) => message.subject)).toEqual(["The river ferry returns"]);
+});
+
 test("newsletters that are marked unread during an earlier batch are not moved", async () => {
   const { mail, mailbox, database, getItems } = await createMailServices("connected");
   for (let index = 0; index < 20; index++) mailbox.deliverMessage({ subject: `Issue ${index}` });
