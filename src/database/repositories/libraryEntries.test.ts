@@ -4,12 +4,14 @@ import { createItem } from "@test/factories";
 import type { Database } from "@/database/database";
 
 import {
+  addAddressToReadLater,
   addToShelf,
   countReadLaterEntries,
   getItemShelfIds,
   getShelfPage,
   moveToShelf,
   removeFromShelf,
+  toggleShelfEntry,
   undoLibraryChange,
 } from "./libraryEntries";
 import { deleteRecords, getRecords } from "./records";
@@ -66,4 +68,20 @@ test.each([
 
   await undoLibraryChange(database, change);
   expect(await getRecords(database, "libraryEntry")).toEqual(initialEntries);
+});
+
+test("keeps an address that is longer than a title may be", async () => {
+  const url = `https://harbour.example/click?token=${"a".repeat(2_000)}`;
+  await addAddressToReadLater(database, url);
+  expect(await getRecords(database, "libraryEntry")).toMatchObject([{ url }]);
+});
+
+test("undoing a toggle returns the entry with its time of saving", async () => {
+  const now = jest.spyOn(Date, "now").mockReturnValue(1);
+  await toggleShelfEntry(database, "saved", item);
+  now.mockRestore();
+  const removal = await toggleShelfEntry(database, "saved", item);
+  expect(await getItemShelfIds(database, item.id)).toEqual([]);
+  await undoLibraryChange(database, removal);
+  expect(await getRecords(database, "libraryEntry")).toMatchObject([{ savedAt: 1 }]);
 });

@@ -30,7 +30,7 @@ const IS_IN_SAVED_SQL = `data ->> 'shelfId' NOT IN (
   SELECT '${READ_LATER_SHELF_ID}'
   UNION ALL SELECT id FROM records WHERE kind = 'shelf' AND data IS NOT NULL)`;
 
-export type LibraryEntry = StoredRecord<"libraryEntry">;
+type LibraryEntry = StoredRecord<"libraryEntry">;
 
 /** An entry with its item, which is null until this device has stored it. */
 export interface ShelfEntry extends LibraryEntry {
@@ -94,6 +94,19 @@ export function removeFromShelf(
     const removedIds = removedEntries.map(({ id }) => id);
     await deleteRecords(transaction, "libraryEntry", removedIds);
     return { addedIds: [], removedEntries };
+  });
+}
+
+export function toggleShelfEntry(
+  database: Database,
+  shelfId: string,
+  item: Item,
+): Promise<LibraryChange> {
+  return database.transaction(async (transaction) => {
+    const removal = await removeFromShelf(transaction, shelfId, item.id);
+    if (removal.removedEntries.length > 0) return removal;
+    await addToShelf(transaction, shelfId, item);
+    return { ...removal, addedIds: [getLibraryEntryId(shelfId, item.id)] };
   });
 }
 

@@ -1,8 +1,9 @@
 import type { Database } from "@/database/database";
 import type { Item } from "@/domain/items/types";
 import { findVideo } from "@/domain/providers/describeSource";
-import { getSiteName } from "@/domain/sources/title";
-import { createItemId, getNewsroomKey } from "@/domain/urls";
+import { MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from "@/domain/records/schemas";
+import { truncateText } from "@/domain/text/truncateText";
+import { createItemId, getDisplayHost, getNewsroomKey } from "@/domain/urls";
 
 import { getItem, saveItem } from "./items";
 
@@ -19,7 +20,12 @@ export function getItemReference(item: Item): ItemReference {
 }
 
 export function createAddressReference(url: string): ItemReference {
-  return { itemId: createItemId(url), url, title: url, sourceName: getSiteName(url) };
+  return {
+    itemId: createItemId(url),
+    url,
+    title: truncateText(url, MAX_TITLE_LENGTH),
+    sourceName: truncateText(getDisplayHost(url), MAX_NAME_LENGTH),
+  };
 }
 
 /**

@@ -1,18 +1,12 @@
-import { getHostname } from "tldts";
-
 import { foldText } from "@/domain/text/foldText";
+import { getDisplayHost } from "@/domain/urls";
 
 const MAX_PILL_LENGTH = 20;
 const TITLE_SEPARATOR_PATTERN = / [-–—|>»·/] |:{1,2} /;
 const MIN_NAME_LENGTH = 3;
 
-/** Returns the host of `url` as a name to show, such as "example.org". */
-export function getSiteName(url: string): string {
-  return getHostname(url)?.replace(/^www\./, "") ?? url;
-}
-
 export function getSourceTitle(source: { title: string; url: string }): string {
-  return source.title || getSiteName(source.url);
+  return source.title || getDisplayHost(source.url);
 }
 
 /** Reduces a long feed title such as "World news | The Guardian" to the part that names the site. */
