@@ -1,20 +1,24 @@
 import createLimiter from "p-limit";
 
 import type { Database } from "@/database/database";
+import { revertInheritedReads } from "@/database/repositories/readStates";
 import { putRecords } from "@/database/repositories/records";
 import {
   deleteSignaturesBefore,
   getGroupingItems,
   getUngroupedTimeRange,
   getUnhashedSequences,
+  type TimeRange,
 } from "@/database/repositories/signatures";
 import {
   applyStorySplits,
+  getProvisionalItemIds,
   keepExpiredStories,
   saveStoryGroups,
 } from "@/database/repositories/storyAssignments";
-import { groupItems } from "@/domain/grouping/groupItems";
+import { findAffectedStoryIds, groupItems } from "@/domain/grouping/groupItems";
 import { SIMILARITY_WINDOW } from "@/domain/grouping/similarity";
+import type { GroupingItem, YieldControl } from "@/domain/grouping/types";
 import { DAY } from "@/domain/time";
 import { EmbeddingError, type Embedder } from "@/services/embedding/embedder";
 import { createYielder } from "@/services/scheduling";
@@ -41,6 +45,25 @@ export interface StoryGrouper {
 interface StoryGrouperDependencies {
   database: Database;
   loadEmbedder: () => Promise<Embedder>;
+}
+
+function extendByWindow({ start, end }: TimeRange): TimeRange {
+  return { start: start - SIMILARITY_WINDOW, end: end + SIMILARITY_WINDOW };
+}
+
+/**
+ * Clears the story of the provisional items near a new item, so that they are grouped again with
+ * it. The result then depends little on how items were divided between refreshes.
+ */
+async function clearProvisionalStories(
+  database: Database,
+  items: GroupingItem[],
+  range: TimeRange,
+  yieldControl: YieldControl,
+): Promise<GroupingItem[]> {
+  const storyIds = await findAffectedStoryIds(items, yieldControl);
+  const itemIds = await getProvisionalItemIds(database, storyIds, range);
+  return items.map((item) => (itemIds.has(item.id) ? { ...item, storyId: null } : item));
 }
 
 export function createStoryGrouper({
@@ -79,11 +102,18 @@ export function createStoryGrouper({
       embedderPromise = Promise.resolve(null);
       await signItems(database, null, yieldControl);
     }
-    const items = await getGroupingItems(database, {
+    // An item that is grouped again needs the embeddings of its own window too.
+    const regroupedRange = extendByWindow(range);
+    const storedItems = await getGroupingItems(database, {
       modelVersion: embedder?.modelVersion ?? null,
-      start: range.start - SIMILARITY_WINDOW,
-      end: range.end + SIMILARITY_WINDOW,
+      ...extendByWindow(regroupedRange),
     });
+    const items = await clearProvisionalStories(
+      database,
+      storedItems,
+      regroupedRange,
+      yieldControl,
+    );
     await saveStoryGroups(database, await groupItems(items, yieldControl));
   }
 
@@ -92,6 +122,7 @@ export function createStoryGrouper({
       runExclusively(() => groupFlaggedItems(includePending)),
     splitItem: (itemId) =>
       database.transaction(async (transaction) => {
+        await revertInheritedReads(transaction, itemId);
         await putRecords(transaction, "storySplit", [{ id: itemId, splitAt: Date.now() }]);
         await applyStorySplits(transaction);
       }),
