@@ -7,16 +7,18 @@ import {
 } from "@/domain/editions/buildEdition";
 import type { Edition } from "@/domain/editions/types";
 import type { Paper } from "@/domain/papers/paper";
-import { foldText } from "@/domain/text/foldText";
+import { createAnyPhraseExpression } from "@/domain/search/searchQuery";
 
 import { selectEditions } from "./editions";
 import { getStoryMembers } from "./items";
-import { getRecord, getRecords } from "./records";
+import { getActiveMutes } from "./mutes";
+import { getRecord } from "./records";
 
 interface CandidateRow {
   itemId: string;
   sourceId: string;
   sequence: number;
+  assignedAt: number;
 }
 
 function selectCandidateRows(
@@ -26,7 +28,9 @@ function selectCandidateRows(
   now: number,
 ): Promise<CandidateRow[]> {
   return database.select<CandidateRow>(
-    `SELECT id AS itemId, source_id AS sourceId, sequence
+    `SELECT id AS itemId, source_id AS sourceId, sequence,
+            (SELECT updated_at FROM records
+             WHERE records.kind = 'paperSource' AND records.id = ? || ':' || source_id) AS assignedAt
      FROM items CROSS JOIN item_sources ON item_id = id
      WHERE +source_id IN (SELECT value FROM json_each(?)) AND sequence IN (
        SELECT sequence FROM items WHERE first_seen_at >= ?
@@ -41,6 +45,7 @@ function selectCandidateRows(
          SELECT story_id FROM edition_stories JOIN items ON id = lead_item_id WHERE edition_id = ?))
      ORDER BY sequence`,
     [
+      paper.id,
       JSON.stringify(paper.sourceIds),
       now - CARRY_WINDOW,
       current?.lastItemSequence ?? Number.MAX_SAFE_INTEGER,
@@ -54,12 +59,11 @@ async function filterByKeywords(
   rows: CandidateRow[],
   keywords: string[],
 ): Promise<CandidateRow[]> {
-  // Folded text holds only letters, digits and spaces, so it cannot contain query syntax.
-  const phrases = keywords.map(foldText).filter(Boolean);
-  if (phrases.length === 0) return rows;
+  const expression = createAnyPhraseExpression(keywords);
+  if (expression === "") return rows;
   const matches = await database.select<{ rowid: number }>(
     "SELECT rowid FROM item_search WHERE item_search MATCH ? AND rowid >= ?",
-    [phrases.map((phrase) => `"${phrase}"`).join(" OR "), rows[0]?.sequence ?? 0],
+    [expression, rows[0]?.sequence ?? 0],
   );
   const matchingSequences = new Set(matches.map((match) => match.rowid));
   return rows.filter((row) => matchingSequences.has(row.sequence));
@@ -113,22 +117,19 @@ export async function getEditionInput(
     paper.topicKeywords,
   );
   const candidates = new Map<string, Candidate>(
-    rows.map(({ itemId, sourceId, sequence }) => [
+    rows.map(({ itemId, sourceId, sequence, assignedAt }) => [
       itemId,
-      { sourceId, isNew: sequence > (current?.lastItemSequence ?? 0) },
+      { sourceId, assignedAt, isNew: sequence > (current?.lastItemSequence ?? 0) },
     ]),
   );
   const members = await getStoryMembers(database, [...candidates.keys()]);
   const storyIds = members.map((item) => item.storyId);
-  const mutes = await getRecords(database, "mute");
   return {
     candidates,
     members,
     appearances: await getAppearances(database, paper.id, storyIds),
     remoteProgress: await getRemoteProgress(database, paper.id),
-    mutedPhrases: mutes
-      .filter(({ expiresAt }) => expiresAt === null || expiresAt > now)
-      .map((mute) => mute.phrase),
+    mutedPhrases: (await getActiveMutes(database)).map((mute) => mute.phrase),
     language,
     now,
   };

@@ -1,7 +1,7 @@
 import type { SqlValue } from "@/database/adapter/connection";
 import type { ChangeTopic, Database } from "@/database/database";
 import { getPlainText, type Block } from "@/domain/content/blocks";
-import type { ItemContent } from "@/domain/items/itemContent";
+import { isPlaceholderItem, type ItemContent } from "@/domain/items/itemContent";
 import type { ExtractionState, Item } from "@/domain/items/types";
 import { foldText } from "@/domain/text/foldText";
 
@@ -126,7 +126,8 @@ function saveItems(database: Database, items: ItemContent[]): Promise<void> {
        VALUES ${createPlaceholders(itemRows)}
        ON CONFLICT (id) DO UPDATE SET
          kind = excluded.kind, title = excluded.title, author = excluded.author,
-         source_name = excluded.source_name, published_at = excluded.published_at,
+         source_name = excluded.source_name, newsroom_key = excluded.newsroom_key,
+         published_at = excluded.published_at,
          language = excluded.language, summary = excluded.summary, image_url = excluded.image_url,
          content_warning = excluded.content_warning, extraction_state = excluded.extraction_state,
          word_count = excluded.word_count, needs_grouping = 1`,
@@ -150,14 +151,19 @@ export function saveItem(database: Database, item: ItemContent): Promise<void> {
   return saveItems(database, [item]);
 }
 
-/** Inserts those of `items` that are not stored yet. A stored item keeps its extracted text. */
+/** Returns those of `itemIds` that are stored with content of their own. */
+export async function getPopulatedItemIds(database: Database, itemIds: string[]) {
+  const items = await getItems(database, itemIds);
+  return new Set(items.filter((item) => !isPlaceholderItem(item)).map(({ id }) => id));
+}
+
+/** Stores those of `items` that are missing or placeholders. Any other item keeps its text. */
 export function insertItems(database: Database, items: ItemContent[]): Promise<void> {
   return database.transaction(async (transaction) => {
-    const storedItems = await getItems(
+    const storedIds = await getPopulatedItemIds(
       transaction,
       items.map(({ id }) => id),
     );
-    const storedIds = new Set(storedItems.map(({ id }) => id));
     const newItems = items.filter(({ id }) => !storedIds.has(id));
     if (newItems.length > 0) await saveItems(transaction, newItems);
   });

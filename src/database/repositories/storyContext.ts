@@ -1,10 +1,10 @@
 import type { Database } from "@/database/database";
 import { getPlainText, type Block } from "@/domain/content/blocks";
 import type { Item } from "@/domain/items/types";
+import { createAnyPhraseExpression } from "@/domain/search/searchQuery";
 import { findAdditions, type Addition } from "@/domain/summaries/findAdditions";
 import { rankEarlierArticles } from "@/domain/summaries/rankEarlierArticles";
 import { suggestKeywords } from "@/domain/summaries/suggestKeywords";
-import { foldText } from "@/domain/text/foldText";
 
 import { getItem, getItemBlocks, selectItems } from "./items";
 import { ensureItem, type ItemReference } from "./referencedItems";
@@ -51,9 +51,8 @@ export async function getEarlierArticles(
   blocks: Block[],
 ): Promise<Item[]> {
   const text = getPlainText(blocks);
-  // Folded text holds only letters, digits and spaces, so quoting it makes a safe FTS5 phrase.
-  const phrases = suggestKeywords(item.title, text, item.language).map(foldText).filter(Boolean);
-  if (phrases.length === 0) return [];
+  const expression = createAnyPhraseExpression(suggestKeywords(item.title, text, item.language));
+  if (expression === "") return [];
   const candidates = await selectItems(
     database,
     `JOIN (SELECT rowid, rank FROM item_search WHERE item_search MATCH ?) AS hit
@@ -63,7 +62,7 @@ export async function getEarlierArticles(
                    WHERE lead_item_id = items.id AND built_at < ?)
      ORDER BY hit.rank LIMIT ?`,
     [
-      phrases.map((phrase) => `"${phrase}"`).join(" OR "),
+      expression,
       item.storyId,
       item.publishedAt,
       item.language,

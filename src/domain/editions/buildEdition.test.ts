@@ -14,7 +14,9 @@ function createReport(hoursAgo, overrides = {}) {
 function buildFrom(members, { isNew = true, ...overrides } = {}) {
   return buildEdition({
     members,
-    candidates: new Map(members.map((item) => [item.id, { sourceId: item.newsroomKey, isNew }])),
+    candidates: new Map(
+      members.map((item) => [item.id, { sourceId: item.newsroomKey, assignedAt: 0, isNew }]),
+    ),
     appearances: new Map(),
     remoteProgress: null,
     mutedPhrases: [],

@@ -16,6 +16,8 @@ export interface Candidate {
   sourceId: string;
   /** True when the item arrived after the paper's current edition was built. */
   isNew: boolean;
+  /** When the source was assigned to the paper. */
+  assignedAt: number;
 }
 
 export type Appearance = Pick<Edition, "builtAt" | "finishedAt">;
@@ -46,7 +48,7 @@ export interface EditionDraft {
   mutedCount: number;
 }
 
-function isEligible(item: Item, { isNew }: Candidate, input: EditionInput): boolean {
+function isEligible(item: Item, { isNew, assignedAt }: Candidate, input: EditionInput): boolean {
   const { appearances, remoteProgress, now } = input;
   if (item.kind === "newsletter") return true;
   const isRecent = now - item.firstSeenAt <= CARRY_WINDOW;
@@ -54,7 +56,7 @@ function isEligible(item: Item, { isNew }: Candidate, input: EditionInput): bool
   const isSkippedRemotely =
     remoteProgress !== null &&
     remoteProgress.builtAt <= now &&
-    item.publishedAt <= remoteProgress.builtAt &&
+    Math.max(item.publishedAt, assignedAt) <= remoteProgress.builtAt &&
     !isSameDay(remoteProgress.builtAt, now);
   if (isSkippedRemotely) return false;
 

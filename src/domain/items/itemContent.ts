@@ -23,6 +23,11 @@ export interface ItemContent extends Omit<Item, "storyId" | "isDuplicate" | "rea
   blocks: Block[];
 }
 
+/** True for an item that was created from its address alone, and has received no text since. */
+export function isPlaceholderItem({ kind, wordCount }: Item): boolean {
+  return (kind === "webpage" || kind === "video") && wordCount === 0;
+}
+
 function measureText(blocks: Block[], title: string, declaredLanguage: string | null) {
   const text = getPlainText(blocks);
   const wordCount = countWords(text);

@@ -36,6 +36,15 @@ export function createMatchExpression(terms: SearchTerm[]): string {
     .join(" AND ");
 }
 
+/** Returns an FTS5 query for any of `phrases` as whole words, or "" when none has a word. */
+export function createAnyPhraseExpression(phrases: string[]): string {
+  return phrases
+    .map(foldText)
+    .filter(Boolean)
+    .map((phrase) => `"${phrase}"`)
+    .join(" OR ");
+}
+
 export function countMatchingTerms(text: string, terms: SearchTerm[]): number {
   const paddedText = ` ${foldText(text)}`;
   return terms.filter((spellings) =>

@@ -8,6 +8,10 @@ const FIRST_FETCH_FALLBACK_COUNT = 3;
 const MAX_BACKDATING = 30 * DAY;
 const RETAINED_SEEN_ID_COUNT = 300;
 
+function isBackdated({ publishedAt }: SourceEntry, now: number): boolean {
+  return now - (publishedAt ?? now) > MAX_BACKDATING;
+}
+
 function selectFirstEntries(entries: SourceEntry[], now: number): SourceEntry[] {
   const recentEntries = entries.filter(
     ({ publishedAt }) => publishedAt !== null && now - publishedAt <= FIRST_FETCH_WINDOW,
@@ -26,13 +30,22 @@ export function selectAdmittedEntries(
 ): SourceEntry[] {
   if (seenItemIds === null) return selectFirstEntries(entries, now);
   const seenIds = new Set(seenItemIds);
-  return entries.filter(
-    ({ id, publishedAt }) => !seenIds.has(id) && now - (publishedAt ?? now) <= MAX_BACKDATING,
-  );
+  return entries.filter((entry) => !seenIds.has(entry.id) && !isBackdated(entry, now));
 }
 
-/** Keeps recently dropped ids too, because some feeds alternate between two cached versions. */
-export function mergeSeenItemIds(entries: SourceEntry[], seenItemIds: string[] | null): string[] {
-  const ids = new Set([...entries.map((entry) => entry.id), ...(seenItemIds ?? [])]);
+/**
+ * Keeps recently dropped ids too, because some feeds alternate between two cached versions. An
+ * entry that was refused as backdated stays unseen, since `now` may come from a wrong clock.
+ */
+export function mergeSeenItemIds(
+  entries: SourceEntry[],
+  seenItemIds: string[] | null,
+  now: number,
+): string[] {
+  const previousIds = new Set(seenItemIds);
+  const seenEntries = entries.filter(
+    (entry) => seenItemIds === null || previousIds.has(entry.id) || !isBackdated(entry, now),
+  );
+  const ids = new Set([...seenEntries.map((entry) => entry.id), ...previousIds]);
   return [...ids].slice(0, entries.length + RETAINED_SEEN_ID_COUNT);
 }

@@ -1,5 +1,13 @@
+import chunk from "lodash/chunk";
+
 import type { Database } from "@/database/database";
-import { getItems, insertItems, linkItemsToSource, saveItem } from "@/database/repositories/items";
+import {
+  getItems,
+  getPopulatedItemIds,
+  insertItems,
+  linkItemsToSource,
+  saveItem,
+} from "@/database/repositories/items";
 import { getSeenItemIds, saveFetchSuccess } from "@/database/repositories/sourceStates";
 import type { Validators } from "@/domain/fetching";
 import { createItemContent } from "@/domain/items/itemContent";
@@ -41,17 +49,14 @@ export async function ingestEntries(
   entries: SourceEntry[],
 ): Promise<void> {
   if (entries.length === 0) return;
-  const storedItems = await getItems(
+  const storedIds = await getPopulatedItemIds(
     database,
     entries.map((entry) => entry.id),
   );
-  const storedIds = new Set(storedItems.map((item) => item.id));
   if (storedIds.size > 0) await linkItemsToSource(database, [...storedIds], source.id);
   const newEntries = entries.filter(({ id }) => !storedIds.has(id));
-  for (let index = 0; index < newEntries.length; index += ENTRY_BATCH_SIZE) {
-    const batch = newEntries.slice(index, index + ENTRY_BATCH_SIZE);
+  for (const batch of chunk(newEntries, ENTRY_BATCH_SIZE))
     await storeEntries(database, source, batch);
-  }
 }
 
 /** Replaces the text of stored threads that have grown or were edited. */
@@ -80,11 +85,12 @@ export async function ingestSourceContent(
   source: SourceIdentity,
   { entries, validators, permanentUrl }: FetchedContent,
 ): Promise<void> {
+  const now = Date.now();
   const seenItemIds = await getSeenItemIds(database, source.id);
   await updateThreads(database, entries);
-  await ingestEntries(database, source, selectAdmittedEntries(entries, seenItemIds, Date.now()));
+  await ingestEntries(database, source, selectAdmittedEntries(entries, seenItemIds, now));
   await saveFetchSuccess(database, source.id, {
     validators,
-    content: { seenItemIds: mergeSeenItemIds(entries, seenItemIds), permanentUrl },
+    content: { seenItemIds: mergeSeenItemIds(entries, seenItemIds, now), permanentUrl },
   });
 }
