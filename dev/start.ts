@@ -24,9 +24,10 @@ runSupervised(async (supervisor) => {
   Sample paywall    ${SUBSCRIBER_LOGIN.email}, password ${SUBSCRIBER_LOGIN.password}
 `);
 
-  const expoArguments = ["start", __dirname, "--port", String(ports.web), ...process.argv.slice(2)];
+  // Without --dev-client, the QR code would open Expo Go, which lacks the app's native modules.
+  const expoOptions = ["--dev-client", "--port", String(ports.web), ...process.argv.slice(2)];
   supervisor.addProcess(
-    spawn(process.execPath, [EXPO_CLI_PATH, ...expoArguments], {
+    spawn(process.execPath, [EXPO_CLI_PATH, "start", __dirname, ...expoOptions], {
       env: { ...process.env, EXPO_NO_TELEMETRY: "1", ...getBundleEnvironment(ports) },
       stdio: "inherit",
     }),

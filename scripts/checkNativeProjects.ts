@@ -155,13 +155,25 @@ void describe("background refresh", () => {
   });
 });
 
+void describe("development build", () => {
+  void it("handles the scheme of the development server's QR code", () => {
+    const scheme = `exp+${appConfig.slug}`;
+    assertIncludes("ios/Endpaper/Info.plist", scheme);
+    assertIncludes("android/app/src/main/AndroidManifest.xml", scheme);
+  });
+});
+
 void describe("permissions", () => {
-  void it("are the application group alone on iOS", () => {
+  void it("are the application group alone in an iOS release", () => {
     assert.deepEqual(readPlist("Endpaper/Endpaper.entitlements"), { [APP_GROUPS_KEY]: APP_GROUPS });
     const requestKeys = Object.keys(readPlist("Endpaper/Info.plist")).filter((key) =>
       /UsageDescription$|LiveActivities/.test(key),
     );
-    assert.deepEqual(requestKeys, []);
+    assert.deepEqual(requestKeys, ["NSLocalNetworkUsageDescription"]);
+    assertIncludes(
+      "ios/Endpaper.xcodeproj/project.pbxproj",
+      "Strip Local Network Keys for Release",
+    );
   });
 
   void it("are network and vibration alone in the Android application manifest", async () => {
