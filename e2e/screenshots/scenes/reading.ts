@@ -1,0 +1,79 @@
+import { selectText } from "../../support/reader";
+import type { Driver } from "../driver";
+import type { Scene, Tour } from "../scene";
+import { buildSampleEdition, openLeadStory, openSearchResult } from "./sampleData";
+
+function createArticleScene(name: string, query: string): Scene {
+  return { name, open: (app) => openSearchResult(app, query) };
+}
+
+async function fillLibrary(app: Driver): Promise<void> {
+  await app.page.getByRole("article").nth(3).waitFor();
+  for (const keys of ["js", "jsl", "jsl", "js"]) await app.page.keyboard.type(keys, { delay: 100 });
+}
+
+export const reading: Tour = {
+  name: "reading",
+  prepare: buildSampleEdition,
+  scenes: [
+    { name: "article", open: openLeadStory },
+    {
+      name: "article-summary",
+      open: (app) => app.page.getByText(app.translate("article.document.summaryOrigin")).click(),
+    },
+    {
+      name: "article-selection",
+      align: ({ page }) => page.getByText("first line will carry").last().scrollIntoViewIfNeeded(),
+      open: ({ page }) => selectText(page, "The first line will carry", "by 2028"),
+    },
+    {
+      name: "article-note",
+      async open(app) {
+        await app.waitUntilSettled();
+        await app.pressButton("article.document.addNote");
+        await app.fillField("article.highlight.note", "Compare with the 2019 plan.");
+      },
+    },
+    {
+      name: "article-panel",
+      async open(app) {
+        await app.pressButton("article.highlight.saveNote");
+        await app.pressButton("reading.panelTitle");
+      },
+    },
+    {
+      name: "article-end",
+      path: "/",
+      open: openLeadStory,
+      align: (app) => app.scrollTo(app.page.locator(".article-page button").last()),
+    },
+    { name: "article-menu", open: (app) => app.pressButton("common.more") },
+    {
+      name: "article-shelves",
+      open: (app) => app.getControl("menuitem", "article.actions.addToShelf").click(),
+    },
+    createArticleScene("article-failed", "interactive census"),
+    { name: "article-image", open: ({ page }) => page.locator(".article-page .image").click() },
+    createArticleScene("article-blocked", "dictionary sisters"),
+    {
+      name: "browser",
+      open: (app) => app.showPath(new URL(app.page.url()).pathname.replace("article", "browser")),
+    },
+    createArticleScene("article-video", "wooden dinghy"),
+    createArticleScene("article-post", "lighthouses blink"),
+    createArticleScene("article-arabic", "السوق القديم"),
+    { name: "article-listen", open: (app) => app.pressButton("article.actions.listen") },
+    {
+      name: "library-saved",
+      path: "/",
+      async open(app) {
+        await fillLibrary(app);
+        await app.showPath("/library");
+      },
+    },
+    { name: "library-read-later", path: "/library/readLater" },
+    { name: "library-highlights", path: "/library/highlights" },
+    { name: "library-new-shelf", open: (app) => app.pressButton("library.shelf.create") },
+    { name: "search-results", path: "/search?query=har" },
+  ],
+};
