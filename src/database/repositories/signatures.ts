@@ -17,6 +17,11 @@ export interface ItemText {
   text: string;
 }
 
+export interface TimeRange {
+  start: number;
+  end: number;
+}
+
 interface SignatureRow extends Omit<
   GroupingItem,
   "isDuplicate" | "hasFullText" | "sketch" | "embedding"
@@ -131,10 +136,8 @@ export function saveSignature(
 }
 
 /** Returns the publication times of the items that await a story, or null when there is none. */
-export async function getUngroupedTimeRange(
-  database: Database,
-): Promise<{ start: number; end: number } | null> {
-  const [range] = await database.select<{ start: number; end: number }>(
+export async function getUngroupedTimeRange(database: Database): Promise<TimeRange | null> {
+  const [range] = await database.select<TimeRange>(
     `SELECT min(published_at) AS start, max(published_at) AS "end"
      FROM items JOIN item_signatures ON item_sequence = sequence
      WHERE needs_grouping = 1 HAVING count(*) > 0`,
@@ -167,7 +170,7 @@ function parseSignatureRow(row: SignatureRow): GroupingItem {
  */
 export async function getGroupingItems(
   database: Database,
-  embeddingFilter: { modelVersion: string | null; start: number; end: number },
+  embeddingFilter: TimeRange & { modelVersion: string | null },
 ): Promise<GroupingItem[]> {
   const { modelVersion, start, end } = embeddingFilter;
   const items: GroupingItem[] = [];

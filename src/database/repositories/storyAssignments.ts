@@ -2,6 +2,8 @@ import type { Database } from "@/database/database";
 import type { StoryGroup } from "@/domain/grouping/groupItems";
 import { createStableId } from "@/domain/hashing";
 
+import type { TimeRange } from "./signatures";
+
 /** Gives each item with a `storySplit` record a story that no other item can join. */
 export function applyStorySplits(database: Database): Promise<void> {
   return database.transaction(async (transaction) => {
@@ -26,22 +28,47 @@ export function keepExpiredStories(database: Database): Promise<void> {
   );
 }
 
-/** Returns the flagged items whose id already names a story with other members. */
-async function getStoryFounderIds(database: Database): Promise<Set<string>> {
+/**
+ * Returns the members of `storyIds`, published in `range`, whose story may still change: they are
+ * unread, and arrived after the latest edition was built.
+ */
+export async function getProvisionalItemIds(
+  database: Database,
+  storyIds: string[],
+  range: TimeRange,
+): Promise<Set<string>> {
   const rows = await database.select<{ id: string }>(
-    `SELECT id FROM items WHERE needs_grouping = 1 AND EXISTS (
-       SELECT 1 FROM items AS member WHERE member.story_id = items.id AND member.id != items.id)`,
+    `SELECT id FROM items
+     WHERE story_id IN (SELECT value FROM json_each(?)) AND published_at BETWEEN ? AND ?
+       AND +sequence > (SELECT coalesce(max(last_item_sequence), 0) FROM editions)
+       AND NOT EXISTS (
+         SELECT 1 FROM records
+         WHERE kind = 'readState' AND records.id = items.id AND data ->> 'readAt' IS NOT NULL)`,
+    [JSON.stringify(storyIds), range.start, range.end],
   );
   return new Set(rows.map((row) => row.id));
 }
 
+/** Returns those of `itemIds` that already name a story with other members. */
+async function getStoryFounderIds(database: Database, itemIds: string[]): Promise<Set<string>> {
+  const rows = await database.select<{ storyId: string }>(
+    `SELECT DISTINCT story_id AS storyId FROM items
+     WHERE story_id IN (SELECT value FROM json_each(?)) AND id != story_id`,
+    [JSON.stringify(itemIds)],
+  );
+  return new Set(rows.map((row) => row.storyId));
+}
+
 /**
  * Stores the result of grouping. An item that was split off or changed in the meantime is skipped:
- * the first is no longer flagged, and the second has lost its signature.
+ * the first has a story id of its own, and the second has lost its signature.
  */
 export function saveStoryGroups(database: Database, groups: StoryGroup[]): Promise<void> {
   return database.transaction(async (transaction) => {
-    const founderIds = await getStoryFounderIds(transaction);
+    const founderIds = await getStoryFounderIds(
+      transaction,
+      groups.map(({ newItems }) => newItems[0]!.id),
+    );
     const createStoryId = (itemId: string) =>
       founderIds.has(itemId) ? createStableId(itemId, String(Date.now())) : itemId;
     const assignments = groups.flatMap(({ storyId, newItems }) => {
@@ -50,7 +77,8 @@ export function saveStoryGroups(database: Database, groups: StoryGroup[]): Promi
     });
     await transaction.run(
       `UPDATE items SET story_id = value ->> 1, is_duplicate = value ->> 2, needs_grouping = 0
-       FROM json_each(?) WHERE items.id = value ->> 0 AND +needs_grouping = 1
+       FROM json_each(?) WHERE items.id = value ->> 0
+         AND (needs_grouping = 1 OR story_id != 'split:' || items.id)
          AND EXISTS (SELECT 1 FROM item_signatures WHERE item_sequence = sequence)`,
       [JSON.stringify(assignments)],
     );

@@ -7,7 +7,7 @@ import {
   MIN_STORY_COSINE,
   RAW_BOUNDARY,
 } from "./similarity";
-import { visitSimilarPairs } from "./similarPairs";
+import { findSimilarPairs } from "./similarPairs";
 import type { GroupingItem, YieldControl } from "./types";
 
 /**
@@ -20,6 +20,8 @@ const STORED_STORY_SIZE_RATIO_EXPONENT = 0.1;
 /** Two clusters that both grew large while staying apart are usually similar but distinct events. */
 const SMALLER_SIZE_EXPONENT = -0.15;
 const MAX_SIZE = 5;
+/** No average can reach the boundary unless one pair reaches this raw similarity. */
+export const MIN_PAIR_SIMILARITY = RAW_BOUNDARY / MAX_SIZE ** SIZE_RATIO_EXPONENT;
 
 /** Totals over the member pairs of two clusters. */
 interface Link {
@@ -35,16 +37,23 @@ interface Candidate {
   cosine: number;
 }
 
-function measureLink(left: Cluster, right: Cluster): Link {
-  const link = { similaritySum: 0, pairCount: 0, sharesNewsroom: false };
+async function measureLink(
+  left: Cluster,
+  right: Cluster,
+  yieldControl: YieldControl,
+): Promise<Link> {
+  const newsroomKeys = new Set(left.members.map((member) => member.newsroomKey));
+  const sharesNewsroom = right.members.some((member) => newsroomKeys.has(member.newsroomKey));
+  const link = { similaritySum: 0, pairCount: 0, sharesNewsroom };
+  if (sharesNewsroom) return link;
   for (const leftItem of left.members) {
     for (const rightItem of right.members) {
-      if (leftItem.newsroomKey === rightItem.newsroomKey) return { ...link, sharesNewsroom: true };
       const similarity = getRawSimilarity(leftItem, rightItem);
       if (similarity === null) continue;
       link.similaritySum += similarity;
       link.pairCount++;
     }
+    await yieldControl();
   }
   return link;
 }
@@ -82,8 +91,8 @@ export async function mergeSimilarClusters(
     return linksByCluster.get(cluster)!;
   }
 
-  function getLink(left: Cluster, right: Cluster): Link {
-    return getLinks(left).get(right) ?? measureLink(left, right);
+  async function getLink(left: Cluster, right: Cluster): Promise<Link> {
+    return getLinks(left).get(right) ?? measureLink(left, right, yieldControl);
   }
 
   function storeLink(left: Cluster, right: Cluster, link: Link): void {
@@ -94,16 +103,13 @@ export async function mergeSimilarClusters(
     if (cosine >= MIN_STORY_COSINE) candidates.push({ left, right, cosine });
   }
 
-  function linkItems(leftItem: GroupingItem, rightItem: GroupingItem): void {
+  const similarPairs = await findSimilarPairs(items, MIN_PAIR_SIMILARITY, yieldControl);
+  for (const [leftItem, rightItem] of similarPairs) {
     const [left, right] = [clusters.getCluster(leftItem), clusters.getCluster(rightItem)];
     if (canMerge(left, right) && !getLinks(left).has(right)) {
-      storeLink(left, right, measureLink(left, right));
+      storeLink(left, right, await measureLink(left, right, yieldControl));
     }
   }
-
-  // No average can reach the boundary unless one pair reaches this similarity.
-  const minPairSimilarity = RAW_BOUNDARY / MAX_SIZE ** SIZE_RATIO_EXPONENT;
-  await visitSimilarPairs(items, minPairSimilarity, linkItems, yieldControl);
 
   for (let candidate = candidates.pop(); candidate; candidate = candidates.pop()) {
     const { left, right } = candidate;
@@ -112,7 +118,8 @@ export async function mergeSimilarClusters(
     for (const neighbor of new Set([...getLinks(left).keys(), ...getLinks(right).keys()])) {
       if (neighbor === left || neighbor === right) continue;
       if (canMerge(merged, neighbor)) {
-        storeLink(merged, neighbor, addLinks(getLink(left, neighbor), getLink(right, neighbor)));
+        const link = addLinks(await getLink(left, neighbor), await getLink(right, neighbor));
+        storeLink(merged, neighbor, link);
       }
       getLinks(neighbor).delete(left);
       getLinks(neighbor).delete(right);

@@ -1,7 +1,8 @@
-import { mergeSimilarClusters } from "./averageLink";
+import { mergeSimilarClusters, MIN_PAIR_SIMILARITY } from "./averageLink";
 import { canMerge, createClusterSet, type Cluster } from "./clusters";
 import { areCopies, findCopyLinks, hasUnrelatedExcerpt } from "./copyDetection";
 import { areTranslations } from "./similarity";
+import { findSimilarPairs } from "./similarPairs";
 import type { GroupingItem, YieldControl } from "./types";
 
 export interface StoryGroup {
@@ -36,6 +37,16 @@ async function describeCluster(cluster: Cluster, yieldControl: YieldControl): Pr
     await yieldControl();
   }
   return { storyId: cluster.storyId, newItems };
+}
+
+/** Returns the ids of the stored stories that have a member similar to a new item. */
+export async function findAffectedStoryIds(
+  items: GroupingItem[],
+  yieldControl: YieldControl,
+): Promise<string[]> {
+  if (items.every((item) => item.storyId === null)) return [];
+  const pairs = await findSimilarPairs(items, MIN_PAIR_SIMILARITY, yieldControl);
+  return [...new Set(pairs.flatMap(([item]) => item.storyId ?? []))];
 }
 
 /**

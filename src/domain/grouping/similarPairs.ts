@@ -3,15 +3,16 @@ import { createVectorIndex } from "./sparseVector";
 import type { GroupingItem, YieldControl } from "./types";
 
 /**
- * Calls `visitPair` for each pair with at least one new item whose raw similarity may reach
- * `minSimilarity`. Only the new items are indexed, so a small update costs one pass.
+ * Returns the pairs with at least one new item whose raw similarity may reach `minSimilarity`.
+ * The second item of a pair is always new.
+ * Only the new items are indexed, so a small update costs one pass.
  */
-export async function visitSimilarPairs(
+export async function findSimilarPairs(
   items: GroupingItem[],
   minSimilarity: number,
-  visitPair: (left: GroupingItem, right: GroupingItem) => void,
   yieldControl: YieldControl,
-): Promise<void> {
+): Promise<[GroupingItem, GroupingItem][]> {
+  const pairs: [GroupingItem, GroupingItem][] = [];
   const embeddedItems = items.filter((item) => item.embedding !== null);
   const newItems = embeddedItems.filter((item) => item.storyId === null);
   const groupedItems = embeddedItems.filter((item) => item.storyId !== null);
@@ -29,7 +30,7 @@ export async function visitSimilarPairs(
       if (openingCosines[index]! < minCosine && bodyCosines[index]! < minCosine) continue;
       const other = newItems[index]!;
       const similarity = combineCosines(item, other, openingCosines[index]!, bodyCosines[index]!);
-      if (similarity >= minSimilarity) visitPair(item, other);
+      if (similarity >= minSimilarity) pairs.push([item, other]);
     }
     if (item.storyId === null) {
       openingIndex.addVector(position, opening);
@@ -37,4 +38,5 @@ export async function visitSimilarPairs(
     }
     await yieldControl();
   }
+  return pairs;
 }

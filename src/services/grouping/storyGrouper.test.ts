@@ -8,7 +8,9 @@ import {
   UNRELATED_REPORTS,
 } from "@test/newsTexts";
 
+import { insertEdition } from "@/database/repositories/editions";
 import { getItem, saveItem, selectItems } from "@/database/repositories/items";
+import { setStoriesRead } from "@/database/repositories/readStates";
 import { putRecords } from "@/database/repositories/records";
 import { appendToGroup } from "@/domain/grouping/appendToGroup";
 import { DAY, HOUR } from "@/domain/time";
@@ -206,6 +208,43 @@ describe("boilerplate", () => {
     const empty = ["", { summary: "" }];
     expect(await groupTexts(empty, empty)).toEqual(["a", "b"]);
     expect(await database.select("SELECT id FROM items WHERE needs_grouping = 1")).toEqual([]);
+  });
+});
+
+describe("items of earlier refreshes", () => {
+  const emptyDraft = { stories: [], overflowCount: 0, mutedCount: 0 };
+  const header = { paperId: "main", date: "2027-01-10", builtAt: 1, configurationKey: "" };
+  const createVector = (firstFeatureId) =>
+    Uint32Array.from({ length: 16 }, (_, index) => (firstFeatureId + index) * 256 + 64);
+
+  /** Stores a+b. The ungrouped item c is much closer to b than a is, and unrelated to a. */
+  async function setUpWrongMerge() {
+    const firstFeatureIds = [0, 10, 16];
+    async function embedText(text) {
+      const vector = createVector(firstFeatureIds[UNRELATED_REPORTS.indexOf(text)]);
+      return { opening: vector, body: vector };
+    }
+    const context = setUp(async () => ({ modelVersion: "1", embedText }));
+    expect(await context.groupTexts(...UNRELATED_REPORTS.slice(0, 2))).toEqual(["a+b"]);
+    await context.saveText("c", UNRELATED_REPORTS[2]);
+    return context;
+  }
+
+  test("are grouped again with a similar new item", async () => {
+    const { getStories } = await setUpWrongMerge();
+    expect(await getStories()).toEqual(["a", "b+c"]);
+  });
+
+  test("keep their story once an edition was built", async () => {
+    const { getStories, database } = await setUpWrongMerge();
+    await insertEdition(database, { ...header, lastItemSequence: 2 }, emptyDraft);
+    expect(await getStories()).toEqual(["a+b+c"]);
+  });
+
+  test("keep their story once it was read", async () => {
+    const { getStories, database } = await setUpWrongMerge();
+    await setStoriesRead(database, ["a"], true);
+    expect(await getStories()).toEqual(["a+b+c"]);
   });
 });
 
