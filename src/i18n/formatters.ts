@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import type { TFunction } from "i18next";
+import round from "lodash/round";
 
 import { DAY, HOUR, MINUTE } from "@/domain/time";
 
@@ -24,7 +25,7 @@ export function createFormatters(locale: string, t: TFunction) {
         ? formatWithoutYear(time)
         : formatWithYear(time);
   };
-  const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+  const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
   const formatNumber = (value: number) => numberFormat.format(value);
   const formatShortDate = createDayFormatter({ day: "numeric", month: "long" });
 
@@ -59,7 +60,7 @@ export function createFormatters(locale: string, t: TFunction) {
     },
 
     formatByteSize(byteCount: number): string {
-      const divideBy = (unit: number) => ({ value: formatNumber(byteCount / unit) });
+      const divideBy = (unit: number) => ({ value: formatNumber(round(byteCount / unit, 1)) });
       if (byteCount >= 1e9) return t("common.size.gigabytes", divideBy(1e9));
       if (byteCount >= 1e6) return t("common.size.megabytes", divideBy(1e6));
       return t("common.size.kilobytes", { value: formatNumber(Math.ceil(byteCount / 1e3)) });

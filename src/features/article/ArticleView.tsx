@@ -13,6 +13,7 @@ import { ShelfPickerSheet } from "@/features/library/ShelfPickerSheet";
 import { useRemoteImagePermission } from "@/features/mail/useRemoteImagePermission";
 import { ReadingPanel } from "@/features/reading/ReadingPanel";
 import { VersionsSheet } from "@/features/stories/VersionsSheet";
+import { translateContentWarning } from "@/i18n/translateContentWarning";
 import { useAction } from "@/services/query/useAction";
 import { useServices } from "@/services/ServicesContext";
 import { useConnectionStatus } from "@/stores/connectionStore";
@@ -65,7 +66,7 @@ export function ArticleView(props: ArticleViewProps) {
       ? null
       : {
           title: t("paper.card.contentWarning"),
-          message: item.contentWarning,
+          message: translateContentWarning(item.contentWarning, t),
           actions: [{ id: "reveal", label: t("article.actions.reveal") }],
         };
   const isSpeaking = session.isListening && !isLoading;

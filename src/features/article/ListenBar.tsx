@@ -11,6 +11,7 @@ import { useStore } from "zustand";
 
 import { Banner, IconButton, Menu, Text, Touchable, useMenu } from "@/components";
 import { useReadingSettings } from "@/features/reading/useReadingSettings";
+import { useFormatters } from "@/i18n/useFormatters";
 import { createNarrator } from "@/services/speech/narrator";
 import { createPassages, findPassageIndex } from "@/services/speech/passages";
 import { createStyles, MIN_TARGET_SIZE } from "@/theme";
@@ -29,10 +30,11 @@ interface ListenBarProps {
 }
 
 function RateMenu({ rate, onChange }: { rate: number; onChange: (rate: number) => void }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
   const styles = useStyles();
   const { anchorRef, openMenu, menuProps } = useMenu();
-  const describeRate = (value: number) => ({ value: value.toLocaleString(i18n.language) });
+  const describeRate = (value: number) => ({ value: formatNumber(value) });
   return (
     <>
       <Touchable

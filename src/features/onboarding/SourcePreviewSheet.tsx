@@ -9,6 +9,7 @@ import type { ResolvedSource } from "@/domain/sources/types";
 import { PaperPicker } from "@/features/papers/PaperPicker";
 import { requestSourceCapacity } from "@/features/sources/requestSourceCapacity";
 import { SourceOrigin } from "@/features/sources/SourceOrigin";
+import { translateContentWarning } from "@/i18n/translateContentWarning";
 import { useFormatters } from "@/i18n/useFormatters";
 import { useAction } from "@/services/query/useAction";
 import { followResolvedSource } from "@/services/sources/followSources";
@@ -31,7 +32,7 @@ function SourcePreview({ source }: { source: ResolvedSource }) {
       {latestEntries.map(({ id, title, contentWarning, publishedAt }) => (
         <View key={id} accessible style={styles.entry}>
           <Text variant="headline" numberOfLines={3} isContent>
-            {contentWarning ?? title}
+            {contentWarning ? translateContentWarning(contentWarning, t) : title}
           </Text>
           {publishedAt !== null && (
             <Text variant="metadata" tone="secondary">

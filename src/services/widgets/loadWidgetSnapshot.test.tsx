@@ -10,7 +10,6 @@ import { saveSettings } from "@/database/repositories/settings";
 import { addSources } from "@/database/repositories/sources";
 import { DEFAULT_PAPER_ID } from "@/domain/papers/paper";
 import { HOUR } from "@/domain/time";
-import { i18n } from "@/i18n/i18n";
 
 import { loadWidgetSnapshot } from "./loadWidgetSnapshot";
 
@@ -96,10 +95,9 @@ test("shows a content warning in place of the headline", async () => {
 });
 
 test("speaks the stored language although no screen has applied it", async () => {
-  i18n.addResource("ar", "translation", "widgets.addSources", "أضف مصادر");
   await saveSettings(services.database, { language: "ar" });
   expect(await loadWidgetSnapshot(services)).toMatchObject({
-    status: "أضف مصادر",
+    status: "إضافة مصادر",
     isRightToLeft: true,
   });
 });

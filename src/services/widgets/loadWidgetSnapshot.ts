@@ -5,6 +5,7 @@ import { getEffectiveSettings } from "@/domain/entitlements/policy";
 import { DEFAULT_PAPER_ID } from "@/domain/papers/paper";
 import type { Settings } from "@/domain/settings";
 import { getTranslator, i18n, resolveLanguage } from "@/i18n/i18n";
+import { translateContentWarning } from "@/i18n/translateContentWarning";
 import type { Services } from "@/services/createServices";
 import type { PaperPreview } from "@/services/editions/editionService";
 import { loadSettings, useSettingsStore } from "@/stores/settingsStore";
@@ -23,7 +24,7 @@ function describePaper(preview: PaperPreview, hasSources: boolean, t: TFunction)
   if (lead) {
     const query = editionId === null ? "" : `?editionId=${editionId}`;
     return {
-      headline: lead.contentWarning ?? lead.title,
+      headline: lead.contentWarning ? translateContentWarning(lead.contentWarning, t) : lead.title,
       detail: lead.sourceName,
       status: t("widgets.unreadCount", { count: unreadStories.length }),
       url: `${APP_URL}article/${encodeURIComponent(lead.id)}${query}`,
