@@ -3,7 +3,7 @@ import type { Query, QueryClient } from "@tanstack/react-query";
 import type { ChangeTopic, Database } from "@/database/database";
 import { sleep } from "@/services/scheduling";
 
-const INVALIDATION_INTERVAL_MILLISECONDS = 150;
+const MIN_INTERVAL_MILLISECONDS = 150;
 
 declare module "@tanstack/react-query" {
   interface Register {
@@ -11,31 +11,32 @@ declare module "@tanstack/react-query" {
   }
 }
 
-/** Refetches queries whose topics changed: at once, then at intervals while changes continue. */
+/**
+ * Refetches each query whose topics changed: at once, then at intervals while changes continue.
+ * A slow query delays no other, and has a longer interval.
+ */
 export function invalidateOnChange(database: Database, queryClient: QueryClient): () => void {
-  const pendingTopics = new Set<ChangeTopic>();
-  let isFlushing = false;
+  const changedQueries = new Set<Query>();
+  const refetchingQueries = new Set<Query>();
 
-  async function flushTopics(): Promise<void> {
-    isFlushing = true;
-    while (pendingTopics.size > 0) {
-      const topics = new Set(pendingTopics);
-      pendingTopics.clear();
-      const predicate = (query: Query) =>
-        query.meta?.topics?.some((topic) => topics.has(topic)) ?? false;
+  async function refetchWhileChanged(query: Query): Promise<void> {
+    refetchingQueries.add(query);
+    while (changedQueries.has(query)) {
       // A first read in flight may predate the change, and invalidation would not restart it.
-      const runningQueries = queryClient
-        .getQueryCache()
-        .findAll({ predicate, fetchStatus: "fetching" });
-      await Promise.allSettled(runningQueries.flatMap((query) => query.promise ?? []));
-      await queryClient.invalidateQueries({ predicate });
-      await sleep(INVALIDATION_INTERVAL_MILLISECONDS);
+      if (query.state.fetchStatus === "fetching") await query.promise?.catch(() => undefined);
+      changedQueries.delete(query);
+      const startTime = performance.now();
+      await queryClient.invalidateQueries({ predicate: (candidate) => candidate === query });
+      await sleep(Math.max(MIN_INTERVAL_MILLISECONDS, performance.now() - startTime));
     }
-    isFlushing = false;
+    refetchingQueries.delete(query);
   }
 
   return database.subscribe((topics) => {
-    for (const topic of topics) pendingTopics.add(topic);
-    if (!isFlushing) void flushTopics();
+    for (const query of queryClient.getQueryCache().getAll()) {
+      if (!query.meta?.topics?.some((topic) => topics.includes(topic))) continue;
+      changedQueries.add(query);
+      if (!refetchingQueries.has(query)) void refetchWhileChanged(query);
+    }
   });
 }
