@@ -5,13 +5,13 @@ import { useTranslation } from "react-i18next";
 import { confirmAction, showToast } from "@/components";
 import { getPlainText } from "@/domain/content/blocks";
 import { READ_LATER_SHELF_ID, SAVED_SHELF_ID } from "@/domain/library";
+import { openLink } from "@/features/navigation/openLink";
 import { useStoryActions } from "@/features/stories/useStoryActions";
 import { saveFile } from "@/services/files/saveFile";
+import { shareLink } from "@/services/links/systemLinks";
 import { useAction } from "@/services/query/useAction";
 
 import type { Article } from "./articleQueries";
-import { isExternalUrl } from "./externalUrl";
-import { openExternally, shareLink } from "./systemLinks";
 
 export type ArticleActions = ReturnType<typeof useArticleActions>;
 
@@ -19,12 +19,6 @@ export function useArticleActions({ item, blocks }: Article) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { toggleShelf, setRead } = useStoryActions();
-
-  function openLink(url: string | null): void {
-    const reportFailure = () => showToast({ message: t("article.actions.openFailed") });
-    if (url !== null && isExternalUrl(url)) openExternally(url).catch(reportFailure);
-    else reportFailure();
-  }
 
   const { mutate: copyLink } = useAction(async () => {
     await setStringAsync(item.url ?? "");

@@ -1,5 +1,4 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
-import { openURL } from "expo-linking";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import WifiOff from "lucide-react-native/icons/wifi-off";
@@ -11,6 +10,7 @@ import type { WebView, WebViewNavigation } from "react-native-webview";
 
 import { Button, ErrorState, IconButton, Screen, showToast, useContentInsets } from "@/components";
 import { getDisplayHost, getNewsroomKey, resolveUrl } from "@/domain/urls";
+import { openLink } from "@/features/navigation/openLink";
 import { upgradeToHttps } from "@/services/siteSessions/pageCapture";
 import { useConnectionStatus } from "@/stores/connectionStore";
 import { createStyles } from "@/theme";
@@ -81,7 +81,7 @@ export function SiteBrowser({ itemId, articleUrl }: { itemId: string; articleUrl
   }
 
   const markFailed = () => setHasFailed(true);
-  const openExternally = () => void openURL(articleUrl);
+  const openExternally = () => openLink(articleUrl);
 
   return (
     <Screen

@@ -2,10 +2,10 @@ import ExternalLink from "lucide-react-native/icons/external-link";
 import KeyRound from "lucide-react-native/icons/key-round";
 import { useTranslation } from "react-i18next";
 // expo-linking would replace the application's own tab.
-import { Linking } from "react-native";
 
 import { Button, EmptyState, Screen } from "@/components";
 import { getDisplayHost } from "@/domain/urls";
+import { openLink } from "@/features/navigation/openLink";
 
 /** A web page cannot read another site's content or cookies, so the article opens in a new tab. */
 export function SiteBrowser({ articleUrl }: { articleUrl: string }) {
@@ -20,7 +20,7 @@ export function SiteBrowser({ articleUrl }: { articleUrl: string }) {
         <Button
           label={t("browser.openInBrowser")}
           icon={ExternalLink}
-          onPress={() => void Linking.openURL(articleUrl)}
+          onPress={() => openLink(articleUrl)}
         />
       </EmptyState>
     </Screen>

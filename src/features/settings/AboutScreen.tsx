@@ -7,7 +7,7 @@ import { View } from "react-native";
 
 import { Icon, ListRow, Ornament, Screen, SectionHeader, Sheet, Text } from "@/components";
 import { MODEL_CREDITS, MODEL_LICENSE } from "@/domain/grouping/modelCredits";
-import { openExternally } from "@/features/article/systemLinks";
+import { openLink } from "@/features/navigation/openLink";
 import { useFormatters } from "@/i18n/useFormatters";
 import { createStyles } from "@/theme";
 import { FONT_CREDITS, FONT_LICENSES } from "@/theme/typefaces/fontCredits";
@@ -18,7 +18,7 @@ function LinkRow({ url, ...props }: { title: string; subtitle: string; url: stri
     <ListRow
       {...props}
       accessory={<Icon icon={ExternalLink} size={18} tone="secondary" isDirectional />}
-      onPress={() => void openExternally(url)}
+      onPress={() => openLink(url)}
     />
   );
 }

@@ -8,7 +8,7 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, View } from "react-native";
+import { View } from "react-native";
 
 import {
   Button,
@@ -25,6 +25,7 @@ import { MAX_NAME_LENGTH } from "@/domain/records/schemas";
 import { getSourceTitle } from "@/domain/sources/title";
 import type { Source } from "@/domain/sources/types";
 import { getDisplayHost, resolveUrl } from "@/domain/urls";
+import { openLink } from "@/features/navigation/openLink";
 import { useFormatters } from "@/i18n/useFormatters";
 import { useAction } from "@/services/query/useAction";
 import { useServices } from "@/services/ServicesContext";
@@ -104,7 +105,7 @@ export function SourceSettings({ source, onDelete }: { source: Source; onDelete:
           icon={ExternalLink}
           title={t("sources.detail.visitSite")}
           subtitle={getDisplayHost(siteUrl)}
-          onPress={() => void Linking.openURL(siteUrl)}
+          onPress={() => openLink(siteUrl)}
         />
       )}
       <ListRow

@@ -1,9 +1,9 @@
 import type { KeyboardEvent, MouseEvent, ReactNode } from "react";
 
 import type { RichText, TextSpan } from "@/domain/content/blocks";
+import { isExternalUrl } from "@/domain/externalUrl";
 import { splitRun } from "@/domain/highlights/ranges";
 
-import { isExternalUrl } from "../externalUrl";
 import { useDocument } from "./DocumentContext";
 import { getTextDirection } from "./textDirection";
 import type { HighlightMark } from "./types";
