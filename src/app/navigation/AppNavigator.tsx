@@ -1,11 +1,11 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import { useMemo, useState } from "react";
+import { useIsRestoring } from "@tanstack/react-query";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { navigationRef } from "@/features/navigation/navigationRef";
-import type { CurrentRoute } from "@/features/navigation/routes";
 import { getDirectionProps, useDirection } from "@/i18n/direction";
 import { createStyles, useBreakpoint, useTheme } from "@/theme";
 
@@ -13,6 +13,7 @@ import { linking } from "./linking";
 import { RootStack } from "./RootStack";
 import { Sidebar } from "./Sidebar";
 
+/** Keep changing state out of it: on the web, rendering a view with `dir` renders all views in it. */
 export function AppNavigator() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -21,8 +22,7 @@ export function AppNavigator() {
   const direction = useDirection();
   const { left, right } = useSafeAreaInsets();
   const [paddingStart, paddingEnd] = direction === "rtl" ? [right, left] : [left, right];
-  const [route, setRoute] = useState<CurrentRoute>();
-  const updateRoute = () => setRoute(navigationRef.getCurrentRoute() as CurrentRoute | undefined);
+  const isRestoring = useIsRestoring();
 
   const navigationTheme = useMemo(
     () => ({
@@ -39,6 +39,8 @@ export function AppNavigator() {
     return title && title !== appName ? t("common.documentTitle", { title }) : appName;
   }
 
+  // The saved paper arrives sooner than its skeleton could be drawn.
+  if (isRestoring) return null;
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -46,11 +48,9 @@ export function AppNavigator() {
       theme={navigationTheme}
       direction={direction}
       documentTitle={{ formatter: formatDocumentTitle }}
-      onReady={updateRoute}
-      onStateChange={updateRoute}
     >
       <View {...getDirectionProps(direction)} style={[styles.shell, { paddingStart, paddingEnd }]}>
-        {isWide && <Sidebar route={route} />}
+        {isWide && <Sidebar />}
         <View style={styles.pane}>
           <RootStack />
         </View>

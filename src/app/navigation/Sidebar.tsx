@@ -26,6 +26,7 @@ import { useIsUnlocked, useSettingsStore } from "@/stores/settingsStore";
 import { createStyles, SIDEBAR_WIDTH } from "@/theme";
 
 import { SidebarRow } from "./SidebarRow";
+import { useCurrentRoute } from "./useCurrentRoute";
 
 const READ_LATER_ROWS = [
   { kind: "article", icon: FileText, labelKey: "navigation.articles" },
@@ -56,8 +57,9 @@ const SECTIONS: Partial<Record<CurrentRoute["name"], "sources" | "settings">> = 
 };
 
 /** Rendered beside the stack, so it navigates through `navigationRef`. */
-export function Sidebar({ route }: { route: CurrentRoute | undefined }) {
+export function Sidebar() {
   const { t } = useTranslation();
+  const route = useCurrentRoute();
   const styles = useStyles();
   const readLaterCounts = useReadLaterCounts();
   const { data: shelves = [] } = useShelves();

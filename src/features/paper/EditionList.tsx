@@ -1,5 +1,5 @@
-import { useIsFocused, useScrollToTop } from "@react-navigation/native";
-import { useCallback, useMemo, useRef, useState } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { memo, useCallback, useMemo, useRef, useState } from "react";
 import { FlatList, RefreshControl, View, type ViewToken } from "react-native";
 
 import { useContentInsets } from "@/components";
@@ -10,7 +10,7 @@ import { createStyles, useTheme } from "@/theme";
 import type { CardRow } from "./arrangeRows";
 import { useCardActions, type CardActions } from "./cardActions";
 import { FinalCard } from "./FinalCard";
-import { StoryCardView } from "./StoryCardView";
+import { StoryCardView, type StoryCardViewProps } from "./StoryCardView";
 import { SwipeActions } from "./SwipeActions";
 import { useCardShortcuts } from "./useCardShortcuts";
 import { useRows } from "./useRows";
@@ -21,16 +21,17 @@ const VIEWABILITY = { itemVisiblePercentThreshold: 35 };
 interface EditionListProps {
   edition: EditionContent;
   view: PaperView;
-  onShowAll: () => void;
+  onViewChange: (view: PaperView) => void;
   /** Absent for an edition from the archive. */
-  refresh?: { isRefreshing: boolean; onRefresh: () => void };
+  onRefresh?: () => void;
+  isRefreshing?: boolean;
 }
 
 /** Key it by edition and view, so that each of them starts at the top. */
-export function EditionList({ edition, view, onShowAll, refresh }: EditionListProps) {
+export const EditionList = memo(function EditionList(props: EditionListProps) {
+  const { edition, view, onViewChange, onRefresh, isRefreshing = false } = props;
   const { colors } = useTheme();
   const contentInsets = useContentInsets("wide");
-  const isFocused = useIsFocused();
   const actions = useCardActions(edition.id);
   const containerRef = useRef<View>(null);
   const listRef = useRef<FlatList>(null);
@@ -51,13 +52,9 @@ export function EditionList({ edition, view, onShowAll, refresh }: EditionListPr
 
   const endCard =
     view === "all" ? (
-      <FinalCard
-        edition={edition}
-        isReached={isEndVisible && isFocused}
-        onRefresh={refresh?.onRefresh}
-      />
+      <FinalCard edition={edition} isReached={isEndVisible} onRefresh={onRefresh} />
     ) : (
-      <ViewEndCard view={view} storyCount={cards.length} onShowAll={onShowAll} />
+      <ViewEndCard view={view} storyCount={cards.length} onShowAll={() => onViewChange("all")} />
     );
 
   return (
@@ -75,10 +72,10 @@ export function EditionList({ edition, view, onShowAll, refresh }: EditionListPr
         onViewableItemsChanged={trackEndVisibility}
         contentContainerStyle={contentInsets}
         refreshControl={
-          refresh && (
+          onRefresh && (
             <RefreshControl
-              refreshing={refresh.isRefreshing}
-              onRefresh={refresh.onRefresh}
+              refreshing={isRefreshing}
+              onRefresh={onRefresh}
               tintColor={colors.accent}
               colors={[colors.accent]}
               progressBackgroundColor={colors.surface}
@@ -88,26 +85,26 @@ export function EditionList({ edition, view, onShowAll, refresh }: EditionListPr
       />
     </View>
   );
-}
+});
+
+/** Memoized as a whole, because the swipe gesture costs more to render than the card. */
+const SwipeableCard = memo(function SwipeableCard(props: StoryCardViewProps) {
+  return (
+    <SwipeActions card={props.card} actions={props.actions}>
+      <StoryCardView {...props} />
+    </SwipeActions>
+  );
+});
 
 function StoryRow({ row, actions }: { row: CardRow<StoryCard>; actions: CardActions }) {
   const styles = useStyles();
   const { variant, columnCount, cards, cardWidth, gap } = row;
+  const Card = columnCount > 1 ? StoryCardView : SwipeableCard;
   return (
     <View style={[styles.row, { gap }, variant === "tile" ? styles.tileRow : styles.ruledRow]}>
-      {cards.map((card) => {
-        const key = card.lead.id;
-        const cardView = (
-          <StoryCardView key={key} {...{ card, variant, actions }} width={cardWidth} />
-        );
-        return columnCount > 1 ? (
-          cardView
-        ) : (
-          <SwipeActions key={key} card={card} actions={actions}>
-            {cardView}
-          </SwipeActions>
-        );
-      })}
+      {cards.map((card) => (
+        <Card key={card.lead.id} {...{ card, variant, actions }} width={cardWidth} />
+      ))}
     </View>
   );
 }

@@ -71,12 +71,7 @@ export function EditionScreen({ route, navigation }: ScreenProps<"Edition">) {
         (edition ? (
           <>
             <Dateline edition={edition} />
-            <EditionList
-              key={view}
-              edition={edition}
-              view={view}
-              onShowAll={() => setView("all")}
-            />
+            <EditionList key={view} edition={edition} view={view} onViewChange={setView} />
           </>
         ) : (
           <EditionSkeleton />

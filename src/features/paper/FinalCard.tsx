@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
 import Check from "lucide-react-native/icons/check";
 import { useEffect } from "react";
@@ -17,7 +18,7 @@ import { MarkRestButton, NextSteps } from "./FinalCardActions";
 
 interface FinalCardProps {
   edition: EditionContent;
-  /** True while the card is on screen. */
+  /** True while the card is scrolled into view. */
   isReached: boolean;
   /** Absent for an edition from the archive, which reading does not finish. */
   onRefresh?: () => void;
@@ -31,7 +32,9 @@ export function FinalCard({ edition, isReached, onRefresh }: FinalCardProps) {
   const { mutate: finish } = useAction(({ database }, id: number) => finishEdition(database, id));
   const isCurrent = onRefresh !== undefined;
   const isEmpty = edition.cards.length === 0;
-  const isFinishing = isReached && isCurrent && !isEmpty && edition.finishedAt === null;
+  const isFocused = useIsFocused();
+  const isFinishing =
+    isReached && isFocused && isCurrent && !isEmpty && edition.finishedAt === null;
 
   useEffect(() => {
     if (!isFinishing) return;

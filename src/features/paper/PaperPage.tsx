@@ -1,6 +1,6 @@
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
@@ -27,21 +27,21 @@ import { PaperSwitcher } from "./PaperSwitcher";
 import { usePaperOpening } from "./usePaperOpening";
 import { ViewTabs } from "./ViewTabs";
 
-function useManualRefresh(paperId: string, onStart: () => void) {
+function useManualRefresh(paperId: string, onStart?: () => void) {
   const { t } = useTranslation();
-  const refresh = useAction(async ({ editions }) => {
+  const { mutate, isPending } = useAction(async ({ editions }) => {
     if (await editions.refreshPaper(paperId)) announce(t("paper.refresh.built"));
     else if (getConnectionStatus() === "connected") {
       showToast({ message: t("paper.refresh.nothingNew") });
     }
   });
 
-  function startRefresh(): void {
-    onStart();
-    refresh.mutate();
-  }
+  const onRefresh = useCallback(() => {
+    onStart?.();
+    mutate();
+  }, [onStart, mutate]);
 
-  return { isRefreshing: refresh.isPending, onRefresh: startRefresh };
+  return { isRefreshing: isPending, onRefresh };
 }
 
 export function PaperPage({ paper, papers }: { paper: Paper; papers: Paper[] }) {
@@ -50,7 +50,7 @@ export function PaperPage({ paper, papers }: { paper: Paper; papers: Paper[] }) 
   const [view, setView] = useState<PaperView>("all");
   const { data: edition, isError: isUnreadable } = useCurrentEdition(paper.id);
   const opening = usePaperOpening(paper, edition);
-  const refresh = useManualRefresh(paper.id, () => opening.isError && opening.reset());
+  const refresh = useManualRefresh(paper.id, opening.isError ? opening.reset : undefined);
   const isConnected = useConnectionStatus() === "connected";
   const refreshError = useStore(useServices().refresher.status, (status) => status.error);
   const error = opening.error ?? refreshError;
@@ -108,8 +108,8 @@ export function PaperPage({ paper, papers }: { paper: Paper; papers: Paper[] }) 
               key={`${edition.id} ${view}`}
               edition={edition}
               view={view}
-              onShowAll={() => setView("all")}
-              refresh={refresh}
+              onViewChange={setView}
+              {...refresh}
             />
           ) : (
             <EditionSkeleton />

@@ -20,7 +20,7 @@ import { getCardElementId } from "./cardElementId";
 const PILL_WIDTH = 145;
 const IS_WEB = Platform.OS === "web";
 
-interface StoryCardViewProps {
+export interface StoryCardViewProps {
   card: StoryCard;
   variant: CardVariant;
   width: number;
