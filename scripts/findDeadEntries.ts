@@ -3,12 +3,13 @@ import pLimit from "p-limit";
 import type { FetchResource, FetchResult } from "@/domain/fetching";
 import { loadSource } from "@/domain/providers/loadSource";
 import { SourceError } from "@/domain/sources/types";
+import { DAY } from "@/domain/time";
 
 import { decodeBody } from "../server/src/fetch-proxy/decode-body";
 
 const CONCURRENCY = 6;
 const TIMEOUT_MILLISECONDS = 15_000;
-const MAX_AGE_MILLISECONDS = 90 * 24 * 60 * 60 * 1000;
+const MAX_AGE = 90 * DAY;
 
 export interface CheckedEntry {
   title: string;
@@ -42,7 +43,7 @@ async function findFailureReason(feedUrl: string): Promise<string | null> {
   try {
     const { entries } = await loadSource(feedUrl, fetchDirectly);
     if (entries.length === 0) return "empty";
-    const cutoff = Date.now() - MAX_AGE_MILLISECONDS;
+    const cutoff = Date.now() - MAX_AGE;
     return entries.every(({ publishedAt }) => (publishedAt ?? cutoff) < cutoff) ? "stale" : null;
   } catch (error) {
     if (error instanceof SourceError) return error.code;

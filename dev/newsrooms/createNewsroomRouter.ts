@@ -1,5 +1,7 @@
 import express, { Router, type Request } from "express";
 
+import { DAY } from "@/domain/time";
+
 import { getOrigin } from "../sampleServer/getOrigin";
 import { getSampleTime } from "../sampleServer/sampleClock";
 import { FEED_CONTENT_TYPES, renderFeed } from "./renderFeed";
@@ -7,7 +9,7 @@ import { renderArticlePage, renderHomePage, renderLoginPage } from "./renderPage
 import { SUBSCRIBER_LOGIN } from "./subscriberLogin";
 import type { Newsroom, Site } from "./types";
 
-const SESSION_DURATION_MS = 30 * 24 * 3_600_000;
+const SESSION_DURATION = 30 * DAY;
 
 export function createNewsroomRouter(newsroom: Newsroom): Router {
   const getSite = (request: Request): Site => ({
@@ -37,7 +39,7 @@ export function createNewsroomRouter(newsroom: Newsroom): Router {
       }
       const article = findArticle(request.query.article);
       response
-        .cookie("subscriber", "active", { httpOnly: true, maxAge: SESSION_DURATION_MS })
+        .cookie("subscriber", "active", { httpOnly: true, maxAge: SESSION_DURATION })
         .redirect(303, article ? `/articles/${article.slug}` : "/");
     });
 }

@@ -2,7 +2,7 @@ import { existsSync, readdirSync, readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import { join } from "node:path";
 
-export interface TranslationPair {
+interface TranslationPair {
   foreign: string;
   english: string;
   /** The confidence in the source, relative to a general dictionary. */

@@ -19,7 +19,7 @@ export type ChangeTopic =
   | "siteSessions"
   | "sourceStates";
 
-export type ChangeListener = (topics: ChangeTopic[]) => void;
+type ChangeListener = (topics: ChangeTopic[]) => void;
 
 export interface Database {
   select<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;

@@ -1,3 +1,5 @@
+import chunk from "lodash/chunk";
+
 import type { Database } from "@/database/database";
 import { isSyncedKind, type RecordKind, type RecordVersion } from "@/domain/records/schemas";
 
@@ -54,8 +56,8 @@ async function mergeBatch(database: Database, records: RecordVersion[]): Promise
 export function mergeRecords(database: Database, records: RecordVersion[]): Promise<number> {
   return database.transaction(async (transaction) => {
     let changeCount = 0;
-    for (let index = 0; index < records.length; index += BATCH_SIZE) {
-      changeCount += await mergeBatch(transaction, records.slice(index, index + BATCH_SIZE));
+    for (const batch of chunk(records, BATCH_SIZE)) {
+      changeCount += await mergeBatch(transaction, batch);
     }
     return changeCount;
   });

@@ -22,3 +22,18 @@ export const CURRENT_ITEMS_SQL = `
     SELECT max(id) FROM editions GROUP BY paper_id
     HAVING NOT EXISTS (
       SELECT 1 FROM records WHERE kind = 'paper' AND records.id = paper_id AND data IS NULL))`;
+
+/** Selects the items that must be readable offline. A lower rank is needed sooner. */
+export const OFFLINE_ITEMS_SQL = `
+  SELECT sequence, position + iif(is_lead, 0, 1000) AS rank FROM (${CURRENT_ITEMS_SQL})
+  UNION ALL
+  SELECT sequence, 2000 FROM records INDEXED BY records_by_item
+  CROSS JOIN items ON items.id = data ->> 'itemId'
+  WHERE records.kind IN ('libraryEntry', 'highlight') AND data ->> 'itemId' IS NOT NULL`;
+
+/** Selects the image URLs in the bodies of the items that `itemCondition` selects. */
+export function createBodyImagesSql(itemCondition: string): string {
+  return `SELECT coalesce(value ->> 'url', value ->> 'thumbnailUrl') AS url
+    FROM items CROSS JOIN item_bodies ON item_id = items.id CROSS JOIN json_each(blocks)
+    WHERE ${itemCondition} AND coalesce(value ->> 'url', value ->> 'thumbnailUrl') IS NOT NULL`;
+}

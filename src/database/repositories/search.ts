@@ -63,7 +63,7 @@ function selectMatches(database: Database, group: StoryGroup, parameters: SqlVal
 }
 
 /** Keeps one matching version of each story: a kept one, or else the lead, or else the first. */
-function selectVersions(rows: MatchRow[]): MatchRow[] {
+function selectStoryMatches(rows: MatchRow[]): MatchRow[] {
   const getRank = (row: MatchRow) => 2 * row.isKept + row.isLead;
   const rowsByStory = new Map<string, MatchRow>();
   for (const row of rows) {
@@ -87,7 +87,7 @@ async function findStories(
     const rows = isTitlePageFull
       ? []
       : await selectMatches(database, group, [expression, rowLimit]);
-    const versions = selectVersions([...titleRows, ...rows]);
+    const versions = selectStoryMatches([...titleRows, ...rows]);
     if (versions.length > limit || (!isTitlePageFull && rows.length < rowLimit)) return versions;
   }
 }

@@ -46,7 +46,7 @@ function assertSize({ length }: Uint8Array): void {
   throw new BackupError("tooLarge", `The size of ${length} bytes exceeds ${MAX_BACKUP_BYTES}.`);
 }
 
-function parseJson(bytes: Uint8Array): unknown {
+function decodeBackup(bytes: Uint8Array): unknown {
   const encoding = getBOMEncoding(bytes) ?? "utf-8";
   try {
     // Replacing invalid bytes would restore garbled text without notice.
@@ -60,7 +60,7 @@ function parseJson(bytes: Uint8Array): unknown {
 /** Checks the file as a whole, and returns the entries to pass to `parseBackupEntry`. */
 export function readBackupEntries(bytes: Uint8Array): unknown[] {
   assertSize(bytes);
-  const json = parseJson(bytes);
+  const json = decodeBackup(bytes);
   const header = headerSchema.safeParse(json).data;
   if (!header) throw new BackupError("foreign", `The file's format is not "${FORMAT}".`);
   if (typeof header.version === "number" && header.version > VERSION) {

@@ -15,7 +15,7 @@ export const TOPICS = [
   "sport",
 ] as const;
 
-export type Topic = (typeof TOPICS)[number];
+type Topic = (typeof TOPICS)[number];
 
 export interface DirectoryEntry {
   title: string;

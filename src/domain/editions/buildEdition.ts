@@ -36,7 +36,7 @@ export interface EditionInput {
   now: number;
 }
 
-export interface DraftStory extends StoryCard {
+interface DraftStory extends StoryCard {
   sourceIds: string[];
   publishedAt: number;
   hasNewItem: boolean;

@@ -1,3 +1,4 @@
+import { appendToGroup } from "@/domain/grouping/appendToGroup";
 import type { Item } from "@/domain/items/types";
 import { HOUR } from "@/domain/time";
 
@@ -8,11 +9,7 @@ const MIN_DEVELOPMENT_DELAY = 3 * HOUR;
 
 export function groupByStory(items: Item[]): Map<string, Item[]> {
   const stories = new Map<string, Item[]>();
-  for (const item of items) {
-    const members = stories.get(item.storyId);
-    if (members) members.push(item);
-    else stories.set(item.storyId, [item]);
-  }
+  for (const item of items) appendToGroup(stories, item.storyId, item);
   return stories;
 }
 

@@ -6,7 +6,7 @@ import { extractArticle } from "./extractArticle";
 
 const BLOCKED = { state: "blocked", blocks: [] };
 
-function extract(body, options) {
+function extractPage(body, options) {
   return extractArticle(createPage(body, options), PAGE_URL);
 }
 
@@ -19,7 +19,7 @@ describe("paywalls", () => {
   const head = `<script type="application/ld+json">${JSON.stringify(data)}</script>`;
 
   test("block a teaser whose paid section is empty", () => {
-    expect(extract(`${STORY}<div class="members"></div>`, { head })).toMatchObject(BLOCKED);
+    expect(extractPage(`${STORY}<div class="members"></div>`, { head })).toMatchObject(BLOCKED);
   });
 
   test.each([
@@ -27,13 +27,13 @@ describe("paywalls", () => {
     "Cet article est réservé aux abonnés",
     "Exclusivo para suscriptores",
   ])("block a teaser that ends in the offer %j", (offer) => {
-    expect(extract(`${STORY}<div><h2>${offer}</h2></div>`)).toMatchObject(BLOCKED);
+    expect(extractPage(`${STORY}<div><h2>${offer}</h2></div>`)).toMatchObject(BLOCKED);
   });
 
   test("admit a subscriber's page, whose flag is still set", () => {
     const paidText =
       "The accounts show that the cable was paid for twice, once in March and once in June. ";
-    const result = extract(
+    const result = extractPage(
       STORY.replace("</div>", `<div class="members"><p>${paidText.repeat(3)}</p></div></div>`),
       { head },
     );
@@ -42,7 +42,7 @@ describe("paywalls", () => {
   });
 
   test("ignore an offer that is hidden", () => {
-    expect(extract(`${STORY}<div hidden>Subscribe to keep reading</div>`).state).toBe("ok");
+    expect(extractPage(`${STORY}<div hidden>Subscribe to keep reading</div>`).state).toBe("ok");
   });
 });
 
@@ -57,13 +57,13 @@ describe("consent walls", () => {
   });
 
   test("do not block an article behind a banner", () => {
-    const result = extract(STORY, { after: `<div class="cookie-banner">${notice}</div>` });
+    const result = extractPage(STORY, { after: `<div class="cookie-banner">${notice}</div>` });
     expect(result.state).toBe("ok");
     expect(getPlainText(result.blocks)).not.toContain("cookies");
   });
 
   test("do not block a dated story about cookies", () => {
     const head = '<meta property="article:published_time" content="2026-04-02">';
-    expect(extract(`<div>${notice}</div>`, { head }).state).toBe("ok");
+    expect(extractPage(`<div>${notice}</div>`, { head }).state).toBe("ok");
   });
 });

@@ -7,17 +7,17 @@ import { extractArticle } from "./extractArticle";
 const STORY_TEXT = PARAGRAPHS.join("\n");
 const [first, ...rest] = PARAGRAPHS.map((text) => `<p>${text}</p>`);
 
-function extract(body, options) {
+function extractPage(body, options) {
   return extractArticle(createPage(body, options), PAGE_URL);
 }
 
 function extractWithInsert(insert) {
-  return extract(`<div>${first}${insert}${rest.join("")}</div>`);
+  return extractPage(`<div>${first}${insert}${rest.join("")}</div>`);
 }
 
 describe("main content", () => {
   test("is the body without headline, navigation, sidebar or footer", () => {
-    const result = extract(STORY);
+    const result = extractPage(STORY);
     expect(result.state).toBe("ok");
     expect(getPlainText(result.blocks)).toBe(STORY_TEXT);
   });
@@ -30,13 +30,13 @@ describe("main content", () => {
   test("is preferred to a longer comment thread", () => {
     const comment =
       "<p>I took that tram every day for years and never once saw it leave on time.</p>";
-    const { blocks } = extract(`${STORY}<div id="comments">${comment.repeat(40)}</div>`);
+    const { blocks } = extractPage(`${STORY}<div id="comments">${comment.repeat(40)}</div>`);
     expect(getPlainText(blocks)).toBe(STORY_TEXT);
   });
 
   test("excludes the next article of an endless page", () => {
     const next = "<p>The swimming pool reopens in May with a new roof and a longer timetable.</p>";
-    const { blocks } = extract(STORY, {
+    const { blocks } = extractPage(STORY, {
       after: `<article><h2>Pool</h2>${next.repeat(15)}</article>`,
     });
     expect(getPlainText(blocks)).toBe(STORY_TEXT);
@@ -49,7 +49,7 @@ describe("main content", () => {
 
   test("starts with the standfirst and the lead photograph", () => {
     const standfirst = "Thirty years after it closed, the hill line is to run again.";
-    const { blocks } = extract(
+    const { blocks } = extractPage(
       `<p class="standfirst">${standfirst}</p>
       <figure><img src="/tram.jpg"><figcaption>The last tram</figcaption></figure>${STORY}`,
     );
@@ -69,7 +69,9 @@ describe("main content", () => {
       "أعلنت البلدية أن الحافلات الجديدة مزودة بنظام GPS وتتسع لنحو 40 راكبا في كل رحلة.";
     const paragraphs = [1, 2, 3].map((number) => `${sentence} (${number})`);
     const ad = "<div><span>إعلان</span><p>اشتر هاتفك الجديد اليوم بنصف السعر من متجرنا.</p></div>";
-    const { blocks } = extract(`<div dir="rtl"><p>${paragraphs.join("</p><p>")}</p>${ad}</div>`);
+    const { blocks } = extractPage(
+      `<div dir="rtl"><p>${paragraphs.join("</p><p>")}</p>${ad}</div>`,
+    );
     expect(getPlainText(blocks)).toBe(paragraphs.join("\n"));
   });
 });
@@ -146,7 +148,7 @@ describe("clutter inside the body", () => {
   });
 
   test("keeps an article whose topic classes name sponsors", () => {
-    const { blocks } = extract(
+    const { blocks } = extractPage(
       `<div class="post tag-sponsored category-advertising">${STORY}</div>`,
     );
     expect(getPlainText(blocks)).toBe(STORY_TEXT);
@@ -166,7 +168,7 @@ describe("metadata", () => {
     const head = `<script type="application/ld+json">${JSON.stringify({ "@graph": graph })}</script>
       <meta property="og:site_name" content="Hill Gazette"><meta property="og:image" content="/lead.jpg">
       <meta name="description" content="The line returns.">`;
-    expect(extract(STORY, { head })).toMatchObject({
+    expect(extractPage(STORY, { head })).toMatchObject({
       title: "Hill tram to run again",
       byline: "Ada Mensah, Ben Oke",
       siteName: "Hill Gazette",
@@ -179,7 +181,7 @@ describe("metadata", () => {
   test("falls back to the byline and time under the headline", () => {
     const byline =
       '<p class="byline">By Ada Le Roux, <time datetime="2026-04-02">2 April</time></p>';
-    expect(extract(byline + STORY)).toMatchObject({
+    expect(extractPage(byline + STORY)).toMatchObject({
       byline: "Ada Le Roux",
       publishedAt: Date.UTC(2026, 3, 2),
     });

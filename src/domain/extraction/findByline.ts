@@ -1,12 +1,7 @@
 import { parseDate } from "@/domain/feeds/parseDate";
+import { collapseWhitespace } from "@/domain/text/collapseWhitespace";
 
-import {
-  getRawText,
-  collapseWhitespace,
-  isSmall,
-  type HtmlDocument,
-  type HtmlElement,
-} from "./htmlTree";
+import { getRawText, isSmall, type HtmlDocument, type HtmlElement } from "./htmlTree";
 import { BYLINE_PREFIX_PATTERN } from "./phrases";
 
 const MAX_DISTANCE_BEFORE_HEADLINE = 100;

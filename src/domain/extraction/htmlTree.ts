@@ -1,3 +1,5 @@
+import { collapseWhitespace } from "@/domain/text/collapseWhitespace";
+
 /**
  * A light element tree with the measurements that extraction needs.
  *
@@ -70,10 +72,6 @@ export function getRawText(element: HtmlElement): string {
     else text += child.isBlock ? `${getRawText(child)}\n` : getRawText(child);
   }
   return text;
-}
-
-export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, " ").trim();
 }
 
 export function getText(element: HtmlElement): string {

@@ -1,7 +1,8 @@
 import type { FigureBlock } from "@/domain/content/blocks";
+import { collapseWhitespace } from "@/domain/text/collapseWhitespace";
 import { resolveUrl } from "@/domain/urls";
 
-import { collapseWhitespace, getChildElements, isSmall, type HtmlElement } from "./htmlTree";
+import { getChildElements, isSmall, type HtmlElement } from "./htmlTree";
 
 /** Lazy loaders keep the real address in one of these, and a placeholder in `src`. */
 const LAZY_SOURCE_ATTRIBUTES = ["data-src", "data-lazy-src", "data-original"];

@@ -1,8 +1,9 @@
 import { parseDate } from "@/domain/feeds/parseDate";
+import { collapseWhitespace } from "@/domain/text/collapseWhitespace";
 import { getDisplayHost, resolveUrl } from "@/domain/urls";
 
 import { cleanByline } from "./findByline";
-import { collapseWhitespace, type HtmlDocument } from "./htmlTree";
+import { type HtmlDocument } from "./htmlTree";
 import type { StructuredData } from "./readStructuredData";
 
 export interface PageMetadata {

@@ -1,6 +1,6 @@
 import { decodeHTML } from "entities";
 
-import { collapseWhitespace } from "./htmlTree";
+import { collapseWhitespace } from "@/domain/text/collapseWhitespace";
 
 type JsonObject = Record<string, unknown>;
 

@@ -1,7 +1,8 @@
 import type { VideoBlock } from "@/domain/content/blocks";
+import { collapseWhitespace } from "@/domain/text/collapseWhitespace";
 import { resolveUrl } from "@/domain/urls";
 
-import { collapseWhitespace, type HtmlElement } from "./htmlTree";
+import { type HtmlElement } from "./htmlTree";
 
 type VideoUrls = Omit<VideoBlock, "type" | "title">;
 

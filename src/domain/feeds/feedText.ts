@@ -49,8 +49,3 @@ export function deriveTitle(text: string): string {
   const sentences = /^.{40,}[.!?؟。።](?= )/.exec(line.slice(0, MAX_DERIVED_TITLE_LENGTH));
   return sentences?.[0] ?? truncateText(line, MAX_DERIVED_TITLE_LENGTH);
 }
-
-/** Returns the primary subtag of a language tag such as "en-US", or null when it is malformed. */
-export function parseLanguageTag(tag: string | null | undefined): string | null {
-  return /^\s*([a-z]{2})(?:[-_]|\s*$)/i.exec(tag ?? "")?.[1]?.toLowerCase() ?? null;
-}

@@ -1,7 +1,8 @@
+import { MINUTE } from "@/domain/time";
+
 import { getMonthNumber, ZONE_OFFSET_MINUTES } from "./dateNames";
 
 const MAX_DATE_LENGTH = 100;
-const MILLISECONDS_PER_MINUTE = 60_000;
 const TIME_PATTERN =
   /(?:^|[^\d:+])(\d\d?)[:h](\d\d)(?::(\d\d?)(?:[.,](\d+))?)?(?:\s*([ap])\.?m\b\.?)?\s*(?:(?:gmt|utc?|z)?\s*([+-])(\d\d?):?(\d\d)?(?!\d)|\(?([a-z]+))?/;
 const YEAR_FIRST_PATTERN =
@@ -49,7 +50,7 @@ function getTimeOffset(match: RegExpExecArray): number | null {
     ? (sign === "-" ? -1 : 1) * (Number(zoneHour) * 60 + Number(zoneMinute))
     : (ZONE_OFFSET_MINUTES.get(match[9] ?? "") ?? 0);
   return (
-    (hours * 60 + Number(minute) - zoneMinutes) * MILLISECONDS_PER_MINUTE +
+    (hours * 60 + Number(minute) - zoneMinutes) * MINUTE +
     Math.round(Number(`${second}.${fraction}`) * 1000)
   );
 }

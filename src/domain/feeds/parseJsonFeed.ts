@@ -1,10 +1,11 @@
 import { z } from "zod";
 
+import { parseLanguageTag } from "@/domain/language/parseLanguageTag";
 import { mapInSteps, type Steps } from "@/domain/steps";
 import { collapseWhitespace } from "@/domain/text/collapseWhitespace";
 import { resolveUrl } from "@/domain/urls";
 
-import { convertTextToHtml, parseLanguageTag } from "./feedText";
+import { convertTextToHtml } from "./feedText";
 import { createListSchema, optionalText, parseJson } from "./parseJson";
 import { parseDate } from "./parseDate";
 import { decodeEntities } from "./parseXml";

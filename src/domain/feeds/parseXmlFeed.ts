@@ -1,8 +1,9 @@
+import { parseLanguageTag } from "@/domain/language/parseLanguageTag";
 import { mapInSteps, type Steps } from "@/domain/steps";
 import { resolveUrl } from "@/domain/urls";
 
 import { findDeclaredImage } from "./feedImages";
-import { convertTextToHtml, parseLanguageTag } from "./feedText";
+import { convertTextToHtml } from "./feedText";
 import { parseDate } from "./parseDate";
 import { decodeEntities, parseXmlInSteps, type XmlElement } from "./parseXml";
 import type { Feed, FeedItem } from "./types";

@@ -2,13 +2,13 @@ import type { RichText, TextSpan } from "@/domain/content/blocks";
 
 import type { TextRange } from "./anchors";
 
-export function rangesOverlap(first: TextRange, second: TextRange): boolean {
+function hasOverlap(first: TextRange, second: TextRange): boolean {
   return first.startOffset < second.endOffset && second.startOffset < first.endOffset;
 }
 
 /** Returns the ranges that `selection` overlaps, and the range that covers it and them. */
 export function mergeOverlapping<Range extends TextRange>(selection: TextRange, ranges: Range[]) {
-  const overlapped = ranges.filter((range) => rangesOverlap(selection, range));
+  const overlapped = ranges.filter((range) => hasOverlap(selection, range));
   const members = [selection, ...overlapped];
   const union: TextRange = {
     startOffset: Math.min(...members.map((range) => range.startOffset)),
@@ -47,7 +47,7 @@ export function splitRun<Range extends TextRange>(
   const runLength = content.reduce((length, span) => length + span.text.length, 0);
   const run = { startOffset: runOffset, endOffset: runOffset + runLength };
   const shortestFirst = ranges
-    .filter((range) => rangesOverlap(run, range))
+    .filter((range) => hasOverlap(run, range))
     .sort((first, second) => measureRange(first) - measureRange(second));
   const boundaries = [
     ...new Set([run, ...shortestFirst].flatMap((range) => [range.startOffset, range.endOffset])),
@@ -60,7 +60,7 @@ export function splitRun<Range extends TextRange>(
     return {
       ...segment,
       spans: sliceSpans(content, segment.startOffset - runOffset, endOffset - runOffset),
-      range: shortestFirst.find((range) => rangesOverlap(segment, range)) ?? null,
+      range: shortestFirst.find((range) => hasOverlap(segment, range)) ?? null,
     };
   });
 }

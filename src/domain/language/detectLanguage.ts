@@ -2,6 +2,8 @@ import { francAll } from "franc";
 
 import { foldText } from "@/domain/text/foldText";
 
+import { parseLanguageTag } from "./parseLanguageTag";
+
 const SAMPLE_LENGTH = 500;
 const MIN_SAMPLE_LENGTH = 24;
 /** The declared language is kept when its trigram score is this close to the best score. */
@@ -30,10 +32,6 @@ const MIN_YORUBA_WORD_COUNT = 3;
 
 function isYoruba(sample: string): boolean {
   return new Set(foldText(sample).match(YORUBA_WORD_PATTERN)).size >= MIN_YORUBA_WORD_COUNT;
-}
-
-function parseLanguageTag(tag: string | null): string | null {
-  return /^\s*([a-z]{2})(?![a-z])/.exec(tag?.toLowerCase() ?? "")?.[1] ?? null;
 }
 
 /**

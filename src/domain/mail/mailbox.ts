@@ -100,7 +100,7 @@ export function getSenderId(senderAddress: string): string {
   return createStableId("mailSender", senderAddress);
 }
 
-export function getNewsroomKey(senderAddress: string): string {
+export function getSenderNewsroomKey(senderAddress: string): string {
   return NEWSROOM_KEY_PREFIX + senderAddress;
 }
 

@@ -24,7 +24,7 @@ function createPost(id, parentId = null, overrides = {}) {
   };
 }
 
-function resolve(page, replies = {}, input = "ada.bsky.social") {
+function resolveProfile(page, replies = {}, input = "ada.bsky.social") {
   const web = createWebWithReplies({
     [HANDLE_URL]: { did: AUTHOR.did },
     [`${API}app.bsky.actor.getProfile?actor=${AUTHOR.did}`]: AUTHOR,
@@ -36,12 +36,12 @@ function resolve(page, replies = {}, input = "ada.bsky.social") {
 
 const getTexts = ({ entries }) => entries.map((entry) => getPlainText(getEntryBlocks(entry)));
 const resolveBlocks = async (post) =>
-  getEntryBlocks((await resolve({ feed: [{ post }] })).entries[0]);
+  getEntryBlocks((await resolveProfile({ feed: [{ post }] })).entries[0]);
 
 test.each(["@Ada.bsky.social", "did:plc:ada", "bsky.app/profile/ada.bsky.social/post/1"])(
   "%s is stored by its DID",
   async (input) => {
-    expect(await resolve({ feed: [] }, {}, input)).toMatchObject({
+    expect(await resolveProfile({ feed: [] }, {}, input)).toMatchObject({
       kind: "social",
       title: "Ada Obi",
       url: "https://bsky.app/profile/did:plc:ada/rss",
@@ -53,12 +53,12 @@ test.each(["@Ada.bsky.social", "did:plc:ada", "bsky.app/profile/ada.bsky.social/
 test("a thread is one entry without reposts", async () => {
   const repost = { post: createPost(9), reason: { $type: "app.bsky.feed.defs#reasonRepost" } };
   const feed = [repost, { post: createPost(2, 1) }, { post: createPost(1) }];
-  expect(getTexts(await resolve({ feed }))).toEqual(["Part 1\nPart 2"]);
+  expect(getTexts(await resolveProfile({ feed }))).toEqual(["Part 1\nPart 2"]);
 });
 
 test("an empty page with a cursor is not the end", async () => {
   const replies = { [`${FEED_URL}&cursor=next`]: { feed: [{ post: createPost(1) }] } };
-  expect(getTexts(await resolve({ feed: [], cursor: "next" }, replies))).toEqual(["Part 1"]);
+  expect(getTexts(await resolveProfile({ feed: [], cursor: "next" }, replies))).toEqual(["Part 1"]);
 });
 
 test("missing parts are loaded without other accounts' branches", async () => {
@@ -68,7 +68,7 @@ test("missing parts are loaded without other accounts' branches", async () => {
     { post: createPost(2, 1) },
   ];
   const threadUrl = `${API}app.bsky.feed.getPostThread?uri=${encodeURIComponent(getUri(1))}&depth=100&parentHeight=0`;
-  const source = await resolve(
+  const source = await resolveProfile(
     { feed: [{ post: createPost(1), opThreadPostCount: 2 }] },
     { [threadUrl]: { thread: { post: createPost(1), replies } } },
   );
@@ -109,19 +109,19 @@ test.each([
 
 test("a post with a warning label is titled with the author's name", async () => {
   const post = createPost(1, null, { labels: [{ val: "graphic-media" }] });
-  expect((await resolve({ feed: [{ post }] })).entries).toMatchObject([
+  expect((await resolveProfile({ feed: [{ post }] })).entries).toMatchObject([
     { title: "Ada Obi", contentWarning: "Sensitive content" },
   ]);
 });
 
 test("an author who opted out is refused", async () => {
   const post = createPost(1, null, { author: { ...AUTHOR, labels: OPT_OUT_LABELS } });
-  await expect(resolve({ feed: [{ post }] })).rejects.toMatchObject({ code: "optedOut" });
+  await expect(resolveProfile({ feed: [{ post }] })).rejects.toMatchObject({ code: "optedOut" });
 });
 
 test.each([
   [400, "notFound"],
   [429, "rateLimited"],
 ])("status %i is reported as %s", async (httpStatus, code) => {
-  await expect(resolve(createHttpError(httpStatus))).rejects.toMatchObject({ code });
+  await expect(resolveProfile(createHttpError(httpStatus))).rejects.toMatchObject({ code });
 });

@@ -1,9 +1,9 @@
 import { z } from "zod";
 
 import type { Block } from "@/domain/content/blocks";
-import { parseLanguageTag } from "@/domain/feeds/feedText";
 import { parseDate } from "@/domain/feeds/parseDate";
 import { createListSchema, optionalText } from "@/domain/feeds/parseJson";
+import { parseLanguageTag } from "@/domain/language/parseLanguageTag";
 import { resolveUrl } from "@/domain/urls";
 
 import { BLUESKY_ORIGIN, convertFacetedText, richTextFields } from "./blueskyText";

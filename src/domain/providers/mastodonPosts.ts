@@ -2,10 +2,11 @@ import { z } from "zod";
 
 import type { Block } from "@/domain/content/blocks";
 import { convertHtmlToBlocks } from "@/domain/extraction/convertHtmlToBlocks";
-import { convertHtmlToText, parseLanguageTag } from "@/domain/feeds/feedText";
+import { convertHtmlToText } from "@/domain/feeds/feedText";
 import { parseDate } from "@/domain/feeds/parseDate";
 import { createListSchema, optionalText } from "@/domain/feeds/parseJson";
 import type { FeedItem } from "@/domain/feeds/types";
+import { parseLanguageTag } from "@/domain/language/parseLanguageTag";
 import { resolveUrl } from "@/domain/urls";
 
 import { type Post, UNSPECIFIED_CONTENT_WARNING } from "./threads";

@@ -7,7 +7,7 @@ import { SourceError, type SourceErrorCode, type SourceUpdate } from "@/domain/s
 export type FetchedDocument = Extract<FetchResult, { status: "ok" }>;
 
 /** Overrides the meaning of HTTP statuses for one provider. */
-export type StatusCodes = Partial<Record<number, SourceErrorCode>>;
+type StatusCodes = Partial<Record<number, SourceErrorCode>>;
 
 const DEFAULT_STATUS_CODES: StatusCodes = {
   401: "forbidden",

@@ -1,6 +1,6 @@
 export const MAX_PUSH_RECORD_COUNT = 500;
 /** Leaves room below the server's 2 MiB for the rest of the request body. */
-export const MAX_PUSH_BYTES = 2_000_000;
+const MAX_PUSH_BYTES = 2_000_000;
 
 /** Returns the leading `entries` whose records fit into one request, and at least one. */
 export function takePushBatch<Entry extends { record: object }>(entries: Entry[]): Entry[] {

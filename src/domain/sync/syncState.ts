@@ -2,7 +2,7 @@
  * "unlinked": the server no longer admits the device to its scope. "off": the reader deleted the
  * server's data. The device uploads only while the mode is "on".
  */
-export type SyncMode = "on" | "unlinked" | "off";
+type SyncMode = "on" | "unlinked" | "off";
 
 export interface SyncState {
   mode: SyncMode;

@@ -40,7 +40,7 @@ export function ImageViewer({ image, onClose }: { image: ViewedImage; onClose: (
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
 
-  function settle(targetZoom: number) {
+  function animateZoom(targetZoom: number) {
     "worklet";
     const maxX = Math.max(0, (width * fittedScale * targetZoom - windowWidth) / 2);
     const maxY = Math.max(0, (height * fittedScale * targetZoom - windowHeight) / 2);
@@ -52,7 +52,7 @@ export function ImageViewer({ image, onClose }: { image: ViewedImage; onClose: (
   const gesture = Gesture.Simultaneous(
     Gesture.Pinch()
       .onChange((event) => zoom.set(clamp(zoom.get() * event.scaleChange, 1, 1 / fittedScale)))
-      .onEnd(() => settle(zoom.get())),
+      .onEnd(() => animateZoom(zoom.get())),
     Gesture.Pan()
       .averageTouches(true)
       .onChange((event) => {
@@ -61,12 +61,12 @@ export function ImageViewer({ image, onClose }: { image: ViewedImage; onClose: (
       })
       .onEnd(() => {
         if (zoom.get() === 1 && Math.abs(offsetY.get()) > DISMISS_DISTANCE) scheduleOnRN(onClose);
-        else settle(zoom.get());
+        else animateZoom(zoom.get());
       }),
     Gesture.Tap()
       .numberOfTaps(2)
       .maxDistance(20)
-      .onEnd(() => settle(zoom.get() > 1 ? 1 : 1 / fittedScale)),
+      .onEnd(() => animateZoom(zoom.get() > 1 ? 1 : 1 / fittedScale)),
   );
 
   const transformStyle = useAnimatedStyle(() => ({

@@ -37,15 +37,18 @@ export function useSessionCapture(
   function captureVisiblePage(): Promise<CaptureResult> {
     const { script, parseMessage } = createCaptureRequest(randomUUID(), articleUrl, 0);
     return new Promise((resolve) => {
-      const timer = setTimeout(() => finish({ status: "error", code: "loadFailed" }), PAGE_TIMEOUT);
-      function finish(result: CaptureResult): void {
+      const timer = setTimeout(
+        () => finishCapture({ status: "error", code: "loadFailed" }),
+        PAGE_TIMEOUT,
+      );
+      function finishCapture(result: CaptureResult): void {
         clearTimeout(timer);
         messageListener.current = null;
         resolve(result);
       }
       messageListener.current = (message) => {
         const result = parseMessage(message);
-        if (result) finish(result);
+        if (result) finishCapture(result);
       };
       webViewRef.current?.injectJavaScript(script);
     });

@@ -2,6 +2,7 @@ import type { TFunction } from "i18next";
 import { z } from "zod";
 
 import { MAX_KEYWORD_COUNT, MAX_NAME_LENGTH } from "@/domain/records/schemas";
+import { collapseWhitespace } from "@/domain/text/collapseWhitespace";
 import { foldText } from "@/domain/text/foldText";
 
 /** Commas and semicolons of the Latin, Arabic and East Asian scripts, and line breaks. */
@@ -11,7 +12,7 @@ const KEYWORD_SEPARATOR_PATTERN = /[,;،؛，、；\n]/;
 function parseKeywords(text: string): string[] {
   const keywords = new Map<string, string>();
   for (const part of text.split(KEYWORD_SEPARATOR_PATTERN)) {
-    const keyword = part.trim().replace(/\s+/g, " ");
+    const keyword = collapseWhitespace(part);
     const key = foldText(keyword);
     if (keyword !== "" && !keywords.has(key)) keywords.set(key, keyword);
   }

@@ -33,8 +33,6 @@ export interface PaperPreview {
   isFinished: boolean;
 }
 
-export type EditionService = ReturnType<typeof createEditionService>;
-
 /** True when the paper has no edition for its present sources and keywords. */
 function isBuildRequired({ paper, current }: PaperState): boolean {
   return current?.configurationKey !== getConfigurationKey(paper);

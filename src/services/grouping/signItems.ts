@@ -1,3 +1,5 @@
+import chunk from "lodash/chunk";
+
 import type { Database } from "@/database/database";
 import {
   getItemTexts,
@@ -29,9 +31,9 @@ async function processTexts<Value>(
   saveValue: (transaction: Database, sequence: number, value: Value) => Promise<void>,
   yieldControl: YieldControl,
 ): Promise<void> {
-  for (let start = 0; start < sequences.length; start += BATCH_SIZE) {
+  for (const batch of chunk(sequences, BATCH_SIZE)) {
     const values = new Map<number, Value>();
-    for (const item of await getItemTexts(database, sequences.slice(start, start + BATCH_SIZE))) {
+    for (const item of await getItemTexts(database, batch)) {
       values.set(item.sequence, await computeValue(item));
       await yieldControl();
     }

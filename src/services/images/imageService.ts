@@ -37,8 +37,6 @@ interface ImageServiceDependencies {
   canDownloadImages: () => boolean;
 }
 
-export type ImageService = ReturnType<typeof createImageService>;
-
 function getImageKey(url: string, size: ImageSize): string {
   return createStableId(url, size);
 }

@@ -16,7 +16,13 @@ export interface MailClientDependencies {
 
 export type MailClient = ReturnType<typeof createMailClient>;
 
-function toReference({ uidValidity, uid, messageId, senderAddress, fingerprint }: MailMessage) {
+function createMessageReference({
+  uidValidity,
+  uid,
+  messageId,
+  senderAddress,
+  fingerprint,
+}: MailMessage) {
   return { uidValidity, uid, messageId, senderAddress, fingerprint };
 }
 
@@ -25,7 +31,7 @@ export function createMailClient(
   { api, trustedServerUrl }: MailClientDependencies,
   getLogin: () => Promise<MailLogin>,
 ) {
-  async function send<Result extends { status: "ok" }>(
+  async function sendRequest<Result extends { status: "ok" }>(
     post: (
       login: MailLogin,
     ) => Promise<{ data?: Result | Schemas["MailFailure"]; response: Response }>,
@@ -40,22 +46,26 @@ export function createMailClient(
   }
 
   return {
-    testLogin: () => send((login) => api.client.POST("/mail/login", { body: { login } })),
+    testLogin: () => sendRequest((login) => api.client.POST("/mail/login", { body: { login } })),
 
     listHeaders: (cursor: Schemas["MailCursor"] | null, since: number) =>
-      send((login) => api.client.POST("/mail/headers", { body: { login, cursor, since } })),
+      sendRequest((login) => api.client.POST("/mail/headers", { body: { login, cursor, since } })),
 
     /** Resolves to the bodies of a non-empty prefix of `messages`. */
     async fetchBodies(messages: MailMessage[]): Promise<MessageBody[]> {
-      const result = await send((login) =>
-        api.client.POST("/mail/bodies", { body: { login, messages: messages.map(toReference) } }),
+      const result = await sendRequest((login) =>
+        api.client.POST("/mail/bodies", {
+          body: { login, messages: messages.map(createMessageReference) },
+        }),
       );
       return result.bodies;
     },
 
     async moveToTrash(messages: MailMessage[]): Promise<Schemas["MailMoveOutcome"][]> {
-      const result = await send((login) =>
-        api.client.POST("/mail/trash", { body: { login, messages: messages.map(toReference) } }),
+      const result = await sendRequest((login) =>
+        api.client.POST("/mail/trash", {
+          body: { login, messages: messages.map(createMessageReference) },
+        }),
       );
       return result.outcomes;
     },

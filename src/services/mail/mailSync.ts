@@ -12,7 +12,7 @@ import { extractNewsletter } from "@/domain/extraction/extractNewsletter";
 import { createStableId } from "@/domain/hashing";
 import { classifyMessage } from "@/domain/mail/classifyMessage";
 import {
-  getNewsroomKey,
+  getSenderNewsroomKey,
   MAIL_SCAN_WINDOW,
   MAILBOX_SOURCE_ID,
   MailError,
@@ -66,7 +66,7 @@ function createEntry(message: MailMessage, blocks: Block[]): SourceEntry {
     publishedAt: message.receivedAt,
     declaredLanguage: null,
     imageUrl: null,
-    newsroomKey: getNewsroomKey(message.senderAddress),
+    newsroomKey: getSenderNewsroomKey(message.senderAddress),
     contentWarning: null,
     content: { type: "blocks", blocks },
   };

@@ -11,13 +11,13 @@ import { createImagePrefetcher, createMissingItems } from "./prefetch";
 
 const createFigure = (url: string): Block => ({ type: "figure", url, alt: "", caption: [] });
 
-function setUp() {
+function createFixture() {
   const services = createImageServices();
   return { ...services, prefetchImages: createImagePrefetcher(services, () => true) };
 }
 
 test("stores leads, other versions and kept items, then figures, two at a time", async () => {
-  const { database, server, prefetchImages } = setUp();
+  const { database, server, prefetchImages } = createFixture();
   await storeEdition(database, [await storeItem(database, { imageUrl: "past" })]);
   await addToShelf(database, "saved", await storeItem(database, { imageUrl: "kept" }));
   const first = await storeItem(database, { imageUrl: "first", blocks: [createFigure("figure")] });
@@ -31,7 +31,7 @@ test("stores leads, other versions and kept items, then figures, two at a time",
 });
 
 test("never requests the images of a newsletter", async () => {
-  const { database, server, prefetchImages } = setUp();
+  const { database, server, prefetchImages } = createFixture();
   const blocks = [createFigure("tracker")];
   const newsletter = await storeItem(database, { kind: "newsletter", blocks });
   await storeEdition(database, [newsletter]);
@@ -43,7 +43,7 @@ test("never requests the images of a newsletter", async () => {
 });
 
 test("waits while the setting forbids downloads or the server is unreachable", async () => {
-  const { database, server, prefetchImages } = setUp();
+  const { database, server, prefetchImages } = createFixture();
   await storeEdition(database, [await storeItem(database, { imageUrl: "lead" })]);
 
   server.isDownloadAllowed = false;
@@ -58,7 +58,7 @@ test("waits while the setting forbids downloads or the server is unreachable", a
 });
 
 test("continues past a broken image, and does not request it again", async () => {
-  const { database, server, prefetchImages } = setUp();
+  const { database, server, prefetchImages } = createFixture();
   const blocks = [createFigure("figure")];
   await storeEdition(database, [await storeItem(database, { imageUrl: "broken", blocks })]);
 
@@ -69,7 +69,7 @@ test("continues past a broken image, and does not request it again", async () =>
 });
 
 test("stores the figures that a later extraction adds", async () => {
-  const { database, server, prefetchImages } = setUp();
+  const { database, server, prefetchImages } = createFixture();
   const item = await storeItem(database, { imageUrl: "lead", extractionState: "pending" });
   await storeEdition(database, [item]);
   await prefetchImages();
@@ -81,14 +81,14 @@ test("stores the figures that a later extraction adds", async () => {
 });
 
 test("shows the stored thumbnail when the full image cannot be fetched", async () => {
-  const { images, server } = setUp();
+  const { images, server } = createFixture();
   const thumbnail = await images.loadImage({ url: "lead", size: "thumbnail" });
   server.isReachable = false;
   expect(await images.loadImage({ url: "lead", size: "full" })).toEqual(thumbnail);
 });
 
 test("creates the items of synced records that have an address", async () => {
-  const services = setUp();
+  const services = createFixture();
   const article = createItem();
   await storeHighlight(services.database, article);
   await addToShelf(services.database, "saved", createItem({ kind: "newsletter", url: null }));

@@ -7,7 +7,7 @@ import {
   getMissingReferences,
   getPrefetchTasks,
   type PrefetchTask,
-} from "@/database/repositories/storage";
+} from "@/database/repositories/prefetchTasks";
 import { ApiError } from "@/services/api/errors";
 import type { Services } from "@/services/createServices";
 import { createYielder } from "@/services/scheduling";

@@ -9,7 +9,7 @@ import { DAY, HOUR } from "@/domain/time";
 import { createImagePrefetcher } from "./prefetch";
 import { clearCache, evictExpiredEntries } from "./retention";
 
-function setUp() {
+function createFixture() {
   const services = createImageServices();
   const selectValues = async (sql: string) =>
     (await services.database.select<{ value: string }>(sql)).map((row) => row.value).sort();
@@ -27,7 +27,7 @@ afterEach(() => jest.restoreAllMocks());
 
 describe.each([evictExpiredEntries, clearCache])("%p", (evict) => {
   test("deletes only old items that reached no edition, shelf or highlight", async () => {
-    const services = setUp();
+    const services = createFixture();
     const { database } = services;
     await storeEdition(database, [await storeItem(database, { id: "lead" })]);
     await storeEdition(database, []);
@@ -49,7 +49,7 @@ describe.each([evictExpiredEntries, clearCache])("%p", (evict) => {
   });
 
   test("deletes old images except those of current and kept items", async () => {
-    const services = setUp();
+    const services = createFixture();
     const { database } = services;
     const blocks = [{ type: "figure" as const, url: "keptFigure", alt: "", caption: [] }];
     await addToShelf(database, "saved", await storeItem(database, { imageUrl: "kept", blocks }));
@@ -67,7 +67,7 @@ describe.each([evictExpiredEntries, clearCache])("%p", (evict) => {
 });
 
 test("evicts the oldest images beyond the budget, at most once a day", async () => {
-  const services = setUp();
+  const services = createFixture();
   await evictExpiredEntries(services);
   for (const url of ["first", "second", "third"]) {
     await services.images.storeImage(url);
@@ -84,14 +84,14 @@ test("evicts the oldest images beyond the budget, at most once a day", async () 
 });
 
 test("spares an item that was kept after it was selected for eviction", async () => {
-  const { database, getItemIds } = setUp();
+  const { database, getItemIds } = createFixture();
   await addToShelf(database, "saved", await storeItem(database, { id: "kept" }));
   await evictItems(database, ["kept"]);
   expect(await getItemIds()).toEqual(["kept"]);
 });
 
 test("stores cleared images again once their item is kept", async () => {
-  const services = setUp();
+  const services = createFixture();
   const prefetchImages = createImagePrefetcher(services, () => true);
   const item = await storeItem(services.database, { imageUrl: "lead" });
   await storeEdition(services.database, [item]);

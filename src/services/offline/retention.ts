@@ -1,9 +1,11 @@
+import chunk from "lodash/chunk";
+
 import { getDeviceValue, setDeviceValue } from "@/database/repositories/deviceValues";
+import { resetObsoletePrefetches } from "@/database/repositories/prefetchTasks";
 import {
   evictItems,
   getEvictableImages,
   getEvictableItems,
-  resetObsoletePrefetches,
   type CacheEntry,
 } from "@/database/repositories/storage";
 import { DAY } from "@/domain/time";
@@ -30,8 +32,8 @@ function selectExpired(newestFirst: CacheEntry[], byteBudget: number, now: numbe
 }
 
 async function removeInBatches(entries: CacheEntry[], remove: (ids: string[]) => Promise<void>) {
-  for (let index = 0; index < entries.length; index += BATCH_SIZE) {
-    await remove(entries.slice(index, index + BATCH_SIZE).map(({ id }) => id));
+  for (const batch of chunk(entries, BATCH_SIZE)) {
+    await remove(batch.map(({ id }) => id));
     await yieldToEventLoop();
   }
 }

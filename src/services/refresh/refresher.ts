@@ -1,3 +1,4 @@
+import chunk from "lodash/chunk";
 import createLimiter from "p-limit";
 import { createStore } from "zustand/vanilla";
 
@@ -89,8 +90,8 @@ export function createRefresher(dependencies: RefresherDependencies) {
     onProgress?.(0, totalCount);
     // The model loads while the feeds download.
     if (dueSources.length > 0) void grouper.getEmbedderStatus();
-    for (let index = 0; index < dueSources.length; index += SOURCE_BATCH_SIZE) {
-      const batch = dueSources.slice(index, index + SOURCE_BATCH_SIZE).map(async (source) => {
+    for (const sourceBatch of chunk(dueSources, SOURCE_BATCH_SIZE)) {
+      const batch = sourceBatch.map(async (source) => {
         await fetchOnce(source, states.get(source.id)).catch(reportFailure);
         if (isAwaited(source)) onProgress?.(++completedCount, totalCount);
       });

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { parseJson } from "@/domain/feeds/parseJson";
 import { SECOND } from "@/domain/time";
 import { getNewsroomKey, resolveUrl } from "@/domain/urls";
 
@@ -7,7 +8,7 @@ export const MAX_PAGE_MEGABYTES = 15;
 const MAX_PAGE_LENGTH = MAX_PAGE_MEGABYTES * 1024 * 1024;
 export const PAGE_TIMEOUT = 15 * SECOND;
 
-export interface CapturedPage {
+interface CapturedPage {
   url: string;
   html: string;
 }
@@ -52,14 +53,6 @@ function createCaptureScript(requestId: string, delay: number): string {
   }, ${delay}); true;`;
 }
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-}
-
 /** Returns true when `url` is an HTTP(S) URL of the site that `siteUrl` belongs to. */
 export function isSameSite(url: string, siteUrl: string): boolean {
   const httpUrl = resolveUrl(url);
@@ -86,7 +79,7 @@ export function createCaptureRequest(
       if (!isSameSite(senderUrl, articleUrl)) return null;
       // JSON escaping at most doubles ordinary markup, so a longer message is not parsed at all.
       if (data.length > 2 * MAX_PAGE_LENGTH) return { status: "error", code: "tooLarge" };
-      const message = captureMessageSchema.safeParse(parseJson(data)).data;
+      const message = parseJson(data, captureMessageSchema);
       if (message?.requestId !== requestId || !isSameSite(message.url, articleUrl)) return null;
       if (message.html === null || message.html.length > MAX_PAGE_LENGTH) {
         return { status: "error", code: "tooLarge" };

@@ -1,3 +1,5 @@
+import chunk from "lodash/chunk";
+
 import type { Database } from "@/database/database";
 import { addSources, getSources } from "@/database/repositories/sources";
 import { type OpmlFeed, parseOpml } from "@/domain/opml/parseOpml";
@@ -61,9 +63,9 @@ export async function importOpml(
   }
 
   const records = createSourceRecords([...newDrafts.values()], sources);
-  for (let index = 0; index < records.length; index += WRITE_BATCH_SIZE) {
-    onProgress?.({ completedCount: index, totalCount: records.length });
-    await addSources(database, records.slice(index, index + WRITE_BATCH_SIZE), [DEFAULT_PAPER_ID]);
+  for (const [index, batch] of chunk(records, WRITE_BATCH_SIZE).entries()) {
+    onProgress?.({ completedCount: index * WRITE_BATCH_SIZE, totalCount: records.length });
+    await addSources(database, batch, [DEFAULT_PAPER_ID]);
     await yieldToEventLoop();
   }
 

@@ -39,7 +39,7 @@ export interface Appearance {
   variables: Record<`--${string}`, string>;
 }
 
-export interface VersionPill {
+interface VersionPill {
   itemId: string;
   name: string;
   initial: string;
@@ -88,7 +88,7 @@ export interface HighlightMark extends TextRange {
   hasNote: boolean;
 }
 
-export type LabelKey =
+type LabelKey =
   | "additions"
   | "addNote"
   | "earlier"
