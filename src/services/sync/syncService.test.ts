@@ -227,6 +227,16 @@ describe("faults", () => {
     expect(killCount).toBeGreaterThan(5);
   });
 
+  test("records that did not fit into full storage arrive once there is room", async () => {
+    await putHighlights(first.database, createIds(100), "note ".repeat(1_000));
+    await syncDevices(first);
+    await second.database.select("PRAGMA max_page_count = 1");
+    await expect(second.sync.syncNow()).rejects.toThrow(/disk is full/);
+    await second.database.select("PRAGMA max_page_count = 1000000");
+    await syncDevices(second);
+    expect(await second.getIds("highlight")).toEqual(createIds(100));
+  });
+
   test("an interrupted pull resumes after its last stored page", async () => {
     await putHighlights(first.database, createIds(700));
     await syncDevices(first);
