@@ -1,4 +1,5 @@
-import { execFileSync } from "node:child_process";
+import { spawn } from "node:child_process";
+import { once } from "node:events";
 import { readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 
@@ -9,18 +10,21 @@ import { SERVICE_WORKER_HEAD_HTML, writeServiceWorker } from "./writeServiceWork
 
 /**
  * Exports the Expo project at `projectRoot` as an installable web app that starts offline, with
- * `environment` added to the bundler's variables. Returns the output directory.
+ * `environment` added to the bundler's variables. Returns `outputDirectory`.
  */
 export async function exportWebApp(
   projectRoot: string,
   environment: Record<string, string> = {},
+  outputDirectory = path.join(projectRoot, "dist"),
 ): Promise<string> {
-  const outputDirectory = path.join(projectRoot, "dist");
-  execFileSync(process.execPath, [EXPO_CLI_PATH, "export", "--platform", "web"], {
+  const exportArguments = ["export", "--platform", "web", "--output-dir", outputDirectory];
+  const child = spawn(process.execPath, [EXPO_CLI_PATH, ...exportArguments], {
     cwd: projectRoot,
     env: { ...process.env, EXPO_NO_TELEMETRY: "1", ...environment },
     stdio: "inherit",
   });
+  const [exitCode] = await once(child, "exit");
+  if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}`);
   await Promise.all([writeRuntimeFiles(outputDirectory), writeManifest(outputDirectory)]);
 
   const pagePath = path.join(outputDirectory, "index.html");
