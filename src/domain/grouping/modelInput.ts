@@ -4,7 +4,7 @@ import { getStemKey, UNKNOWN_ROW, type KeyIndex } from "./keyIndex";
 import { getNumberTerms, getWordTerms, TRANSLATED, type Term } from "./wordFeatures";
 
 /** Increment on any change to tokens, stems or term weights, to invalidate stored embeddings. */
-export const INPUT_FORMAT_VERSION = 2;
+export const INPUT_FORMAT_VERSION = 3;
 
 const MAX_TEXT_LENGTH = 5_000;
 const MAX_TOKEN_COUNT = 600;

@@ -19,7 +19,9 @@ const OPENING_ONLY_FACTOR = 1.12;
  */
 const TRANSLATION_FACTORS = { close: 1.2, distant: 1.68 };
 /** Two texts in one language other than English share the lexicon's errors and unknown words. */
-const SAME_LANGUAGE_FACTOR = 0.9;
+const SAME_LANGUAGE_FACTOR = 0.85;
+/** English needs no lexicon, and the others score lower because their names have no capitals. */
+const UNCORRECTED_LANGUAGES = new Set<string | null>(["am", "ar", "en", "ja", "zh"]);
 const DISTANT_LANGUAGES = new Set(["am", "ar", "hi", "ja", "ru", "yo", "zh"]);
 /** The most by which a raw similarity can exceed the larger of its two cosines. */
 export const MAX_COSINE_FACTOR = OPENING_ONLY_FACTOR * TRANSLATION_FACTORS.distant ** 2;
@@ -41,7 +43,7 @@ export function combineCosines(
       ? OPENING_SHARE * openingCosine + (1 - OPENING_SHARE) * bodyCosine
       : openingCosine * OPENING_ONLY_FACTOR;
   if (left.language === right.language) {
-    return left.language === "en" ? cosine : cosine * SAME_LANGUAGE_FACTOR;
+    return UNCORRECTED_LANGUAGES.has(left.language) ? cosine : cosine * SAME_LANGUAGE_FACTOR;
   }
   return cosine * getTranslationFactor(left.language) * getTranslationFactor(right.language);
 }

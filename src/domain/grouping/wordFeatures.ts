@@ -18,10 +18,12 @@ export const TRANSLATED = -1;
 const WEIGHTS = {
   unknownWord: 0.2,
   shortUnknownWordFactor: 0.2,
-  translatedNameSpelling: 0.6,
+  translatedNameSpelling: 0.3,
+  /** A name of two letters is usually a particle, a title or one syllable of a longer name. */
+  shortNameFactor: 0.5,
   nameSkeleton: 0.6,
   /** An unknown word of a script without capitals is often, but not always, a name. */
-  caselessSkeleton: 0.4,
+  caselessSkeleton: 0.55,
   shortSkeletonFactor: 0.5,
   number: 1.6,
   yearFactor: 0.8,
@@ -65,8 +67,7 @@ function findLexiconRow(keyIndex: KeyIndex, word: string, language: string): num
   return alternativeRows.find((alternative) => alternative !== UNKNOWN_ROW) ?? UNKNOWN_ROW;
 }
 
-/** Returns the terms of the lowercase `word`. `isName` tells whether the text capitalises it. */
-export function getWordTerms(
+function getUnscaledTerms(
   keyIndex: KeyIndex,
   word: string,
   language: string,
@@ -82,9 +83,11 @@ export function getWordTerms(
     const translation = { row, featureId: TRANSLATED, weight: 1 };
     // German capitalises every noun.
     if (!isName || language === "de") return [translation];
+    const spelling = getSpellingTerm(keyIndex, word, WEIGHTS.translatedNameSpelling);
     return [
       translation,
-      getSpellingTerm(keyIndex, word, WEIGHTS.translatedNameSpelling),
+      // "Noord" is unknown in English, but it is only as rare as its translation "north".
+      { ...spelling, row: spelling.row === UNKNOWN_ROW ? row : spelling.row },
       ...getSkeletonTerms(word, row, WEIGHTS.nameSkeleton),
     ];
   }
@@ -100,4 +103,16 @@ export function getWordTerms(
   const certainty = spelling.row === UNKNOWN_ROW ? WEIGHTS.unknownWord : 1;
   const lengthFactor = word.length <= 3 ? WEIGHTS.shortUnknownWordFactor : 1;
   return [{ ...spelling, weight: certainty * lengthFactor }];
+}
+
+/** Returns the terms of the lowercase `word`. `isName` tells whether the text capitalises it. */
+export function getWordTerms(
+  keyIndex: KeyIndex,
+  word: string,
+  language: string,
+  isName: boolean,
+): Term[] {
+  const terms = getUnscaledTerms(keyIndex, word, language, isName);
+  if (!isName || word.length > 2) return terms;
+  return terms.map((term) => ({ ...term, weight: term.weight * WEIGHTS.shortNameFactor }));
 }
