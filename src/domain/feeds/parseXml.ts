@@ -1,7 +1,7 @@
 import { decodeHTMLStrict } from "entities/decode";
 import { Tokenizer } from "htmlparser2";
 
-import { runSteps, writeInSteps, type Steps } from "@/domain/steps";
+import { writeInSteps, type Steps } from "@/domain/steps";
 
 const MAX_XML_DEPTH = 1_000;
 
@@ -45,10 +45,6 @@ export function* parseXmlInSteps(
   const { elements, hasStrayLessThan } = yield* buildTree(source, opaqueNames);
   if (!hasStrayLessThan) return elements;
   return (yield* buildTree(source.replace(STRAY_LESS_THAN_PATTERN, "&lt;"), opaqueNames)).elements;
-}
-
-export function parseXml(source: string): XmlElement[] {
-  return runSteps(parseXmlInSteps(source));
 }
 
 /** Decodes XML and HTML entities. A semicolon is required, so "&region=1" in a URL is preserved. */

@@ -1,9 +1,10 @@
 import { TextDecoder } from "@exodus/bytes/encoding.js";
 import { getEncoding } from "encoding-sniffer/sniffer";
 
-import { parseXml, XmlDepthError, type XmlElement } from "@/domain/feeds/parseXml";
+import { parseXmlInSteps, XmlDepthError, type XmlElement } from "@/domain/feeds/parseXml";
 import { limitUrl } from "@/domain/providers/limitContent";
 import { MAX_NAME_LENGTH } from "@/domain/records/schemas";
+import { runSteps, type Steps } from "@/domain/steps";
 import { collapseWhitespace } from "@/domain/text/collapseWhitespace";
 import { truncateText } from "@/domain/text/truncateText";
 import { normalizeAddress, resolveUrl } from "@/domain/urls";
@@ -43,7 +44,7 @@ export class OpmlError extends Error {
  * Returns the feeds of an OPML file in document order, repeats included, and calls `onSkip` for
  * each feed outline without a usable address. Throws `OpmlError`.
  */
-export function parseOpml(bytes: Uint8Array, onSkip?: () => void): OpmlFeed[] {
+export function* parseOpmlInSteps(bytes: Uint8Array, onSkip?: () => void): Steps<OpmlFeed[]> {
   if (bytes.length > MAX_OPML_BYTES) {
     throw new OpmlError("tooLarge", `bytes.length ${bytes.length} exceeds ${MAX_OPML_BYTES}.`);
   }
@@ -53,15 +54,19 @@ export function parseOpml(bytes: Uint8Array, onSkip?: () => void): OpmlFeed[] {
     throw new OpmlError("notOpml", "The document has no opml or outline element.");
   }
   const feeds: OpmlFeed[] = [];
-  collectFeeds(parseElements(text), null, feeds, onSkip);
+  yield* collectFeeds(yield* parseElements(text), null, feeds, onSkip);
   return feeds;
 }
 
-function parseElements(text: string): XmlElement[] {
+export function parseOpml(bytes: Uint8Array, onSkip?: () => void): OpmlFeed[] {
+  return runSteps(parseOpmlInSteps(bytes, onSkip));
+}
+
+function* parseElements(text: string): Steps<XmlElement[]> {
   try {
     // Text that was copied from a web page has no-break spaces between its attributes.
     const spacedText = text.replaceAll("\u00a0", " ");
-    return parseXml(spacedText.replace(TEXT_ATTRIBUTE_PATTERN, escapeQuotes));
+    return yield* parseXmlInSteps(spacedText.replace(TEXT_ATTRIBUTE_PATTERN, escapeQuotes));
   } catch (error) {
     throw error instanceof XmlDepthError ? new OpmlError("tooDeep", error.message) : error;
   }
@@ -72,12 +77,12 @@ function escapeQuotes(_match: string, prefix: string, value: string): string {
   return prefix + value.replaceAll('"', "&quot;");
 }
 
-function collectFeeds(
+function* collectFeeds(
   elements: XmlElement[],
   groupName: string | null,
   feeds: OpmlFeed[],
   onSkip?: () => void,
-): void {
+): Steps<void> {
   for (const { name, attributes, children } of elements) {
     const isOutline = name === "outline";
     const title = isOutline ? (readName(attributes.title) ?? readName(attributes.text)) : null;
@@ -98,7 +103,13 @@ function collectFeeds(
         isSite: attributes["endpaper:kind"] === "site",
       });
     }
-    collectFeeds(children, feedUrl === null ? (title ?? groupName) : groupName, feeds, onSkip);
+    yield;
+    yield* collectFeeds(
+      children,
+      feedUrl === null ? (title ?? groupName) : groupName,
+      feeds,
+      onSkip,
+    );
   }
 }
 

@@ -2,10 +2,11 @@ import chunk from "lodash/chunk";
 
 import type { Database } from "@/database/database";
 import { addSources, getSources } from "@/database/repositories/sources";
-import { type OpmlFeed, parseOpml } from "@/domain/opml/parseOpml";
+import { type OpmlFeed, parseOpmlInSteps } from "@/domain/opml/parseOpml";
 import { serializeOpml } from "@/domain/opml/serializeOpml";
 import { DEFAULT_PAPER_ID } from "@/domain/papers/paper";
 import { MAX_URL_LENGTH } from "@/domain/records/schemas";
+import { runInSlices } from "@/services/runInSlices";
 import { createYielder, yieldToEventLoop } from "@/services/scheduling";
 
 import {
@@ -49,12 +50,11 @@ export async function importOpml(
 ): Promise<ImportSummary> {
   const sources = await getSources(database);
   const findSource = createSourceFinder(sources);
-  await yieldToEventLoop();
   const yieldIfBusy = createYielder();
   let skippedCount = 0;
   let followedCount = 0;
   const newDrafts = new Map<string, SourceDraft>();
-  for (const feed of parseOpml(bytes, () => skippedCount++)) {
+  for (const feed of await runInSlices(parseOpmlInSteps(bytes, () => skippedCount++))) {
     await yieldIfBusy();
     const draft = createImportDraft(feed);
     if (draft.url.length > MAX_URL_LENGTH) skippedCount++;
