@@ -1,6 +1,9 @@
 import type { Database } from "@/database/database";
 import type { RecordKind, RecordVersion } from "@/domain/records/schemas";
 
+import { renameSourceItems } from "./items";
+import { getRecords } from "./records";
+
 /** Selects the rows of a `serializeVersions` parameter, with the columns of the records table. */
 export const VERSION_ROWS = `(
   SELECT value ->> 0 AS kind, value ->> 1 AS id, value ->> 2 AS updated_at, value ->> 3 AS data
@@ -31,6 +34,25 @@ export function parseVersionRow({ kind, id, updatedAt, data }: VersionRow): Reco
   return { kind, id, updatedAt, data: JSON.parse(data ?? "null") as unknown } as RecordVersion;
 }
 
+async function getSourceTitles(database: Database): Promise<Map<string, string>> {
+  return new Map((await getRecords(database, "source")).map(({ id, title }) => [id, title]));
+}
+
+/** Aligns this device's fetch states and pills with source records that another device changed. */
+async function reconcileSources(database: Database, previousTitles: Map<string, string>) {
+  // A source that is followed again must start with a first fetch.
+  await database.run(
+    `DELETE FROM source_states
+     WHERE source_id IN (SELECT id FROM records WHERE kind = 'source' AND data IS NULL)`,
+  );
+  for (const [id, title] of await getSourceTitles(database)) {
+    const previousTitle = previousTitles.get(id);
+    if (previousTitle && title && title !== previousTitle) {
+      await renameSourceItems(database, id, title);
+    }
+  }
+}
+
 /**
  * Stores the server's versions, except those of records with an edit in the outbox: the server
  * merges such an edit when it is pushed, and answers with the result.
@@ -40,6 +62,8 @@ export async function applyServerVersions(
   versions: RecordVersion[],
 ): Promise<void> {
   if (versions.length === 0) return;
+  const hasSources = versions.some(({ kind }) => kind === "source");
+  const previousTitles = hasSources ? await getSourceTitles(database) : null;
   const changedRows = await database.select<{ kind: RecordKind }>(
     `INSERT INTO records (kind, id, updated_at, data)
      SELECT * FROM ${VERSION_ROWS} incoming
@@ -50,13 +74,8 @@ export async function applyServerVersions(
     [serializeVersions(versions)],
   );
   const changedKinds = new Set(changedRows.map((row) => row.kind));
-  if (changedKinds.has("source")) {
-    // A source that is followed again must start with a first fetch.
-    await database.run(
-      `DELETE FROM source_states
-       WHERE source_id IN (SELECT id FROM records WHERE kind = 'source' AND data IS NULL)`,
-    );
-  }
+  if (previousTitles && changedKinds.has("source"))
+    await reconcileSources(database, previousTitles);
   database.notifyChange(...changedKinds);
 }
 

@@ -12,9 +12,13 @@ import {
   putHighlights,
   syncDevices,
 } from "@test/createSyncDevice";
+import { createSource } from "@test/factories";
+import { storeItem } from "@test/storeLibrary";
 
+import { getItem, linkItemsToSource } from "@/database/repositories/items";
 import { countOutboxEntries } from "@/database/repositories/outbox";
 import { deleteRecords, getRecord, getRecords, putRecords } from "@/database/repositories/records";
+import { addSources, renameSource } from "@/database/repositories/sources";
 import { getSyncState, updateSyncState } from "@/database/repositories/syncState";
 import { DAY, MINUTE } from "@/domain/time";
 
@@ -43,6 +47,17 @@ async function runWithClockOffset(offset, work) {
 }
 
 describe("merging", () => {
+  test("a source that is renamed on one device is renamed on the other's pills", async () => {
+    const source = createSource();
+    await addSources(first.database, [source], []);
+    await syncDevices(first, second);
+    const item = await storeItem(second.database);
+    await linkItemsToSource(second.database, [item.id], source.id);
+    await renameSource(first.database, source.id, "The Harbour");
+    await syncDevices(first, second);
+    expect((await getItem(second.database, item.id)).sourceName).toBe("The Harbour");
+  });
+
   test("a device that was offline for a week does not undo 50 reads", async () => {
     const createReadStates = (readAt) => createIds(50).map((id) => ({ id, readAt }));
     await putRecords(second.database, "readState", createReadStates(null));
