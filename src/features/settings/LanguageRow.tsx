@@ -1,3 +1,4 @@
+import upperFirst from "lodash/upperFirst";
 import Check from "lucide-react-native/icons/check";
 import Languages from "lucide-react-native/icons/languages";
 import { useState } from "react";
@@ -5,18 +6,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon, ListRow, Sheet } from "@/components";
-import { type Language, LANGUAGES, type Settings } from "@/domain/settings";
+import { LANGUAGES, type Settings } from "@/domain/settings";
+import { getLanguageName } from "@/features/onboarding/languageNames";
 import { useAction } from "@/services/query/useAction";
 import { updateSettings, useSettings } from "@/stores/settingsStore";
-
-/** Each language is named in itself, so that its readers can find it in any interface language. */
-const LANGUAGE_NAMES: Record<Language, string> = {
-  en: "English",
-  fr: "Français",
-  pt: "Português",
-  sw: "Kiswahili",
-  ar: "العربية",
-};
 
 export function LanguageRow() {
   const { t } = useTranslation();
@@ -26,8 +19,9 @@ export function LanguageRow() {
     updateSettings(database, { language }),
   );
   const title = t("settings.language.title");
+  // Each language is named in itself, so that its readers can find it in any interface language.
   const getName = (language: Settings["language"]) =>
-    language === "system" ? t("settings.language.system") : LANGUAGE_NAMES[language];
+    language === "system" ? t("settings.language.system") : upperFirst(getLanguageName(language));
 
   return (
     <>
