@@ -4,6 +4,10 @@ const { getDefaultConfig } = require("expo/metro-config");
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.resolver.assetExts.push("onnx", "bin", "woff2");
+  // A module is evaluated at its first use instead of at launch. Bare imports stay eager.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
   if (process.env.NODE_ENV === "production") {
     // Exports inline EXPO_PUBLIC_ values into cached transforms, so they belong in the cache key.
     const publicVariables = Object.entries(process.env).filter(([name]) =>

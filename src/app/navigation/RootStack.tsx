@@ -32,6 +32,7 @@ import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** With `getComponent`, Metro's inline requires evaluate a screen's modules when it first opens. */
 export function RootStack() {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
@@ -52,33 +53,33 @@ export function RootStack() {
       {/* From iOS 26, a swipe anywhere goes back, which would take the cards' swipe action. */}
       <Stack.Screen
         name="Edition"
-        component={EditionScreen}
+        getComponent={() => EditionScreen}
         options={{ fullScreenGestureEnabled: false }}
       />
-      <Stack.Screen name="Article" component={ArticleScreen} />
-      <Stack.Screen name="Browser" component={BrowserScreen} />
-      <Stack.Screen name="SiteLogins" component={SiteLoginsScreen} />
-      <Stack.Screen name="Archive" component={ArchiveScreen} />
-      <Stack.Screen name="AddSources" component={AddSourcesScreen} />
-      <Stack.Screen name="ImportOpml" component={ImportOpmlScreen} />
-      <Stack.Screen name="Sources" component={SourcesScreen} />
-      <Stack.Screen name="SourceDetail" component={SourceDetailScreen} />
-      <Stack.Screen name="Papers" component={PapersScreen} />
-      <Stack.Screen name="PaperEditor" component={PaperEditorScreen} />
-      <Stack.Screen name="Mutes" component={MutesScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="ReadingSettings" component={ReadingSettingsScreen} />
-      <Stack.Screen name="Privacy" component={PrivacyScreen} />
-      <Stack.Screen name="About" component={AboutScreen} />
-      <Stack.Screen name="Storage" component={StorageScreen} />
-      <Stack.Screen name="Backup" component={BackupScreen} />
-      <Stack.Screen name="Devices" component={DevicesScreen} />
-      <Stack.Screen name="Mail" component={MailScreen} />
-      <Stack.Screen name="NotFound" component={NotFoundScreen} />
+      <Stack.Screen name="Article" getComponent={() => ArticleScreen} />
+      <Stack.Screen name="Browser" getComponent={() => BrowserScreen} />
+      <Stack.Screen name="SiteLogins" getComponent={() => SiteLoginsScreen} />
+      <Stack.Screen name="Archive" getComponent={() => ArchiveScreen} />
+      <Stack.Screen name="AddSources" getComponent={() => AddSourcesScreen} />
+      <Stack.Screen name="ImportOpml" getComponent={() => ImportOpmlScreen} />
+      <Stack.Screen name="Sources" getComponent={() => SourcesScreen} />
+      <Stack.Screen name="SourceDetail" getComponent={() => SourceDetailScreen} />
+      <Stack.Screen name="Papers" getComponent={() => PapersScreen} />
+      <Stack.Screen name="PaperEditor" getComponent={() => PaperEditorScreen} />
+      <Stack.Screen name="Mutes" getComponent={() => MutesScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="ReadingSettings" getComponent={() => ReadingSettingsScreen} />
+      <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+      <Stack.Screen name="About" getComponent={() => AboutScreen} />
+      <Stack.Screen name="Storage" getComponent={() => StorageScreen} />
+      <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+      <Stack.Screen name="Devices" getComponent={() => DevicesScreen} />
+      <Stack.Screen name="Mail" getComponent={() => MailScreen} />
+      <Stack.Screen name="NotFound" getComponent={() => NotFoundScreen} />
       {/* Cards that slide up: a native modal would cover the sidebar and the toasts. */}
       <Stack.Group screenOptions={{ animation: isMotionReduced ? "fade" : "slide_from_bottom" }}>
-        <Stack.Screen name="Purchase" component={PurchaseScreen} />
-        <Stack.Screen name="IncomingShare" component={IncomingShareScreen} />
+        <Stack.Screen name="Purchase" getComponent={() => PurchaseScreen} />
+        <Stack.Screen name="IncomingShare" getComponent={() => IncomingShareScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

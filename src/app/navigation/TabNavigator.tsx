@@ -31,8 +31,8 @@ export function TabNavigator() {
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Paper" component={PaperScreen} />
-      <Tab.Screen name="Library" component={LibraryScreen} />
-      <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Library" getComponent={() => LibraryScreen} />
+      <Tab.Screen name="Search" getComponent={() => SearchScreen} />
     </Tab.Navigator>
   );
 }
