@@ -52,7 +52,7 @@ export function ensureItem(database: Database, reference: ItemReference): Promis
       summary: "",
       imageUrl: video?.thumbnailUrl ?? null,
       contentWarning: null,
-      extractionState: video ? "ok" : "pending",
+      extractionState: video && title !== url ? "ok" : "pending",
       wordCount: 0,
       blocks: video ? [video] : [],
     });

@@ -3,6 +3,7 @@ import { createItem, createParagraphs } from "@test/factories";
 import { createHttpError } from "@test/feedFixtures";
 
 import { getItem, getItemBlocks, insertItems, saveItem } from "@/database/repositories/items";
+import { addAddressToReadLater } from "@/database/repositories/libraryEntries";
 import * as itemContent from "@/domain/items/itemContent";
 import { DAY, MINUTE } from "@/domain/time";
 import { sleep } from "@/services/scheduling";
@@ -37,6 +38,24 @@ beforeEach(() => {
   services = createTestServices();
 });
 afterEach(() => jest.restoreAllMocks());
+
+describe("a video that was kept by its address", () => {
+  const url = "https://www.youtube.com/watch?v=abcdefghijk";
+
+  test("takes the title of its page", async () => {
+    services.web.replies.set(url, '<meta property="og:title" content="Building a ferry">');
+    const { id } = await addAddressToReadLater(services.database, url);
+    await services.refresher.refreshSources();
+    expect((await getItem(services.database, id)).title).toBe("Building a ferry");
+  });
+
+  test("stays playable when its page is missing", async () => {
+    const item = await addAddressToReadLater(services.database, url);
+    await services.refresher.refreshSources();
+    expect(await getState(item)).toBe("ok");
+    expect(await getItemBlocks(services.database, item.id)).toMatchObject([{ type: "video" }]);
+  });
+});
 
 describe("retries", () => {
   test.each([

@@ -6,6 +6,7 @@ import { SECOND } from "@/domain/time";
 import { createDeduplicator, waitAtMost } from "@/services/scheduling";
 
 import { storeFetchResult, storePage, type Page } from "./storePage";
+import { storeVideoPage } from "./storeVideoPage";
 
 const PAGE_BATCH_SIZE = 24;
 /** The next batch starts when no page has completed for this long. */
@@ -27,6 +28,9 @@ export function createArticleService(database: Database, fetchResource: FetchRes
   async function fetchAndExtract(item: Item): Promise<ExtractionState> {
     const { url } = item;
     if (url === null) return item.extractionState;
+    if (item.kind === "video") {
+      return storeVideoPage(database, item, await fetchResource({ url, kind: "page" }));
+    }
     const sessionPage = await loadWithSession?.(url);
     if (sessionPage) return storePage(database, item, sessionPage);
     return storeFetchResult(database, item, await fetchResource({ url, kind: "page" }));
