@@ -29,22 +29,21 @@ export function keepExpiredStories(database: Database): Promise<void> {
 }
 
 /**
- * Returns the members of `storyIds`, published in `range`, whose story may still change: they are
+ * Returns the items published in `range` whose story may still change: they are
  * unread, and arrived after the latest edition was built.
  */
 export async function getProvisionalItemIds(
   database: Database,
-  storyIds: string[],
   range: TimeRange,
 ): Promise<Set<string>> {
   const rows = await database.select<{ id: string }>(
     `SELECT id FROM items
-     WHERE story_id IN (SELECT value FROM json_each(?)) AND published_at BETWEEN ? AND ?
-       AND +sequence > (SELECT coalesce(max(last_item_sequence), 0) FROM editions)
+     WHERE published_at BETWEEN ? AND ?
+       AND sequence > (SELECT coalesce(max(last_item_sequence), 0) FROM editions)
        AND NOT EXISTS (
          SELECT 1 FROM records
          WHERE kind = 'readState' AND records.id = items.id AND data ->> 'readAt' IS NOT NULL)`,
-    [JSON.stringify(storyIds), range.start, range.end],
+    [range.start, range.end],
   );
   return new Set(rows.map((row) => row.id));
 }

@@ -7,7 +7,7 @@ import {
   MIN_STORY_COSINE,
   RAW_BOUNDARY,
 } from "./similarity";
-import { findSimilarPairs } from "./similarPairs";
+import { visitSimilarPairs } from "./similarPairs";
 import type { GroupingItem, YieldControl } from "./types";
 
 /**
@@ -103,13 +103,14 @@ export async function mergeSimilarClusters(
     if (cosine >= MIN_STORY_COSINE) candidates.push({ left, right, cosine });
   }
 
-  const similarPairs = await findSimilarPairs(items, MIN_PAIR_SIMILARITY, yieldControl);
-  for (const [leftItem, rightItem] of similarPairs) {
+  async function linkItems(leftItem: GroupingItem, rightItem: GroupingItem): Promise<void> {
     const [left, right] = [clusters.getCluster(leftItem), clusters.getCluster(rightItem)];
     if (canMerge(left, right) && !getLinks(left).has(right)) {
       storeLink(left, right, await measureLink(left, right, yieldControl));
     }
   }
+
+  await visitSimilarPairs(items, MIN_PAIR_SIMILARITY, linkItems, yieldControl);
 
   for (let candidate = candidates.pop(); candidate; candidate = candidates.pop()) {
     const { left, right } = candidate;

@@ -2,7 +2,7 @@ import { mergeSimilarClusters, MIN_PAIR_SIMILARITY } from "./averageLink";
 import { canMerge, createClusterSet, type Cluster } from "./clusters";
 import { areCopies, findCopyLinks, hasUnrelatedExcerpt } from "./copyDetection";
 import { areTranslations } from "./similarity";
-import { findSimilarPairs } from "./similarPairs";
+import { visitSimilarPairs } from "./similarPairs";
 import type { GroupingItem, YieldControl } from "./types";
 
 export interface StoryGroup {
@@ -43,10 +43,15 @@ async function describeCluster(cluster: Cluster, yieldControl: YieldControl): Pr
 export async function findAffectedStoryIds(
   items: GroupingItem[],
   yieldControl: YieldControl,
-): Promise<string[]> {
-  if (items.every((item) => item.storyId === null)) return [];
-  const pairs = await findSimilarPairs(items, MIN_PAIR_SIMILARITY, yieldControl);
-  return [...new Set(pairs.flatMap(([item]) => item.storyId ?? []))];
+): Promise<Set<string>> {
+  const storyIds = new Set<string>();
+  function addStoryId({ storyId }: GroupingItem): void {
+    if (storyId !== null) storyIds.add(storyId);
+  }
+  if (items.some((item) => item.storyId !== null)) {
+    await visitSimilarPairs(items, MIN_PAIR_SIMILARITY, addStoryId, yieldControl);
+  }
+  return storyIds;
 }
 
 /**
@@ -62,11 +67,11 @@ export async function groupItems(
   const clusters = createClusterSet(items);
 
   for (const link of await findCopyLinks(newItems, groupedItems, yieldControl)) {
+    await yieldControl();
     const [longer, shorter] = [clusters.getCluster(link.longer), clusters.getCluster(link.shorter)];
     if (!canMerge(longer, shorter)) continue;
     if (link.isExcerpt && hasUnrelatedExcerpt(link, longer.members)) continue;
     clusters.mergeClusters(longer, shorter, Math.max(longer.reportCount, shorter.reportCount));
-    await yieldControl();
   }
   await mergeSimilarClusters(items, clusters, yieldControl);
 

@@ -3,16 +3,15 @@ import { createVectorIndex } from "./sparseVector";
 import type { GroupingItem, YieldControl } from "./types";
 
 /**
- * Returns the pairs with at least one new item whose raw similarity may reach `minSimilarity`.
- * The second item of a pair is always new.
- * Only the new items are indexed, so a small update costs one pass.
+ * Calls `visitPair` for each pair with at least one new item whose raw similarity may reach
+ * `minSimilarity`. Only the new items are indexed, so a small update costs one pass.
  */
-export async function findSimilarPairs(
+export async function visitSimilarPairs(
   items: GroupingItem[],
   minSimilarity: number,
+  visitPair: (item: GroupingItem, newItem: GroupingItem) => Promise<void> | void,
   yieldControl: YieldControl,
-): Promise<[GroupingItem, GroupingItem][]> {
-  const pairs: [GroupingItem, GroupingItem][] = [];
+): Promise<void> {
   const embeddedItems = items.filter((item) => item.embedding !== null);
   const newItems = embeddedItems.filter((item) => item.storyId === null);
   const groupedItems = embeddedItems.filter((item) => item.storyId !== null);
@@ -30,7 +29,7 @@ export async function findSimilarPairs(
       if (openingCosines[index]! < minCosine && bodyCosines[index]! < minCosine) continue;
       const other = newItems[index]!;
       const similarity = combineCosines(item, other, openingCosines[index]!, bodyCosines[index]!);
-      if (similarity >= minSimilarity) pairs.push([item, other]);
+      if (similarity >= minSimilarity) await visitPair(item, other);
     }
     if (item.storyId === null) {
       openingIndex.addVector(position, opening);
@@ -38,5 +37,4 @@ export async function findSimilarPairs(
     }
     await yieldControl();
   }
-  return pairs;
 }

@@ -43,8 +43,14 @@ async function processTexts<Value>(
   }
 }
 
-async function createSignature(item: ItemText, embedder: Embedder | null): Promise<Signature> {
+async function createSignature(
+  item: ItemText,
+  embedder: Embedder | null,
+  yieldControl: YieldControl,
+): Promise<Signature> {
   const language = item.language ?? detectLanguage(item.text, null);
+  const sketch = createShingleSketch(item.text);
+  await yieldControl();
   const isEmbedded =
     embedder !== null &&
     isWrittenReport(item) &&
@@ -52,7 +58,7 @@ async function createSignature(item: ItemText, embedder: Embedder | null): Promi
   return {
     language,
     hasFullText: item.extractionState === "ok",
-    sketch: createShingleSketch(item.text),
+    sketch,
     modelVersion: embedder?.modelVersion ?? null,
     embedding: isEmbedded ? await embedder.embedText(item.text, language) : null,
   };
@@ -83,7 +89,7 @@ export async function signItems(
       await getNewsroomPassageHashes(database, newsroomKey),
     );
     const computeSignature = (item: ItemText) =>
-      createSignature({ ...item, text: removeBoilerplate(item.text) }, embedder);
+      createSignature({ ...item, text: removeBoilerplate(item.text) }, embedder, yieldControl);
     await processTexts(database, sequences, computeSignature, saveSignature, yieldControl);
   }
 }

@@ -61,9 +61,16 @@ async function clearProvisionalStories(
   range: TimeRange,
   yieldControl: YieldControl,
 ): Promise<GroupingItem[]> {
-  const storyIds = await findAffectedStoryIds(items, yieldControl);
-  const itemIds = await getProvisionalItemIds(database, storyIds, range);
-  return items.map((item) => (itemIds.has(item.id) ? { ...item, storyId: null } : item));
+  const provisionalIds = await getProvisionalItemIds(database, range);
+  const storyIds = await findAffectedStoryIds(
+    items.filter((item) => item.storyId === null || provisionalIds.has(item.id)),
+    yieldControl,
+  );
+  return items.map((item) =>
+    item.storyId !== null && storyIds.has(item.storyId) && provisionalIds.has(item.id)
+      ? { ...item, storyId: null }
+      : item,
+  );
 }
 
 export function createStoryGrouper({
