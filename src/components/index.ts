@@ -27,6 +27,7 @@ export { ListRow, SwitchRow } from "./shared/ListRow";
 export { getNewsroomColor, getNewsroomInitial, NewsroomAvatar } from "./shared/NewsroomAvatar";
 export { Ornament } from "./shared/Ornament";
 export { Screen, useContentInsets } from "./shared/Screen";
+export { useIsHeaderFolded } from "./shared/ScreenHeader";
 export { SectionHeader } from "./shared/SectionHeader";
 export { SegmentedProgress } from "./shared/SegmentedProgress";
 export { ListSkeleton, Skeleton, SkeletonGroup } from "./shared/Skeleton";

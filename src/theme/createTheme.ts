@@ -1,3 +1,5 @@
+import { Platform, type TextStyle } from "react-native";
+
 import type { Settings } from "@/domain/settings";
 
 import {
@@ -10,7 +12,12 @@ import {
   SCHEME_COLORS,
 } from "./tokens/colors";
 import { RADIUS, SPACING } from "./tokens/layout";
-import { type FontRole, TEXT_TOKENS, type TextVariant } from "./tokens/typography";
+import {
+  type FontRole,
+  SYSTEM_FONT_STACK,
+  TEXT_TOKENS,
+  type TextVariant,
+} from "./tokens/typography";
 import { CONTROL_TYPEFACE } from "./typefaces/controlTypeface";
 import { getFontFamily, getTypeface, isLegibilityTypeface } from "./typefaces/typefaces";
 import type { FontWeight } from "./typefaces/types";
@@ -20,7 +27,8 @@ export type ThemeSettings = Pick<
   "theme" | "lightBackground" | "darkBackground" | "accent" | "typeface" | "strongContrast"
 >;
 
-type TextStyles = Record<TextVariant, { fontFamily: string; fontSize: number; lineHeight: number }>;
+type Font = { fontFamily: string } & Pick<TextStyle, "fontWeight">;
+type TextStyles = Record<TextVariant, Font & { fontSize: number; lineHeight: number }>;
 
 const DEFAULT_BACKGROUND_IDS = { light: "newsprint", dark: "charcoal" } as const;
 
@@ -48,10 +56,17 @@ export function createTheme(settings: ThemeSettings, systemScheme: ColorScheme) 
   const getRoleFontFamily = (role: FontRole, weight: FontWeight) =>
     // The legibility typefaces have no medium face, and their regular is the closer match.
     getFontFamily(typefaces[role], weight === 500 ? 400 : weight, strongContrast);
+  const getFont = (role: FontRole, weight: FontWeight): Font => {
+    const fontFamily = getRoleFontFamily(role, weight);
+    // Each bundled face is its own family, so the weight applies only to the fallback fonts.
+    return Platform.OS === "web"
+      ? { fontFamily: `${fontFamily}, ${SYSTEM_FONT_STACK}`, fontWeight: weight }
+      : { fontFamily };
+  };
   const text = Object.fromEntries(
     Object.entries(TEXT_TOKENS).map(([variant, { role, weight, ...metrics }]) => [
       variant,
-      { fontFamily: getRoleFontFamily(role, weight), ...metrics },
+      { ...getFont(role, weight), ...metrics },
     ]),
   ) as TextStyles;
 
@@ -61,6 +76,7 @@ export function createTheme(settings: ThemeSettings, systemScheme: ColorScheme) 
     strongContrast,
     typeface,
     text,
+    getFont,
     getFontFamily: getRoleFontFamily,
     colors: {
       ...SCHEME_COLORS[scheme],

@@ -1,4 +1,4 @@
-import { selectText } from "../../support/reader";
+import { getParagraphs, selectText } from "../../support/reader";
 import type { Driver } from "../driver";
 import type { Scene, Tour } from "../scene";
 import { buildSampleEdition, openLeadStory, openSearchResult } from "./sampleData";
@@ -23,8 +23,11 @@ export const reading: Tour = {
     },
     {
       name: "article-selection",
-      align: ({ page }) => page.getByText("first line will carry").last().scrollIntoViewIfNeeded(),
-      open: ({ page }) => selectText(page, "The first line will carry", "by 2028"),
+      async open({ page }) {
+        const words = (await getParagraphs(page).nth(1).innerText()).split(" ");
+        await selectText(page, words.slice(0, 10).join(" "));
+      },
+      align: ({ page }) => getParagraphs(page).nth(1).scrollIntoViewIfNeeded(),
     },
     {
       name: "article-note",

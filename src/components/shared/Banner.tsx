@@ -49,7 +49,7 @@ export function Banner(props: BannerProps) {
           variant={isStrip ? "secondary" : "text"}
           size="small"
           onPress={onAction}
-          style={styles.action}
+          style={isStrip ? styles.stripAction : styles.cardAction}
         />
       ) : null}
     </View>
@@ -60,7 +60,8 @@ const useStyles = createStyles(({ colors, spacing, radius }) => ({
   banner: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
   strip: { gap: spacing.sm, paddingHorizontal: spacing.gutter, backgroundColor: colors.ink },
   card: {
-    gap: spacing.md,
+    flexWrap: "wrap",
+    columnGap: spacing.md,
     paddingHorizontal: 14,
     borderRadius: radius.field,
     borderWidth: 1,
@@ -68,6 +69,8 @@ const useStyles = createStyles(({ colors, spacing, radius }) => ({
     backgroundColor: colors.fill,
   },
   stripMessage: { flexShrink: 1, paddingVertical: spacing.sm },
-  cardMessage: { flex: 1, paddingVertical: spacing.md },
-  action: { maxWidth: "40%" },
+  // The action moves below a message that it would leave less than this width.
+  cardMessage: { flexGrow: 1, flexShrink: 1, flexBasis: 170, paddingVertical: spacing.md },
+  stripAction: { maxWidth: "40%" },
+  cardAction: { maxWidth: "100%", marginStart: "auto", marginEnd: -10 },
 }));

@@ -1,6 +1,6 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { createStyles } from "@/theme";
 
@@ -8,6 +8,9 @@ import { Icon, type IconComponent } from "../primitives/Icon";
 import { type SwitchProps, SwitchTrack } from "../primitives/Switch";
 import { Text, type Tone } from "../primitives/Text";
 import { Touchable, type TouchableProps } from "../primitives/Touchable";
+
+/** Trailing controls move to a second line when they leave the content less than this width. */
+const MIN_CONTENT_WIDTH = 150;
 
 interface ListRowProps extends Omit<TouchableProps, "children" | "feedback" | "style"> {
   title: string;
@@ -31,6 +34,11 @@ export function ListRow(props: ListRowProps) {
   const { title, subtitle, subtitleTone = "secondary", icon, leading, ...otherProps } = props;
   const { value, accessory, trailing, isDestructive, hasDivider = true, ...rest } = otherProps;
   const styles = useStyles();
+  const fontScale = Math.max(1, useWindowDimensions().fontScale);
+  const contentStyle = [
+    styles.content,
+    { flexBasis: MIN_CONTENT_WIDTH * Math.min(fontScale, 1.5) },
+  ];
   const tone = isDestructive ? "danger" : "ink";
   const hasChevron = rest.onPress && accessory === undefined && !trailing && !isDestructive;
 
@@ -43,7 +51,7 @@ export function ListRow(props: ListRowProps) {
         </View>
       )}
       <View style={styles.text}>
-        <Text variant="label" tone={tone} numberOfLines={3}>
+        <Text variant="label" tone={tone} numberOfLines={Math.ceil(3 * fontScale)}>
           {title}
         </Text>
         {subtitle ? (
@@ -65,11 +73,11 @@ export function ListRow(props: ListRowProps) {
   return (
     <View style={[styles.row, hasDivider && styles.divider]}>
       {rest.onPress ? (
-        <Touchable {...rest} feedback="highlight" style={[styles.content, styles.pressable]}>
+        <Touchable {...rest} feedback="highlight" style={[contentStyle, styles.pressable]}>
           {content}
         </Touchable>
       ) : (
-        <View accessible testID={rest.testID} style={styles.content}>
+        <View accessible testID={rest.testID} style={contentStyle}>
           {content}
         </View>
       )}
@@ -95,10 +103,11 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
 }
 
 const useStyles = createStyles(({ colors, spacing, radius }) => ({
-  row: { flexDirection: "row", alignItems: "center", columnGap: spacing.sm },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
   divider: { borderBottomWidth: 1, borderColor: colors.rule },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 56,
     flexDirection: "row",
     alignItems: "center",

@@ -3,15 +3,17 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
-import { createStyles } from "@/theme";
+import { createStyles, useBreakpoint } from "@/theme";
 
 import { IconButton } from "../primitives/IconButton";
 import { Text } from "../primitives/Text";
 
 /** Aligns the glyph of an outer 44-point button with the gutter. */
 const BUTTON_OVERHANG = -11;
+const MIN_UNFOLDED_WIDTH = 340;
+const MAX_TITLE_SCALE = 1.4;
 
 export interface ScreenHeaderProps {
   /** Also the browser's document title. */
@@ -22,6 +24,12 @@ export interface ScreenHeaderProps {
   actions?: ReactNode;
   /** Replaces going back, for the back or close button. */
   onBack?: () => void;
+}
+
+/** True when a large title leaves no room for three actions, so that some fold into the menu. */
+export function useIsHeaderFolded(): boolean {
+  const { fontScale } = useWindowDimensions();
+  return useBreakpoint().paneWidth / Math.min(fontScale, MAX_TITLE_SCALE) < MIN_UNFOLDED_WIDTH;
 }
 
 export function ScreenHeader({ title, variant, titleContent, actions, onBack }: ScreenHeaderProps) {
@@ -47,8 +55,8 @@ export function ScreenHeader({ title, variant, titleContent, actions, onBack }: 
           <Text
             variant={variant === "large" ? "masthead" : "title"}
             headingLevel={1}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            numberOfLines={variant === "large" ? 1 : 2}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
             style={styles.titleText}
           >
             {title}

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useDirection } from "@/i18n/direction";
 import { useSettings } from "@/stores/settingsStore";
-import { useBreakpoint, useTheme } from "@/theme";
+import { SYSTEM_FONT_STACK, useBreakpoint, useTheme } from "@/theme";
 
 import type { Appearance } from "./document/types";
 
@@ -38,8 +38,8 @@ export function useAppearance(hasBottomBar: boolean): Appearance {
       "--content-width": `${contentWidth}px`,
       "--bottom-inset": `${hasBottomBar ? 0 : bottom}px`,
       // A phone's web view has no Inter, which would ship twice, so it takes the system's face.
-      "--font-control": `${getFontFamily("control", 500)}, system-ui, sans-serif`,
-      "--font-control-bold": `${getFontFamily("control", 600)}, system-ui, sans-serif`,
+      "--font-control": `${getFontFamily("control", 500)}, ${SYSTEM_FONT_STACK}`,
+      "--font-control-bold": `${getFontFamily("control", 600)}, ${SYSTEM_FONT_STACK}`,
     },
   };
 }

@@ -9,7 +9,6 @@ import type { Article, StoryContext } from "./articleQueries";
 import type { HeaderModel } from "./document/types";
 
 const PILL_WIDTH = 150;
-const MIN_PILL_COUNT = 2;
 const MAX_FULL_SIZE_TITLE_LENGTH = 100;
 /** A shorter text is read as quickly as its summary. */
 const MIN_SUMMARIZED_WORD_COUNT = 120;
@@ -24,7 +23,7 @@ export function useHeaderModel(
   const getLanguageCode = useLanguageCode();
   const getLengthLabel = useLengthLabel();
   const { contentWidth } = useBreakpoint("text");
-  const pillCount = Math.max(MIN_PILL_COUNT, Math.floor(contentWidth / PILL_WIDTH));
+  const pillCount = versions.length === 2 ? 2 : Math.floor(contentWidth / PILL_WIDTH);
   const hiddenCount = versions.length - pillCount;
   const isComplete = item.extractionState === "ok";
   const hasSummary = isComplete && !isConcealed && item.wordCount >= MIN_SUMMARIZED_WORD_COUNT;

@@ -36,7 +36,7 @@ export function EntryCard({ entry, menuItems }: { entry: ShelfEntry; menuItems: 
     >
       <View style={styles.content}>
         <View style={styles.text}>
-          <Text variant="headline" isContent numberOfLines={3}>
+          <Text variant="headline" isContent numberOfLines={5}>
             {title}
           </Text>
           {item?.summary && item.contentWarning === null ? (

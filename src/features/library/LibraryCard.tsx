@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { MenuButton, Text, Touchable, type MenuItem } from "@/components";
+import { useDirection } from "@/i18n/direction";
 import { createStyles } from "@/theme";
 
 interface LibraryCardProps {
@@ -16,13 +17,20 @@ interface LibraryCardProps {
 /** The frame of an entry, a highlight or a search result: content, metadata and an optional menu. */
 export function LibraryCard({ onPress, badge, metadata, menu, children }: LibraryCardProps) {
   const styles = useStyles();
+  const direction = useDirection();
   return (
     <View role="article" style={styles.card}>
       <Touchable onPress={onPress} style={styles.link}>
         {children}
         <View style={[styles.footer, menu && styles.footerBesideMenu]}>
           {badge}
-          <Text variant="metadata" tone="secondary" numberOfLines={2} style={styles.metadata}>
+          <Text
+            variant="metadata"
+            tone="secondary"
+            direction={direction}
+            numberOfLines={2}
+            style={styles.metadata}
+          >
             {metadata}
           </Text>
         </View>

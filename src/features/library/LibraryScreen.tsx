@@ -3,7 +3,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { FilterTabs, IconButton, Screen } from "@/components";
+import { FilterTabs, IconButton, Screen, useIsHeaderFolded } from "@/components";
 import { createShelf } from "@/database/repositories/shelves";
 import {
   HIGHLIGHTS_SHELF_ID,
@@ -42,6 +42,7 @@ export function LibraryScreen({ route, navigation }: ScreenProps<"Library">) {
   const shelfId = isKnown ? requestedId : SAVED_SHELF_ID;
   const defaultKind = LIBRARY_KINDS.find((each) => counts[each] > 0) ?? "article";
   const kind = shelfId === READ_LATER_SHELF_ID ? (route.params?.kind ?? defaultKind) : undefined;
+  const isFolded = useIsHeaderFolded();
   const openAddressPrompt = () => setPrompt("address");
   const closePrompt = () => setPrompt(null);
 
@@ -62,7 +63,7 @@ export function LibraryScreen({ route, navigation }: ScreenProps<"Library">) {
       maxWidth="wide"
       actions={
         <>
-          {kind && (
+          {kind && !isFolded && (
             <IconButton
               icon={Plus}
               label={t("library.address.title")}

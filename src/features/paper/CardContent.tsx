@@ -11,6 +11,8 @@ import { createStyles, useTheme, type TextVariant } from "@/theme";
 
 import type { CardVariant } from "./arrangeRows";
 
+/** Enough for a long French headline at 320 points; it only cuts titles that are whole posts. */
+const MAX_HEADLINE_LINE_COUNT = 6;
 const HEADLINE_VARIANTS: Partial<Record<CardVariant, TextVariant>> = {
   wideLead: "display",
   lead: "leadHeadline",
@@ -85,10 +87,10 @@ export function CardContent(props: CardContentProps) {
         variant={HEADLINE_VARIANTS[variant] ?? "headline"}
         tone={card.isRead ? "secondary" : "ink"}
         isContent
-        numberOfLines={Math.ceil((variant === "tile" ? 5 : 4) * Math.max(1, fontScale))}
+        numberOfLines={Math.ceil(MAX_HEADLINE_LINE_COUNT * Math.max(1, fontScale))}
         style={[
           variant === "tile" && styles.tileHeadline,
-          card.isRead && { fontFamily: theme.getFontFamily("reading", 400) },
+          card.isRead && theme.getFont("reading", 400),
         ]}
       >
         {card.lead.title}

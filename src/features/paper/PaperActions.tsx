@@ -8,9 +8,9 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Rss from "lucide-react-native/icons/rss";
 import Settings from "lucide-react-native/icons/settings";
 import { useTranslation } from "react-i18next";
-import { Platform, useWindowDimensions } from "react-native";
+import { Platform } from "react-native";
 
-import { IconButton, MenuButton, type MenuItem } from "@/components";
+import { IconButton, MenuButton, type MenuItem, useIsHeaderFolded } from "@/components";
 import { LAYOUTS, type Layout } from "@/domain/settings";
 import { useAction } from "@/services/query/useAction";
 import { updateSettings, useSettings } from "@/stores/settingsStore";
@@ -18,8 +18,6 @@ import { useBreakpoint } from "@/theme";
 
 import { useFailingSourceCount } from "./paperQueries";
 
-/** Below this pane width, at the default text size, archive and layout fold into the menu. */
-const MIN_UNFOLDED_WIDTH = 340;
 const LAYOUT_ICONS = { paper: Newspaper, magazine: GalleryVertical, grid: LayoutGrid, list: List };
 
 interface PaperActionsProps {
@@ -32,23 +30,23 @@ export function PaperActions({ paperId, onRefresh }: PaperActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { layout } = useSettings();
-  const { paneWidth, isWide } = useBreakpoint();
-  const { fontScale } = useWindowDimensions();
+  const { isWide } = useBreakpoint();
   const failingSourceCount = useFailingSourceCount();
   const setLayout = useAction(({ database }, value: Layout) =>
     updateSettings(database, { layout: value }),
   );
-  const isFolded = paneWidth / Math.min(fontScale, 1.4) < MIN_UNFOLDED_WIDTH;
+  const isFolded = useIsHeaderFolded();
 
   const archiveItem = {
     label: t("navigation.archive"),
     icon: CalendarDays,
     onPress: () => navigation.navigate("Archive", { paperId }),
   };
-  const layoutItems = LAYOUTS.map((value) => ({
+  const layoutItems = LAYOUTS.map((value, index) => ({
     label: t(`paper.layouts.${value}`),
     icon: LAYOUT_ICONS[value],
     isSelected: value === layout,
+    hasDividerAbove: isFolded && index === 0,
     onPress: () => setLayout.mutate(value),
   }));
   const refreshItem = onRefresh && {

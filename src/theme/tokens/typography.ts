@@ -2,6 +2,9 @@ import type { FontWeight } from "../typefaces/types";
 
 export type FontRole = "reading" | "control";
 
+/** CSS families for the scripts that the bundled typefaces lack. */
+export const SYSTEM_FONT_STACK = '"Noto Sans Arabic", system-ui, sans-serif';
+
 interface TextToken {
   role: FontRole;
   weight: FontWeight;
