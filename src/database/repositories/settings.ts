@@ -1,5 +1,6 @@
 import type { Database } from "@/database/database";
-import { settingsSchema, type Settings } from "@/domain/settings";
+import type { Settings } from "@/domain/settings";
+import { settingsSchema } from "@/domain/settingsSchema";
 
 import { getRecords, putRecords } from "./records";
 

@@ -1,5 +1,6 @@
 import type { DOMProps } from "expo/dom";
 import { useRef, useState } from "react";
+import { Platform } from "react-native";
 
 /**
  * Tracks the web view that draws the article on a phone. The system ends its process when memory
@@ -7,7 +8,8 @@ import { useRef, useState } from "react";
  * first render, so a new instance replaces it at the last reported offset.
  */
 export function useDocumentHost(initialOffset: number) {
-  const [isReady, setIsReady] = useState(false);
+  // On the web, the document is drawn inline with its screen.
+  const [isReady, setIsReady] = useState(Platform.OS === "web");
   const [instanceKey, setInstanceKey] = useState(0);
   const [restartOffset, setRestartOffset] = useState<number | null>(null);
   const offsetRef = useRef(initialOffset);
