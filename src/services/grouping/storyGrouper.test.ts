@@ -13,7 +13,7 @@ import { getItem, saveItem, selectItems } from "@/database/repositories/items";
 import { setStoriesRead } from "@/database/repositories/readStates";
 import { putRecords } from "@/database/repositories/records";
 import { appendToGroup } from "@/domain/grouping/appendToGroup";
-import { DAY, HOUR } from "@/domain/time";
+import { DAY, HOUR, SECOND } from "@/domain/time";
 import { EmbeddingError } from "@/services/embedding/embedder";
 
 import { createStoryGrouper } from "./storyGrouper";
@@ -50,7 +50,7 @@ function setUp(loadEmbedder = loadTestEmbedder, database = createTestDatabase())
   return { database, grouper, saveText, getStories, groupTexts, isDuplicate };
 }
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => jest.restoreAllMocks().useRealTimers());
 
 describe("embeddings", () => {
   test.each(["fr", "sw", "ar", "zh"])("a translation into %s is a duplicate", async (language) => {
@@ -165,6 +165,20 @@ describe("shingles, without the runtime", () => {
     const { grouper } = setUp(loadEmbedder);
     expect(await grouper.getEmbedderStatus()).toBe("unavailable");
     expect(await grouper.getEmbedderStatus()).toBe("ready");
+  });
+
+  test("a stalled load leaves copies grouped, and the model is used once it loads", async () => {
+    const embedder = await loadTestEmbedder();
+    jest.useFakeTimers({ advanceTimers: true });
+    let finishLoad;
+    const { groupTexts, saveText, getStories } = setUp(() => {
+      setTimeout(() => jest.advanceTimersByTime(20 * SECOND));
+      return new Promise((resolve) => (finishLoad = resolve));
+    });
+    expect(await groupTexts(FERRY, FERRY, FERRY_REPORTS.fr)).toEqual(["a+b", "c"]);
+    finishLoad(embedder);
+    await saveText("d", FERRY_REPORTS.sw);
+    expect(await getStories()).toEqual(["a+b+c+d"]);
   });
 
   test("a failure during inference leaves copies grouped", async () => {

@@ -19,14 +19,16 @@ import {
 import { findAffectedStoryIds, groupItems } from "@/domain/grouping/groupItems";
 import { SIMILARITY_WINDOW } from "@/domain/grouping/similarity";
 import type { GroupingItem, YieldControl } from "@/domain/grouping/types";
-import { DAY } from "@/domain/time";
+import { DAY, SECOND } from "@/domain/time";
 import { EmbeddingError, type Embedder } from "@/services/embedding/embedder";
-import { createYielder } from "@/services/scheduling";
+import { createYielder, waitAtMost } from "@/services/scheduling";
 
 import { hashPassages, signItems } from "./signItems";
 
 /** How long a late copy can still join its original. */
 const SIGNATURE_RETENTION = 5 * DAY;
+/** On web the model is a download, which must not hold back an edition. */
+const MODEL_LOAD_TIMEOUT = 20 * SECOND;
 
 export type EmbedderStatus = "ready" | "unavailable";
 
@@ -88,6 +90,14 @@ export function createStoryGrouper({
     }));
   }
 
+  /** Returns null after `MODEL_LOAD_TIMEOUT`. The load continues, for a later call to use. */
+  async function waitForEmbedder(): Promise<Embedder | null> {
+    const loading = getEmbedder();
+    await waitAtMost(loading, MODEL_LOAD_TIMEOUT);
+    // A settled `loading` wins the race, because it comes first.
+    return Promise.race([loading, Promise.resolve(null)]);
+  }
+
   async function groupFlaggedItems(includePending: boolean): Promise<void> {
     const yieldControl = createYielder();
     await deleteSignaturesBefore(database, Date.now() - SIGNATURE_RETENTION);
@@ -101,7 +111,7 @@ export function createStoryGrouper({
     const range = await getUngroupedTimeRange(database);
     if (range === null) return;
 
-    const embedder = await getEmbedder();
+    const embedder = await waitForEmbedder();
     try {
       await signItems(database, embedder, yieldControl);
     } catch (error) {
