@@ -69,6 +69,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             onPress={selectTab}
             style={styles.tab}
           >
+            {isSelected && <View style={styles.indicator} />}
             <Icon icon={icon} size={24} tone={tone} />
             <Text variant="kicker" tone={tone} maxFontSizeMultiplier={1.3} style={styles.label}>
               {t(labelKey)}
@@ -95,6 +96,14 @@ const useStyles = createStyles(({ colors, radius }) => ({
     gap: 2,
     borderRadius: radius.field,
     outlineOffset: -4,
+  },
+  // Beside tabs in pure ink, the accent alone does not stand out.
+  indicator: {
+    position: "absolute",
+    top: 0,
+    width: 56,
+    height: colors.secondaryInk === colors.ink ? 3 : 0,
+    backgroundColor: colors.accent,
   },
   label: { fontSize: 11 },
 }));

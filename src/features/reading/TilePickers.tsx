@@ -101,5 +101,6 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     paddingVertical: 9,
     borderWidth: 2,
     borderColor: colors.accent,
+    backgroundColor: colors.fill,
   },
 }));

@@ -135,7 +135,12 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     borderWidth: 1,
     borderColor: colors.rule,
   },
-  selectedTile: { borderWidth: 2, borderColor: colors.accent, paddingHorizontal: spacing.xs - 1 },
+  selectedTile: {
+    borderWidth: 2,
+    borderColor: colors.accent,
+    backgroundColor: colors.fill,
+    paddingHorizontal: spacing.xs - 1,
+  },
   lock: { position: "absolute", top: spacing.xs, end: 5 },
   name: { flexShrink: 1, fontSize: 14, lineHeight: 18 },
 }));
