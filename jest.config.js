@@ -44,6 +44,8 @@ const native = {
 
 module.exports = {
   testTimeout: 60_000,
+  // Also keeps tests in worker processes on a two-core machine, where one process would grow large.
+  workerIdleMemoryLimit: "1GB",
   projects: [
     {
       ...shared,

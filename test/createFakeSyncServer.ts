@@ -58,9 +58,10 @@ export function createFakeSyncServer(getTime = () => Date.now()) {
       return createRefusal(400, "invalidRequest");
     }
     if ((body.scopeId ?? scope.id) !== scope.id) return createRefusal(409, "scopeMismatch");
-    const corrections = scope.pushRecords(records, getTime(), limits.quotaBytes);
+    const serverTime = getTime();
+    const corrections = scope.pushRecords(records, serverTime, limits.quotaBytes);
     if (!corrections) return createRefusal(413, "quotaExceeded");
-    return Response.json({ scopeId: scope.id, serverTime: getTime(), corrections });
+    return Response.json({ scopeId: scope.id, serverTime, corrections });
   }
 
   function handleRequest(caller: Installation, method: string, url: URL, body: RequestBody) {

@@ -2,6 +2,7 @@ import { copyFileSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
+import { createTestDatabase } from "@test/createTestDatabase";
 import { openTestConnection } from "@test/openTestConnection";
 
 import { getPlainText } from "@/domain/content/blocks";
@@ -48,6 +49,11 @@ describe("a database of schema version 6", () => {
     ]);
     expect(await database.select("PRAGMA integrity_check")).toEqual([{ integrity_check: "ok" }]);
     expect(await database.select("PRAGMA foreign_key_check")).toEqual([]);
+  });
+
+  test("migrates to the schema of a new database", async () => {
+    const sql = "SELECT name, sql FROM sqlite_schema ORDER BY name";
+    expect(await database.select(sql)).toEqual(await createTestDatabase().select(sql));
   });
 
   test("keeps its sources and papers", async () => {
