@@ -5,6 +5,7 @@ import path from "node:path";
 
 const PLATFORMS = ["ios", "android", "web"];
 const DEVELOPMENT_SOURCE = /^\/?(dev|test|e2e|server)\//;
+const FONT_EXTENSION = /^(ttf|otf|woff2?)$/;
 const MAX_FONT_BYTE_COUNT = 20e6;
 
 interface ExportMetadata {
@@ -46,16 +47,26 @@ function checkPhoneSizes(directory: string, platform: string): void {
   const { fileMetadata } = readJson<ExportMetadata>(path.join(directory, "metadata.json"));
   const files = fileMetadata[platform];
   if (!files) throw new Error(`The export has no ${platform} bundle`);
-  const fonts = files.assets.filter(({ ext }) => /^(ttf|otf|woff2?)$/.test(ext));
-  const [fontByteCount = 0, assetByteCount = 0] = [fonts, files.assets].map((assets) =>
-    sumFileSizes(
-      directory,
-      assets.map((asset) => asset.path),
-    ),
+  const getAssetPaths = (extension: RegExp) =>
+    files.assets.filter(({ ext }) => extension.test(ext)).map((asset) => asset.path);
+  // An export stores a font once, but a build ships a copy for each bundle that names its hash.
+  const fontByteCount = [[files.bundle], getAssetPaths(/^js$/)].reduce((sum, bundlePaths) => {
+    const code = bundlePaths
+      .map((name) => readFileSync(path.join(directory, name), "latin1"))
+      .join();
+    const fontPaths = getAssetPaths(FONT_EXTENSION).filter((name) =>
+      code.includes(path.basename(name)),
+    );
+    if (fontPaths.length === 0) throw new Error(`No font is named in ${bundlePaths.join(", ")}`);
+    return sum + sumFileSizes(directory, fontPaths);
+  }, 0);
+  const otherAssetPaths = files.assets.flatMap((asset) =>
+    FONT_EXTENSION.test(asset.ext) ? [] : [asset.path],
   );
   console.log(
     `${platform}: bytecode ${formatMegabytes(sumFileSizes(directory, [files.bundle]))}, ` +
-      `assets ${formatMegabytes(assetByteCount)}, of which fonts ${formatMegabytes(fontByteCount)}`,
+      `fonts ${formatMegabytes(fontByteCount)}, ` +
+      `other assets ${formatMegabytes(sumFileSizes(directory, otherAssetPaths))}`,
   );
   if (fontByteCount > MAX_FONT_BYTE_COUNT) {
     throw new Error(`The ${platform} fonts exceed ${formatMegabytes(MAX_FONT_BYTE_COUNT)}`);
