@@ -8,6 +8,8 @@ function createMetroConfig(projectRoot) {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
+  // A DOM component's transform holds its absolute path, and all checkouts share one cache.
+  config.cacheVersion += __dirname;
   if (process.env.NODE_ENV === "production") {
     // Exports inline EXPO_PUBLIC_ values into cached transforms, so they belong in the cache key.
     const publicVariables = Object.entries(process.env).filter(([name]) =>
