@@ -1,7 +1,7 @@
-import { Platform } from "react-native";
-
 import { Icon, type IconComponent, Text, Touchable } from "@/components";
 import { createStyles, MIN_TARGET_SIZE } from "@/theme";
+
+import { hasFinePointer } from "./hasFinePointer";
 
 const POINTER_ROW_HEIGHT = 36;
 
@@ -42,11 +42,9 @@ export function SidebarRow({ icon, label, detail, isSelected, onPress }: Sidebar
   );
 }
 
-const hasFinePointer = Platform.OS === "web" && window.matchMedia("(pointer: fine)").matches;
-
 const useStyles = createStyles(({ colors, spacing, text }) => ({
   row: {
-    minHeight: hasFinePointer ? POINTER_ROW_HEIGHT : MIN_TARGET_SIZE,
+    minHeight: hasFinePointer() ? POINTER_ROW_HEIGHT : MIN_TARGET_SIZE,
     flexDirection: "row",
     alignItems: "center",
     gap: 10,

@@ -1,9 +1,9 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
-import { Platform } from "react-native";
 
 import { i18n } from "@/i18n/i18n";
 
+import { guardPageUnload } from "./guardPageUnload";
 import { confirmAction } from "./overlayStore";
 
 export function confirmDiscard(): Promise<boolean> {
@@ -32,10 +32,7 @@ export function useDiscardGuard(isDirty: boolean): { allowRemoval: () => void } 
   useEffect(() => {
     if (!isDirty) return;
     isRemovalAllowed.current = false;
-    if (Platform.OS !== "web") return;
-    const preventUnload = (event: Event) => event.preventDefault();
-    window.addEventListener("beforeunload", preventUnload);
-    return () => window.removeEventListener("beforeunload", preventUnload);
+    return guardPageUnload();
   }, [isDirty]);
 
   return {

@@ -1,0 +1,4 @@
+/** Phones and tablets are treated as touch screens. */
+export function hasFinePointer(): boolean {
+  return false;
+}
