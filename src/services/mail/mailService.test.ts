@@ -166,6 +166,31 @@ describe("a body that the mail server refuses", () => {
     expect(getTitles(await getItems()).slice(1)).toEqual(["Next issue"]);
   });
 
+  test.each([
+    [5, 2],
+    [12, 3],
+  ])("with %i refused, an older newsletter is filed within %i syncs", async (count, syncCount) => {
+    const { mail, mailbox, getItems } = await createMailServices("connected");
+    mailbox.deliverMessage({ subject: "Older issue" });
+    for (let index = 0; index < count; index++) {
+      mailbox.deliverMessage({ subject: "Damaged issue", isRefused: true });
+    }
+    for (let index = 0; index < syncCount; index++) await mail.syncMailbox();
+    expect(getTitles(await getItems()).slice(1)).toEqual(["Older issue"]);
+  });
+
+  test("is retried in turn with the other refused bodies", async () => {
+    const { mail, mailbox, getItems } = await createMailServices("connected");
+    for (let index = 0; index < 7; index++) {
+      mailbox.deliverMessage({ subject: `Issue ${index}`, isRefused: true });
+    }
+    await mail.syncMailbox();
+    await mail.syncMailbox();
+    mailbox.inbox.find(({ subject }) => subject === "Issue 0").isRefused = false;
+    await mail.syncMailbox();
+    expect(getTitles(await getItems()).slice(1)).toEqual(["Issue 0"]);
+  });
+
   test("is reported, and filed once the server sends it", async () => {
     const { mail, mailbox, database, getItems } = await createMailServices("connected");
     mailbox.deliverMessage({ subject: "Damaged issue", isRefused: true });

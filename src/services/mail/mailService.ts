@@ -142,7 +142,7 @@ export function createMailService(dependencies: MailServiceDependencies) {
         let refusal: MailError | null = null;
         if (account.isReviewed && (await isSourceActive())) {
           // Filing comes first, so that a mailbox that refuses changes still delivers.
-          refusal = await fileNewsletters(database, client);
+          refusal = await fileNewsletters(database, client, account);
           await moveDueMessages(database, client);
           await saveFetchSuccess(database, MAILBOX_SOURCE_ID, { validators: null });
         }
@@ -153,8 +153,8 @@ export function createMailService(dependencies: MailServiceDependencies) {
 
     /** Files the chosen senders' messages, and only then adds the source to `paperIds`. */
     finishReview(sourceTitle: string, paperIds: string[]): Promise<void> {
-      return runTask(async (client) => {
-        const lastError = serializeError(await fileNewsletters(database, client));
+      return runTask(async (client, account) => {
+        const lastError = serializeError(await fileNewsletters(database, client, account));
         await database.transaction(async (transaction) => {
           const source = await getRecord(transaction, "source", MAILBOX_SOURCE_ID);
           const newSource = createMailboxSource(sourceTitle, Date.now());

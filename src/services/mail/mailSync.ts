@@ -96,19 +96,27 @@ function isBodyRefusal(error: unknown): error is MailError {
 
 /**
  * Fetches the bodies of the listed newsletters, and of no other message, and stores them as items.
- * A refused message stays listed for the next run. Resolves to the last refusal, or null.
+ * A refused message stays listed; later runs retry it alone, after the messages not yet requested.
+ * Resolves to the last refusal, or null.
  */
 export async function fileNewsletters(
   database: Database,
   client: MailClient,
+  account: MailAccount,
 ): Promise<MailError | null> {
+  const deferredIds = [...(account.refusedItemIds ?? [])];
   const refusedIds: string[] = [];
   let refusal: MailError | null = null;
   let batchSize = BATCH_SIZE;
   while (refusedIds.length < MAX_REFUSED_BODY_COUNT) {
-    const messages = await getUnfiledNewsletters(database, refusedIds, batchSize);
+    const excludedIds = [...deferredIds, ...refusedIds];
+    const messages = await getUnfiledNewsletters(database, excludedIds, batchSize);
     const [firstMessage] = messages;
-    if (!firstMessage) break;
+    if (!firstMessage) {
+      if (deferredIds.length === 0) break;
+      deferredIds.shift();
+      continue;
+    }
     try {
       const bodies = await client.fetchBodies(messages);
       for (const [index, message] of messages.entries()) {
@@ -124,6 +132,7 @@ export async function fileNewsletters(
       refusal = error;
     }
   }
+  await updateMailAccount(database, { refusedItemIds: [...deferredIds, ...refusedIds] });
   return refusal;
 }
 
