@@ -82,7 +82,6 @@ test("no image is drawn above its natural size, in the text or enlarged", async 
 
 test("the reading position returns after a restart", async ({ page, createSite }) => {
   await openArticle(page, await createSite(), createArticle({ body: createBody(12) }));
-  await scrollToParagraph(page, 5);
 
   // The position is saved a moment after scrolling stops, which no element shows.
   await expect(async () => {

@@ -1,6 +1,7 @@
 import { createArticle, createBody } from "./support/articles";
 import { expect, test } from "./support/fixtures";
-import { chooseMenuItem, openArticle, selectText } from "./support/reader";
+import { chooseMenuItem } from "./support/menus";
+import { openArticle, selectText } from "./support/reader";
 
 const PASSAGE = [
   "The pilots waited on the quay until the tide turned, and *only then* did they go out.",
@@ -41,6 +42,7 @@ test("a highlight across paragraphs takes a note, survives a refetch and can be 
   await page.keyboard.press("n");
   await page.getByRole("textbox", { name: "Note" }).fill("Ask the pilots");
   await page.getByRole("button", { name: "Save note" }).click();
+  await expect(page.getByRole("textbox", { name: "Note" })).toBeHidden();
   await expect(marks).toHaveText(expectedTexts);
 
   const correction = "This report was corrected on Monday to give the right name of the quay.";

@@ -8,6 +8,7 @@ test("French chosen in Settings translates the paper and survives a reload", asy
 
   const heading = page.getByRole("heading", { name: "Un journal avec une dernière page" });
   await expect(heading).toBeVisible();
+  await expect(page).not.toHaveURL(/\/settings/);
 
   await page.reload();
   await expect(heading).toBeVisible();

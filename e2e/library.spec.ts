@@ -43,6 +43,7 @@ test("a saved story moves to a new shelf, and survives the shelf's deletion", as
   await chooseAction(page, "Move or remove", "Remove");
   await expect(page.getByText("An empty shelf")).toBeVisible();
   await page.getByRole("button", { name: "Undo" }).click();
+  await expect(card).toBeVisible();
   await chooseAction(page, "Library actions", "Rename shelf");
   await submitField(page, "Name", "Power");
   await expect(getTab("Power")).toBeVisible();

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 
 import { PORTS } from "./support/environment";
 import { expect, test } from "./support/fixtures";
-import { refreshPaper } from "./support/paper";
+import { expectStoryCount, refreshPaper } from "./support/paper";
 import { selectText } from "./support/reader";
 
 // The login of server/dev/sample-mailbox.ts, whose second host presents the Trash as an inbox.
@@ -51,7 +51,7 @@ test("acceptance check 10: a newsletter appears in the paper and is in the trash
   const listSubjects = await createSubjectReader(request, username);
   await connectMailbox(page, username);
   await expect(page.getByText(NEWSLETTER_SUBJECT)).toBeVisible();
-  await expect(page.getByText(/^1 story/)).toBeVisible();
+  await expectStoryCount(page, 1);
   expect(await listSubjects(TRASH_HOST)).toEqual([]);
 
   await openNewsletter(page);

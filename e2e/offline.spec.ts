@@ -11,7 +11,11 @@ import { followSite } from "./support/sources";
 const OFFLINE_BANNER = "Offline — showing saved paper";
 const LAST_PARAGRAPH = "The last train left the platform at midnight.";
 
-/** Builds an edition, and waits until the figure that only the article shows has been stored. */
+async function expectCardImage(page: Page, article: Article): Promise<void> {
+  await expect(getCard(page, article.title).locator("img")).toHaveJSProperty("complete", true);
+}
+
+/** Builds an edition, and waits for the card's image and the figure that only the article shows. */
 async function prepareEdition(page: Page, site: ScriptedSite): Promise<Article> {
   const figure = `![The depot](${site.url}/images/train-2.jpg)`;
   const article = createArticle({
@@ -24,13 +28,14 @@ async function prepareEdition(page: Page, site: ScriptedSite): Promise<Article> 
     timeout: 0,
   });
   await followSite(page, site);
+  await expectCardImage(page, article);
   await figureRequest;
   return article;
 }
 
 async function expectReadableOffline(page: Page, article: Article): Promise<void> {
   await expect(page.getByText(OFFLINE_BANNER)).toBeVisible();
-  await expect(getCard(page, article.title).locator("img")).toHaveJSProperty("complete", true);
+  await expectCardImage(page, article);
   await getCardButton(page, article.title).click();
   await expect(page.getByRole("article")).toContainText(LAST_PARAGRAPH);
   const figure = page.locator('img[alt="The depot"]');

@@ -1,6 +1,14 @@
 import { createArticle, createBody } from "./support/articles";
 import { expect, test } from "./support/fixtures";
-import { getCard, getCardButton, refreshPaper } from "./support/paper";
+import {
+  collectCardTexts,
+  expectStoryCount,
+  getCard,
+  getCardButton,
+  getFinalCardHeading,
+  refreshPaper,
+} from "./support/paper";
+import { scrollUntilMounted } from "./support/scrolling";
 import { followSite, startSamplePaper } from "./support/sources";
 
 test("acceptance check 1: a fresh install shows the empty paper and preloads nothing", async ({
@@ -29,6 +37,7 @@ test("acceptance check 2: a wire story under two headlines is one card with two 
   const card = getCard(page, longerVersion.title);
   await expect(card.getByRole("button", { name: firstSite.title, exact: true })).toBeVisible();
   await expect(card.getByRole("button", { name: secondSite.title, exact: true })).toBeVisible();
+  await expectStoryCount(page, 1);
   await expect(page.getByRole("article")).toHaveCount(1);
   await card.getByRole("button", { name: secondSite.title, exact: true }).click();
   await expect(page.getByRole("heading", { name: shorterVersion.title })).toBeVisible();
@@ -38,11 +47,13 @@ test("acceptance check 3: an English and a French version are one card", async (
   await startSamplePaper(page);
   await page.getByRole("button", { name: "Layout" }).click();
   await page.getByRole("menuitemradio", { name: "List" }).click();
+  await expect(page.getByRole("button", { name: "Story actions" })).toHaveCount(0);
 
   const card = getCard(page, "telescope");
+  await scrollUntilMounted(card);
   await expect(card.getByRole("button", { name: "Field Notes", exact: true })).toBeVisible();
   await expect(card.getByRole("button", { name: "Le Littoral FR" })).toBeVisible();
-  await expect(getCard(page, "télescope")).toHaveCount(0);
+  expect((await collectCardTexts(page)).join()).not.toContain("télescope");
 });
 
 test("acceptance check 4: reading every card ends the paper, and a refresh adds nothing", async ({
@@ -60,11 +71,11 @@ test("acceptance check 4: reading every card ends the paper, and a refresh adds 
     await page.getByRole("button", { name: "Back", exact: true }).click();
   }
   await expect(page.getByText("3 of 3 read")).toBeVisible();
-  await expect(page.getByRole("heading", { name: "You’re up to date" })).toBeVisible();
+  await scrollUntilMounted(getFinalCardHeading(page));
 
   await refreshPaper(page);
   await expect(page.getByText("Nothing new since this edition").first()).toBeVisible();
-  await expect(page.getByRole("article")).toHaveCount(3);
+  await expect(page.getByText("3 of 3 read")).toBeVisible();
 });
 
 test("a refresh with a new item builds an edition without the read stories", async ({
@@ -77,10 +88,12 @@ test("a refresh with a new item builds an edition without the read stories", asy
   await followSite(page, site);
   await getCard(page, readArticle.title).getByRole("button", { name: "Story actions" }).click();
   await page.getByRole("menuitem", { name: "Mark as read" }).click();
+  await expect(page.getByText("1 of 1 read")).toBeVisible();
 
   await site.publishArticles([newArticle]);
   await refreshPaper(page);
   await expect(getCard(page, newArticle.title)).toBeVisible();
+  await expectStoryCount(page, 1);
   await expect(page.getByRole("article")).toHaveCount(1);
 });
 

@@ -1,21 +1,14 @@
-import type { Page } from "@playwright/test";
-
 import { createArticle } from "./support/articles";
 import { expect, test } from "./support/fixtures";
-import { getCard, getCardButton, refreshPaper } from "./support/paper";
+import {
+  getCard,
+  getCardButton,
+  openPaper,
+  refreshPaper,
+  submitNewPaper,
+  waitForEdition,
+} from "./support/paper";
 import { followSite } from "./support/sources";
-
-async function chooseFromSwitcher(page: Page, name: string): Promise<void> {
-  await page.getByRole("button", { name: /switch paper/ }).click();
-  await page.getByRole("menu").getByText(name).click();
-}
-
-async function submitNewPaper(page: Page, name: string): Promise<void> {
-  await chooseFromSwitcher(page, "New paper");
-  await page.getByRole("textbox", { name: "Name" }).fill(name);
-  await page.getByRole("button", { name: "Select all" }).click();
-  await page.getByRole("button", { name: "Create paper" }).click();
-}
 
 test("a story read in one paper shows as read in another", async ({ page, createSite }) => {
   const site = await createSite();
@@ -28,9 +21,8 @@ test("a story read in one paper shows as read in another", async ({ page, create
 
   await getCard(page, article.title).getByRole("button", { name: "Story actions" }).click();
   await page.getByRole("menuitem", { name: "Mark as read" }).click();
-  await chooseFromSwitcher(page, "Morning");
+  await openPaper(page, "Morning");
 
-  await expect(page.getByRole("button", { name: "Morning, switch paper" })).toBeVisible();
   await expect(getCardButton(page, article.title)).toHaveAccessibleName(/\bRead\b/);
   await expect(getCardButton(page, otherArticle.title)).not.toHaveAccessibleName(/\bRead\b/);
 });
@@ -78,6 +70,7 @@ test("a muted phrase keeps a story out of the next edition", async ({ page, crea
   const article = createArticle();
   await site.publishArticles([mutedArticle, article]);
   await page.goto("/");
+  await waitForEdition(page);
   await refreshPaper(page);
 
   await expect(getCard(page, article.title)).toBeVisible();

@@ -4,6 +4,7 @@ import type { Page } from "@playwright/test";
 
 import { createArticle } from "./support/articles";
 import { expect, test } from "./support/fixtures";
+import { chooseMenuItem } from "./support/menus";
 import { getCard, refreshPaper } from "./support/paper";
 import {
   followAddress,
@@ -15,9 +16,8 @@ import {
 
 async function exportOpml(page: Page): Promise<string> {
   await page.goto("/sources");
-  await page.getByRole("button", { name: "More", exact: true }).click();
   const download = page.waitForEvent("download");
-  await page.getByRole("menuitem", { name: "Export OPML" }).click();
+  await chooseMenuItem(page, "Export OPML");
   return readFile(await (await download).path(), "utf8");
 }
 

@@ -1,11 +1,9 @@
-import type { Page } from "@playwright/test";
-
 import { defineSyncContract } from "../test/syncContract";
 import { createArticle } from "./support/articles";
 import { pairDevices } from "./support/devices";
 import { PORTS } from "./support/environment";
 import { expect, test } from "./support/fixtures";
-import { getCard, getCardButton } from "./support/paper";
+import { getCard, getCardButton, openPaper, submitNewPaper } from "./support/paper";
 import { followSite } from "./support/sources";
 
 const READ_LABEL = /\bRead\b/;
@@ -13,16 +11,6 @@ const READ_LABEL = /\bRead\b/;
 test.describe("the server keeps the sync contract", () => {
   defineSyncContract(test, { baseUrl: `http://127.0.0.1:${PORTS.server}`, fetch });
 });
-
-async function selectSwitcherItem(page: Page, name: string): Promise<void> {
-  await page.getByRole("button", { name: /switch paper/ }).click();
-  await page.getByRole("menu").getByText(name).click();
-}
-
-async function openPaper(page: Page, name: string): Promise<void> {
-  await selectSwitcherItem(page, name);
-  await expect(page.getByRole("button", { name: `${name}, switch paper` })).toBeVisible();
-}
 
 test("acceptance check 8: a story read in one paper is read in another and on a second device", async ({
   page,
@@ -34,10 +22,7 @@ test("acceptance check 8: a story read in one paper is read in another and on a 
   await site.publishArticles([article, otherArticle]);
   await followSite(page, site);
   await expect(getCard(page, article.title)).toBeVisible();
-  await selectSwitcherItem(page, "New paper");
-  await page.getByRole("textbox", { name: "Name" }).fill("Work");
-  await page.getByRole("button", { name: "Select all" }).click();
-  await page.getByRole("button", { name: "Create paper" }).click();
+  await submitNewPaper(page, "Work");
   await expect(page.getByRole("button", { name: "Work, switch paper" })).toBeVisible();
   await expect(getCard(page, article.title)).toBeVisible();
 
@@ -73,6 +58,7 @@ test("an unlinked device keeps its paper, says so, and can go on alone", async (
   await followSite(page, site);
   const secondPage = await createDevice();
   await pairDevices(page, secondPage);
+  await expect(getCard(secondPage, article.title)).toBeVisible();
 
   const unlinkButton = page.getByRole("button", { name: /^Unlink (?!this device)/ });
   await unlinkButton.click();

@@ -68,8 +68,8 @@ export class Driver {
     await this.page.waitForFunction((element) => !element?.isConnected, previousScreen);
   }
 
-  /** Scrolls the visible screen's list to its end, which grows while rows are rendered. */
-  async scrollTo(target: Locator): Promise<void> {
+  /** Scrolls the visible screen's list, which grows while rows are rendered, to `target` at its end. */
+  async scrollToEnd(target: Locator): Promise<void> {
     await expect(async () => {
       await this.page.getByRole("main").evaluate((main) => {
         for (const element of main.querySelectorAll("div")) {

@@ -16,6 +16,13 @@ interface Fixtures {
 const LOOPBACK_HOSTNAME = /^(127\.0\.0\.1|\[::1\]|(.+\.)?localhost)$/;
 const METRO_SOCKET_PATH = /\/(hot|message)(\?|$)/;
 
+/** Returns a time zone in which it is about noon, so that the date never changes during a test. */
+function getNoonTimeZone(): string {
+  // The sign of an Etc/GMT zone is the opposite of its UTC offset.
+  const zoneNumber = new Date().getUTCHours() - 12;
+  return `Etc/GMT${zoneNumber < 0 ? "" : "+"}${zoneNumber}`;
+}
+
 async function monitorContext(context: BrowserContext, violations: string[]): Promise<void> {
   context.on("weberror", (webError) => {
     const error = webError.error();
@@ -33,6 +40,8 @@ async function monitorContext(context: BrowserContext, violations: string[]): Pr
 }
 
 export const test = baseTest.extend<Fixtures>({
+  timezoneId: getNoonTimeZone(),
+
   violations: async ({}, provide) => {
     const violations: string[] = [];
     await provide(violations);

@@ -47,7 +47,9 @@ export async function expectParagraphAtTop(page: Page, index: number): Promise<v
 
 /** Selects from the start of `firstWords` to the end of `lastWords`, each within one text node. */
 export async function selectText(page: Page, firstWords: string, lastWords = firstWords) {
-  await page.locator(".article-page .body").evaluate(
+  const articleBody = page.locator(".article-page .body");
+  await expect(articleBody).toContainText(lastWords);
+  await articleBody.evaluate(
     (body, [first, last]) => {
       function findWords(words: string): [Node, number] {
         const walker = document.createTreeWalker(body, NodeFilter.SHOW_TEXT);
@@ -62,9 +64,4 @@ export async function selectText(page: Page, firstWords: string, lastWords = fir
     },
     [firstWords, lastWords],
   );
-}
-
-export async function chooseMenuItem(page: Page, name: string): Promise<void> {
-  await page.getByRole("button", { name: "More", exact: true }).click();
-  await page.getByRole("menuitem", { name }).click();
 }

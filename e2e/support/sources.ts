@@ -1,5 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 
+import { waitForEdition } from "./paper";
+
 export function getAddressField(page: Page) {
   return page.getByRole("searchbox", { name: "Search, or paste an address" });
 }
@@ -17,20 +19,22 @@ export async function followAddress(page: Page, address: string): Promise<void> 
   await expect(getAddressField(page)).toHaveValue("");
 }
 
-/** Follows the site's feed in the default paper, and ends on the Paper screen. */
+/** Follows the site's feed in the default paper, and waits for its edition. */
 export async function followSite(page: Page, site: { feedUrl: string }): Promise<void> {
   await page.goto("/add");
   await followAddress(page, site.feedUrl);
   await page.getByRole("button", { name: "Done" }).click();
   await expect(page.getByRole("button", { name: /switch paper/ })).toBeVisible();
+  await waitForEdition(page);
 }
 
-/** Fills the empty default paper with the sample newsrooms, and ends on the Paper screen. */
+/** Fills the empty default paper with the sample newsrooms, and waits for its edition. */
 export async function startSamplePaper(page: Page): Promise<void> {
   await page.goto("/add");
   await page.getByRole("button", { name: /^Sample paper/ }).click();
   await page.getByRole("button", { name: "Start reading" }).click();
   await expect(page.getByRole("button", { name: /switch paper/ })).toBeVisible();
+  await waitForEdition(page);
 }
 
 /** Chooses a file with the content `opml` on the Import OPML screen, and waits for the summary. */

@@ -14,7 +14,7 @@ function createLayoutScene(layout: string): Scene {
 }
 
 function createEndAligner(titleKey: string) {
-  return (app: Driver) => app.scrollTo(app.getControl("heading", titleKey));
+  return (app: Driver) => app.scrollToEnd(app.getControl("heading", titleKey));
 }
 
 export const paper: Tour = {

@@ -8,8 +8,10 @@ function createArticleScene(name: string, query: string): Scene {
 }
 
 async function fillLibrary(app: Driver): Promise<void> {
-  await app.page.getByRole("article").nth(3).waitFor();
-  for (const keys of ["js", "jsl", "jsl", "js"]) await app.page.keyboard.type(keys, { delay: 100 });
+  for (const [index, keys] of ["js", "jsl", "jsl", "js"].entries()) {
+    await app.page.getByRole("article").nth(index).waitFor();
+    await app.page.keyboard.type(keys, { delay: 100 });
+  }
 }
 
 export const reading: Tour = {
@@ -48,7 +50,7 @@ export const reading: Tour = {
       name: "article-end",
       path: "/",
       open: openLeadStory,
-      align: (app) => app.scrollTo(app.page.locator(".article-page button").last()),
+      align: (app) => app.scrollToEnd(app.page.locator(".article-page button").last()),
     },
     { name: "article-menu", open: (app) => app.pressButton("common.more") },
     {
