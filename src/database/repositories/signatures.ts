@@ -17,32 +17,12 @@ export interface ItemText {
   text: string;
 }
 
-export interface TimeRange {
-  start: number;
-  end: number;
-}
-
-interface SignatureRow extends Omit<
-  GroupingItem,
-  "isDuplicate" | "hasFullText" | "sketch" | "embedding"
-> {
-  sequence: number;
-  isDuplicate: number;
-  hasFullText: number;
-  shingleCount: number;
-  shingleHashes: Uint8Array;
-  openingVector: Uint8Array | null;
-  bodyVector: Uint8Array | null;
-}
-
-const PAGE_SIZE = 200;
-
 function encodeIntegers(values: Uint32Array): Uint8Array {
   return new Uint8Array(values.slice().buffer);
 }
 
 /** Copies the bytes, because a driver may return a view that is not aligned to four bytes. */
-function decodeIntegers(bytes: Uint8Array | null): Uint32Array {
+export function decodeIntegers(bytes: Uint8Array | null): Uint32Array {
   return new Uint32Array(new Uint8Array(bytes ?? []).buffer);
 }
 
@@ -133,69 +113,6 @@ export function saveSignature(
       sequence,
     ],
   );
-}
-
-/** Returns the publication times of the items that await a story, or null when there is none. */
-export async function getUngroupedTimeRange(database: Database): Promise<TimeRange | null> {
-  const [range] = await database.select<TimeRange>(
-    `SELECT min(published_at) AS start, max(published_at) AS "end"
-     FROM items JOIN item_signatures ON item_sequence = sequence
-     WHERE needs_grouping = 1 HAVING count(*) > 0`,
-  );
-  return range ?? null;
-}
-
-function parseSignatureRow(row: SignatureRow): GroupingItem {
-  const { id, storyId, kind, newsroomKey, publishedAt, language, openingVector, bodyVector } = row;
-  return {
-    id,
-    storyId,
-    kind,
-    newsroomKey,
-    publishedAt,
-    language,
-    isDuplicate: row.isDuplicate === 1,
-    hasFullText: row.hasFullText === 1,
-    sketch: { hashes: decodeIntegers(row.shingleHashes), shingleCount: row.shingleCount },
-    embedding: bodyVector && {
-      opening: decodeIntegers(openingVector),
-      body: decodeIntegers(bodyVector),
-    },
-  };
-}
-
-/**
- * Returns every signed item that the reader has not split off, in order of arrival. Embeddings
- * are read only when they are from `modelVersion` and the item was published in the time range.
- */
-export async function getGroupingItems(
-  database: Database,
-  embeddingFilter: TimeRange & { modelVersion: string | null },
-): Promise<GroupingItem[]> {
-  const { modelVersion, start, end } = embeddingFilter;
-  const items: GroupingItem[] = [];
-  let rows: SignatureRow[] = [];
-  do {
-    rows = await database.select<SignatureRow>(
-      `SELECT sequence, id, iif(needs_grouping, NULL, story_id) AS storyId, kind,
-              items.newsroom_key AS newsroomKey, published_at AS publishedAt,
-              item_signatures.language, has_full_text AS hasFullText,
-              is_duplicate AS isDuplicate, shingle_count AS shingleCount,
-              shingle_hashes AS shingleHashes,
-              iif(model_version = ?1 AND published_at BETWEEN ?2 AND ?3, opening_vector, NULL)
-                AS openingVector,
-              iif(model_version = ?1 AND published_at BETWEEN ?2 AND ?3, body_vector, NULL)
-                AS bodyVector
-       FROM item_signatures CROSS JOIN items ON sequence = item_sequence
-       WHERE item_sequence > ?4 AND shingle_hashes IS NOT NULL AND NOT EXISTS (
-         SELECT 1 FROM records
-         WHERE records.kind = 'storySplit' AND records.id = items.id AND data IS NOT NULL)
-       ORDER BY item_sequence LIMIT ${PAGE_SIZE}`,
-      [modelVersion, start, end, rows.at(-1)?.sequence ?? 0],
-    );
-    items.push(...rows.map(parseSignatureRow));
-  } while (rows.length === PAGE_SIZE);
-  return items;
 }
 
 export function deleteSignaturesBefore(database: Database, time: number): Promise<void> {

@@ -2,7 +2,7 @@ import type { Database } from "@/database/database";
 import type { StoryGroup } from "@/domain/grouping/groupItems";
 import { createStableId } from "@/domain/hashing";
 
-import type { TimeRange } from "./signatures";
+import type { TimeRange } from "./groupingInput";
 
 /** Gives each item with a `storySplit` record a story that no other item can join. */
 export function applyStorySplits(database: Database): Promise<void> {

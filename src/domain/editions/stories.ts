@@ -5,7 +5,7 @@ import { HOUR } from "@/domain/time";
 import type { StoryCard } from "./types";
 
 /** A fresh report counts as a development when it is this much later than the read versions. */
-const MIN_DEVELOPMENT_DELAY = 3 * HOUR;
+export const MIN_DEVELOPMENT_DELAY = 3 * HOUR;
 
 export function groupByStory(items: Item[]): Map<string, Item[]> {
   const stories = new Map<string, Item[]>();

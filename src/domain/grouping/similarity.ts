@@ -1,7 +1,7 @@
 import { HOUR } from "@/domain/time";
 
 import { getCosine } from "./sparseVector";
-import type { GroupingItem } from "./types";
+import type { EmbeddedText } from "./types";
 
 export const SIMILARITY_WINDOW = 48 * HOUR;
 /** The calibrated cosine at which reports belong to one story. */
@@ -33,8 +33,8 @@ function getTranslationFactor(language: string | null): number {
 
 /** Combines the cosines of two items' vectors into their raw similarity. */
 export function combineCosines(
-  left: GroupingItem,
-  right: GroupingItem,
+  left: EmbeddedText,
+  right: EmbeddedText,
   openingCosine: number,
   bodyCosine: number,
 ): number {
@@ -48,10 +48,9 @@ export function combineCosines(
   return cosine * getTranslationFactor(left.language) * getTranslationFactor(right.language);
 }
 
-/** Returns null when an embedding is missing or the items are more than 48 hours apart. */
-export function getRawSimilarity(left: GroupingItem, right: GroupingItem): number | null {
+/** Returns the raw similarity regardless of publication times, or null without two embeddings. */
+export function getTextSimilarity(left: EmbeddedText, right: EmbeddedText): number | null {
   if (!left.embedding || !right.embedding) return null;
-  if (Math.abs(left.publishedAt - right.publishedAt) > SIMILARITY_WINDOW) return null;
   return combineCosines(
     left,
     right,
@@ -60,13 +59,19 @@ export function getRawSimilarity(left: GroupingItem, right: GroupingItem): numbe
   );
 }
 
+/** Returns null when an embedding is missing or the items are more than 48 hours apart. */
+export function getRawSimilarity(left: EmbeddedText, right: EmbeddedText): number | null {
+  const isInWindow = Math.abs(left.publishedAt - right.publishedAt) <= SIMILARITY_WINDOW;
+  return isInWindow ? getTextSimilarity(left, right) : null;
+}
+
 /** Rescales as if every vector had one more component in common, which keeps 1 at 1. */
 export function calibrateSimilarity(rawSimilarity: number): number {
   return 1 - ((1 - rawSimilarity) * (1 - MIN_STORY_COSINE)) / (1 - RAW_BOUNDARY);
 }
 
 /** Independent reports of one event rarely come this close across languages. */
-export function areTranslations(left: GroupingItem, right: GroupingItem): boolean {
+export function areTranslations(left: EmbeddedText, right: EmbeddedText): boolean {
   if (left.language === right.language) return false;
   return (getRawSimilarity(left, right) ?? 0) >= MIN_TRANSLATION_SIMILARITY;
 }

@@ -15,7 +15,16 @@ export interface ShingleSketch {
   shingleCount: number;
 }
 
-export interface GroupingItem {
+/** The fields that determine the similarity of two items. */
+export interface EmbeddedText {
+  publishedAt: number;
+  language: string | null;
+  hasFullText: boolean;
+  /** Null for an item that joins only by shingles. */
+  embedding: TextEmbedding | null;
+}
+
+export interface GroupingItem extends EmbeddedText {
   id: string;
   /** Null for an item that needs a story. */
   storyId: string | null;
@@ -23,12 +32,7 @@ export interface GroupingItem {
   isDuplicate: boolean;
   kind: ItemKind;
   newsroomKey: string;
-  publishedAt: number;
-  language: string | null;
-  hasFullText: boolean;
   sketch: ShingleSketch;
-  /** Null for an item that joins only by shingles. */
-  embedding: TextEmbedding | null;
 }
 
 /** Awaited between units of work, so that the caller can hand the thread to the interface. */

@@ -15,6 +15,8 @@ import type { EditionContent, StoryCard } from "@/domain/editions/types";
 import type { Paper } from "@/domain/papers/paper";
 import type { Refresher } from "@/services/refresh/refresher";
 
+import { markFollowUps } from "./markFollowUps";
+
 interface EditionServiceDependencies {
   database: Database;
   refresher: Pick<Refresher, "prepareItems" | "refreshSources">;
@@ -68,13 +70,14 @@ export function createEditionService(dependencies: EditionServiceDependencies) {
       if (!state || (condition === "ifExpired" && !isReplaceable(state))) return false;
       const { draft, lastItemSequence, newStoryCount } = await createDraft(state);
       if (condition !== "always" && !isBuildRequired(state) && newStoryCount === 0) return false;
+      const stories = await markFollowUps(database, draft.stories);
       const builtAt = Date.now();
       const configurationKey = getConfigurationKey(state.paper);
       const date = getEditionDate(builtAt);
       await insertEdition(
         database,
         { paperId, date, builtAt, configurationKey, lastItemSequence },
-        draft,
+        { ...draft, stories },
       );
       return true;
     });

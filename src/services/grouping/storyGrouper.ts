@@ -1,15 +1,14 @@
 import createLimiter from "p-limit";
 
 import type { Database } from "@/database/database";
-import { revertInheritedReads } from "@/database/repositories/readStates";
-import { putRecords } from "@/database/repositories/records";
 import {
-  deleteSignaturesBefore,
   getGroupingItems,
   getUngroupedTimeRange,
-  getUnhashedSequences,
   type TimeRange,
-} from "@/database/repositories/signatures";
+} from "@/database/repositories/groupingInput";
+import { revertInheritedReads } from "@/database/repositories/readStates";
+import { putRecords } from "@/database/repositories/records";
+import { deleteSignaturesBefore, getUnhashedSequences } from "@/database/repositories/signatures";
 import {
   applyStorySplits,
   getProvisionalItemIds,
