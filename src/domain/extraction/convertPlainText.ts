@@ -1,19 +1,17 @@
 import type { Block, RichText } from "@/domain/content/blocks";
+import { splitAtUrls } from "@/domain/text/splitAtUrls";
 import { resolveUrl } from "@/domain/urls";
 
 /** Mail clients wrap at 60 to 80 columns; a line in this range continues on the next one. */
 const MIN_WRAPPED_LENGTH = 50;
 const MAX_WRAPPED_LENGTH = 80;
-const URL_PATTERN = /<(https?:\/\/[^\s<>]+)>|(https?:\/\/[^\s<>"]*[^\s<>".,;:!?)\]'])/;
 const LIST_MARKER_PATTERN = /^(?:[-*•]|\d{1,3}[.)])\s+/;
 const RULE_PATTERN = /^[-=_*~]{3,}$/;
 
 function linkUrls(text: string): RichText {
-  // Splitting on a pattern with two groups yields text, bracketed URL, bare URL, text, and so on.
-  return text.split(URL_PATTERN).flatMap((part, index) => {
-    if (!part) return [];
-    const href = index % 3 === 0 ? null : resolveUrl(part, part);
-    return [href ? { text: part, href } : { text: part }];
+  return splitAtUrls(text).map((part) => {
+    const href = part.isUrl ? resolveUrl(part.text) : null;
+    return href ? { text: part.text, href } : { text: part.text };
   });
 }
 

@@ -2,11 +2,11 @@ import { escapeText } from "entities/escape";
 import { Parser } from "htmlparser2";
 
 import { collapseWhitespace } from "@/domain/text/collapseWhitespace";
+import { splitAtUrls } from "@/domain/text/splitAtUrls";
 import { truncateText } from "@/domain/text/truncateText";
 
 const MAX_DERIVED_TITLE_LENGTH = 120;
 const INLINE_TAG_PATTERN = /^(?:a|abbr|b|cite|code|em|font|i|mark|s|small|span|strong|su[bp]|u)$/;
-const WEB_ADDRESS_PATTERN = /https?:\/\/[^\s<>"]*[^\s<>".,;:!?)]/g;
 
 /** Returns the visible text of an HTML fragment on one line. */
 export function convertHtmlToText(html: string): string {
@@ -35,8 +35,12 @@ export function convertHtmlToText(html: string): string {
 /** Converts plain text to HTML paragraphs, with line breaks and links. */
 export function convertTextToHtml(text: string): string {
   if (text.trim() === "") return "";
-  return escapeText(text.trim())
-    .replace(WEB_ADDRESS_PATTERN, '<a href="$&">$&</a>')
+  return splitAtUrls(text.trim())
+    .map((part) => {
+      const html = escapeText(part.text);
+      return part.isUrl ? `<a href="${html}">${html}</a>` : html;
+    })
+    .join("")
     .split(/\r?\n\s*\n/)
     .map((paragraph) => `<p>${paragraph.replace(/\r?\n/g, "<br>")}</p>`)
     .join("");

@@ -10,6 +10,13 @@ const parseItems = (text) => parseFeed(text, FEED_URL).items;
 const parseRssItem = (content) => parseItems(createRss([content]))[0];
 
 describe("formats", () => {
+  test("links a bracketed address in a plain-text description", () => {
+    const item = parseRssItem(`<title>Ferry</title>
+      <media:description><![CDATA[Map: <https://a.example/?x=1&y=2>]]></media:description>`);
+    const url = "https://a.example/?x=1&amp;y=2";
+    expect(item.summaryHtml).toBe(`<p>Map: <a href="${url}">${url}</a></p>`);
+  });
+
   test("reads an RSS 2.0 item", () => {
     const item = parseRssItem(`<title>Ferry returns</title><link>/ferry</link>
       <author>desk@example.org (Ada Obi)</author><pubDate>Tue, 10 Mar 2026 08:00:00 GMT</pubDate>
