@@ -1,50 +1,35 @@
 import type { VideoBlock } from "@/domain/content/blocks";
+import {
+  createDailymotionVideo,
+  createVideoBlock,
+  createVimeoVideo,
+  createYoutubeVideo,
+} from "@/domain/content/videoBlocks";
 import { collapseWhitespace } from "@/domain/text/collapseWhitespace";
 import { resolveUrl } from "@/domain/urls";
 
 import { type HtmlElement } from "./htmlTree";
 
-type VideoUrls = Omit<VideoBlock, "type" | "title">;
-
 /** Each pattern captures the video's id, which is the only part of the address that is reused. */
-const PLAYERS: { pattern: RegExp; createUrls: (id: string, url: URL) => VideoUrls }[] = [
+const PLAYERS: { pattern: RegExp; createBlock: (id: string, url: URL) => VideoBlock }[] = [
   {
     pattern: /^https?:\/\/(?:www\.)?youtube(?:-nocookie)?\.com\/embed\/(?!videoseries)([\w-]{11})/,
-    createUrls: (id) => ({
-      watchUrl: `https://www.youtube.com/watch?v=${id}`,
-      embedUrl: `https://www.youtube-nocookie.com/embed/${id}`,
-      thumbnailUrl: `https://i.ytimg.com/vi/${id}/hqdefault.jpg`,
-    }),
+    createBlock: createYoutubeVideo,
   },
   {
     pattern: /^https?:\/\/player\.vimeo\.com\/video\/(\d+)/,
-    createUrls: (id, url) => {
-      // An unlisted video plays only with its privacy hash.
-      const hash = /[?&]h=(\w+)/.exec(url.search)?.[1];
-      return {
-        watchUrl: `https://vimeo.com/${id}${hash ? `/${hash}` : ""}`,
-        embedUrl: `https://player.vimeo.com/video/${id}${hash ? `?h=${hash}` : ""}`,
-        thumbnailUrl: null,
-      };
-    },
+    createBlock: (id, { search }) => createVimeoVideo(id, /[?&]h=(\w+)/.exec(search)?.[1]),
   },
   {
     pattern:
       /^https?:\/\/(?:www\.|geo\.)?dailymotion\.com\/(?:embed\/video\/|player.*[?&]video=)(\w+)/,
-    createUrls: (id) => ({
-      watchUrl: `https://www.dailymotion.com/video/${id}`,
-      embedUrl: `https://www.dailymotion.com/embed/video/${id}`,
-      thumbnailUrl: `https://www.dailymotion.com/thumbnail/video/${id}`,
-    }),
+    createBlock: createDailymotionVideo,
   },
   {
     // PeerTube runs on any host, so it is recognised by its path and its UUID or short id.
     pattern: /^https:\/\/[^/]+\/videos\/embed\/([\da-f-]{36}|\w{22})(?:[?#]|$)/,
-    createUrls: (id, { origin }) => ({
-      watchUrl: `${origin}/videos/watch/${id}`,
-      embedUrl: `${origin}/videos/embed/${id}`,
-      thumbnailUrl: null,
-    }),
+    createBlock: (id, { origin }) =>
+      createVideoBlock(`${origin}/videos/watch/${id}`, `${origin}/videos/embed/${id}`),
   },
 ];
 
@@ -53,11 +38,11 @@ export function createVideo({ attributes }: HtmlElement, baseUrl: string): Video
   const source = attributes["data-src"] ?? attributes["data-lazy-src"] ?? attributes.src;
   const url = source && resolveUrl(source, baseUrl);
   if (!url) return null;
-  for (const { pattern, createUrls } of PLAYERS) {
+  for (const { pattern, createBlock } of PLAYERS) {
     const id = pattern.exec(url)?.[1];
     if (!id) continue;
     const title = collapseWhitespace(attributes.title ?? "");
-    return { type: "video", title, ...createUrls(id, new URL(url)) };
+    return { ...createBlock(id, new URL(url)), title };
   }
   return null;
 }

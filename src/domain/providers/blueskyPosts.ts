@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import type { Block } from "@/domain/content/blocks";
+import { createVideoBlock } from "@/domain/content/videoBlocks";
 import { parseDate } from "@/domain/feeds/parseDate";
 import { createListSchema, optionalText } from "@/domain/feeds/parseJson";
 import { parseLanguageTag } from "@/domain/language/parseLanguageTag";
@@ -8,7 +9,6 @@ import { resolveUrl } from "@/domain/urls";
 
 import { BLUESKY_ORIGIN, convertFacetedText, richTextFields } from "./blueskyText";
 import { type Post, UNSPECIFIED_CONTENT_WARNING } from "./threads";
-import { createVideoBlock } from "./videoEntries";
 
 const OPT_OUT_LABEL = "!no-unauthenticated";
 const HIDE_LABEL = "!hide";

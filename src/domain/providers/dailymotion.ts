@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import type { VideoBlock } from "@/domain/content/blocks";
+import { createDailymotionVideo } from "@/domain/content/videoBlocks";
 import { createListSchema, optionalText } from "@/domain/feeds/parseJson";
 import type { FetchResource } from "@/domain/fetching";
 import type { SourceEntry, SourceUpdate } from "@/domain/sources/types";
@@ -8,7 +9,7 @@ import { resolveUrl } from "@/domain/urls";
 
 import { fetchDocument, fetchIfChanged, readJson } from "./requests";
 import type { FetchTarget, SourceProvider } from "./types";
-import { createVideoBlock, createVideoEntry } from "./videoEntries";
+import { createVideoEntry } from "./videoEntries";
 
 const ORIGIN = "https://www.dailymotion.com";
 const HOST_PATTERN = /^(?:(?:www|m|touch|geo)\.)?dailymotion\.com$/;
@@ -32,13 +33,6 @@ const pageSchema = z.object({
   has_more: z.boolean().catch(false),
 });
 
-function createVideo(videoId: string): VideoBlock {
-  return createVideoBlock(
-    `${ORIGIN}/video/${videoId}`,
-    `https://geo.dailymotion.com/player.html?video=${videoId}`,
-  );
-}
-
 function findVideo(url: URL): VideoBlock | null {
   const isShortLink = url.hostname === "dai.ly";
   if (!isShortLink && !HOST_PATTERN.test(url.hostname)) return null;
@@ -46,7 +40,7 @@ function findVideo(url: URL): VideoBlock | null {
     ? /^\/([a-z\d]+)/i
     : /(?:^(?:\/embed)?\/video\/|[?&]video=)([a-z\d]+)/i;
   const videoId = pattern.exec(url.pathname + url.search)?.[1];
-  return videoId ? createVideo(videoId) : null;
+  return videoId ? createDailymotionVideo(videoId) : null;
 }
 
 function getSourceUrl(url: URL): string | null {
@@ -66,7 +60,7 @@ function createEntry(video: z.infer<typeof videoSchema>, sourceUrl: string): Sou
     summaryHtml: video.description,
     bodyHtml: null,
   };
-  return createVideoEntry(createVideo(video.id), details, sourceUrl);
+  return createVideoEntry(createDailymotionVideo(video.id), details, sourceUrl);
 }
 
 function fetchUpdate(target: FetchTarget, fetchResource: FetchResource): Promise<SourceUpdate> {

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import type { Block } from "@/domain/content/blocks";
+import { createVideoBlock } from "@/domain/content/videoBlocks";
 import { convertHtmlToBlocks } from "@/domain/extraction/convertHtmlToBlocks";
 import { convertHtmlToText } from "@/domain/feeds/feedText";
 import { parseDate } from "@/domain/feeds/parseDate";
@@ -10,7 +11,6 @@ import { parseLanguageTag } from "@/domain/language/parseLanguageTag";
 import { resolveUrl } from "@/domain/urls";
 
 import { type Post, UNSPECIFIED_CONTENT_WARNING } from "./threads";
-import { createVideoBlock } from "./videoEntries";
 
 /** In RSS, a warning is a leading paragraph with a localized label, followed by a rule. */
 const RSS_WARNING_PATTERN = /^<p>(?:<strong>[^<]*<\/strong>)?(.*?)<\/p>\s*<hr\s*\/?>/s;

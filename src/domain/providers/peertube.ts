@@ -1,9 +1,10 @@
 import type { VideoBlock } from "@/domain/content/blocks";
+import { createVideoBlock } from "@/domain/content/videoBlocks";
 import type { FeedItem } from "@/domain/feeds/types";
 
 import { fetchFeedUpdate } from "./feed";
 import type { SourceProvider } from "./types";
-import { convertVideoFeed, createVideoBlock } from "./videoEntries";
+import { convertVideoFeed } from "./videoEntries";
 
 const FEED_PATH_PATTERN = /^\/feeds\/(?:podcast\/)?videos\.xml$/;
 const ACTOR_PATH_PATTERN =

@@ -1,16 +1,9 @@
 import type { VideoBlock } from "@/domain/content/blocks";
+import { createVideoBlock } from "@/domain/content/videoBlocks";
 import { convertHtmlToBlocks } from "@/domain/extraction/convertHtmlToBlocks";
 import type { Feed, FeedItem } from "@/domain/feeds/types";
 import type { SourceContent, SourceEntry } from "@/domain/sources/types";
 import { createItemId, getUrlKey } from "@/domain/urls";
-
-export function createVideoBlock(
-  watchUrl: string,
-  embedUrl: string | null,
-  thumbnailUrl: string | null = null,
-): VideoBlock {
-  return { type: "video", title: "", watchUrl, embedUrl, thumbnailUrl };
-}
 
 type VideoDetails = Pick<
   FeedItem,

@@ -1,12 +1,12 @@
 import type { VideoBlock } from "@/domain/content/blocks";
+import { createVimeoVideo, VIMEO_PLAYER_URL } from "@/domain/content/videoBlocks";
 import type { FeedItem } from "@/domain/feeds/types";
 
 import { fetchFeedUpdate } from "./feed";
 import type { SourceProvider } from "./types";
-import { convertVideoFeed, createVideoBlock } from "./videoEntries";
+import { convertVideoFeed } from "./videoEntries";
 
 const HOST_PATTERN = /^(?:(?:www|player)\.)?vimeo\.com$/;
-const PLAYER_URL = "https://player.vimeo.com/video/";
 const VIDEO_PATH_PATTERN =
   /^(?:\/video|\/channels\/[^/]+|\/groups\/[^/]+\/videos)?\/(\d+)(?:\/([\da-f]+))?\/?$/;
 const OWNER_PATH_PATTERN =
@@ -16,13 +16,12 @@ function findVideo(url: URL, item?: FeedItem): VideoBlock | null {
   if (!HOST_PATTERN.test(url.hostname)) return null;
   const [, videoId, pathHash] = VIDEO_PATH_PATTERN.exec(url.pathname) ?? [];
   if (videoId === undefined) return null;
-  // An unlisted video plays only with its hash, which the feed's player URL carries.
   const hash = pathHash ?? /^[\da-f]+$/.exec(url.searchParams.get("h") ?? "")?.[0];
-  const feedEmbedUrl = item?.embedUrl?.startsWith(PLAYER_URL) ? item.embedUrl : null;
-  return createVideoBlock(
-    `https://vimeo.com/${videoId}${hash ? `/${hash}` : ""}`,
-    feedEmbedUrl ?? `${PLAYER_URL}${videoId}${hash ? `?h=${hash}` : ""}`,
-  );
+  const video = createVimeoVideo(videoId, hash);
+  // The feed's player URL carries the hash of an unlisted video.
+  return item?.embedUrl?.startsWith(VIMEO_PLAYER_URL)
+    ? { ...video, embedUrl: item.embedUrl }
+    : video;
 }
 
 function getSourceUrl(url: URL): string | null {

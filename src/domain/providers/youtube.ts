@@ -1,4 +1,5 @@
 import type { VideoBlock } from "@/domain/content/blocks";
+import { createYoutubeVideo } from "@/domain/content/videoBlocks";
 import type { Feed } from "@/domain/feeds/types";
 import type { FetchResource } from "@/domain/fetching";
 import { SourceError } from "@/domain/sources/types";
@@ -7,7 +8,7 @@ import { getDisplayHost } from "@/domain/urls";
 import { fetchFeedUpdate } from "./feed";
 import { fetchDocument } from "./requests";
 import type { SourceProvider } from "./types";
-import { convertVideoFeed, createVideoBlock } from "./videoEntries";
+import { convertVideoFeed } from "./videoEntries";
 
 const ORIGIN = "https://www.youtube.com";
 const HOST_PATTERN = /^(?:(?:www|m|music)\.)?(?:youtube(?:-nocookie)?\.com|youtu\.be)$/;
@@ -63,12 +64,7 @@ function findVideo(url: URL): VideoBlock | null {
     ? /^\/([^/]+)/
     : /^\/(?:shorts|live|embed|v)\/([^/]+)/;
   const videoId = url.searchParams.get("v") ?? pathPattern.exec(url.pathname)?.[1] ?? "";
-  if (!/^[\w-]{11}$/.test(videoId)) return null;
-  return createVideoBlock(
-    `${ORIGIN}/watch?v=${videoId}`,
-    `https://www.youtube-nocookie.com/embed/${videoId}`,
-    `https://i.ytimg.com/vi/${videoId}/hqdefault.jpg`,
-  );
+  return /^[\w-]{11}$/.test(videoId) ? createYoutubeVideo(videoId) : null;
 }
 
 /** Shorts would crowd a finite paper, so they are kept only when a feed has nothing else. */
