@@ -131,7 +131,11 @@ class BlockBuilder {
   }
 
   private addCaptioned(element: HtmlElement): void {
+    this.flushText();
+    const previousBlockCount = this.blocks.length;
     const caption = this.collectText(element);
+    // The caption of a `figure` whose content was dropped does not describe the preceding block.
+    if (element.name === "figure" && this.blocks.length === previousBlockCount) return;
     const lastBlock = this.blocks.at(-1);
     if (lastBlock?.type === "figure") {
       if (lastBlock.caption.length === 0) lastBlock.caption = caption;

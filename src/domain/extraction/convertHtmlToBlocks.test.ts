@@ -125,6 +125,12 @@ describe("images", () => {
   });
 });
 
+test("the caption of an unsupported embed is not given to the preceding picture", () => {
+  const html = `<figure><img src="/quay.jpg"></figure>
+    <figure><iframe src="https://maps.example/1"></iframe><figcaption>Map</figcaption></figure>`;
+  expect(convert(html)).toMatchObject([{ type: "figure", caption: [] }]);
+});
+
 describe("videos", () => {
   test.each([
     ["//www.youtube.com/embed/abcdefghijk?rel=0", "https://www.youtube.com/watch?v=abcdefghijk"],

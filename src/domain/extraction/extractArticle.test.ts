@@ -16,6 +16,12 @@ function extractWithInsert(insert) {
 }
 
 describe("main content", () => {
+  test("keeps a protocol-relative link to another site", () => {
+    const insert =
+      '<div><a href="//survey.example/rails">The engineers’ survey of the rails and the cable</a></div>';
+    expect(getPlainText(extractWithInsert(insert).blocks)).toContain("survey of the rails");
+  });
+
   test("is the body without headline, navigation, sidebar or footer", () => {
     const result = extractPage(STORY);
     expect(result.state).toBe("ok");
@@ -215,6 +221,13 @@ describe("metadata that is not what it claims to be", () => {
 
   test.each(["Photo: Ada Obi", "admin"])("the author %j is no byline", (author) => {
     expect(readMetadata(`<meta name="author" content="${author}">`).byline).toBeNull();
+  });
+
+  test.each([
+    ["Léon Dupont", "Léon Dupont"],
+    ["By Siméon Koffi on Monday", "Siméon Koffi"],
+  ])("the author %j becomes %j", (author, expected) => {
+    expect(readMetadata(`<meta name="author" content="${author}">`).byline).toBe(expected);
   });
 
   test.each([

@@ -13,7 +13,7 @@ const AUTHOR_PATTERN = /byline|auth?or(?!i)|auteur/i;
 const NON_AUTHOR_PATTERN = /^(?:https?:|www\.|(?:photos?|fotos?|фото)[\s:]|admin(?:istrator)?$)/i;
 /** Dates, handles and job descriptions follow the names after one of these. */
 const NAMES_END_PATTERN =
-  /\n|[|•·@]| [-–—/] |\b(?:published|updated|posted|on|am)(?: |$)|(?:^| )\S{0,20}\d/i;
+  /\n|[|•·@]| [-–—/] |\b(?:published|updated|posted)(?: |$)|(?:^|[\s,(])(?:on|am)(?: |$)|(?:^| )\S{0,20}\d/i;
 
 function listNearHeadline({ elements }: HtmlDocument, headline: HtmlElement): HtmlElement[] {
   return elements.filter(({ textOffset }) => {

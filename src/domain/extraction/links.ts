@@ -11,5 +11,6 @@ export function resolveLink(reference: string, baseUrl: string): string | null {
 /** Tests whether a link leads to another page of the site that `pageUrl` belongs to. */
 export function isSameSite(reference: string, pageUrl: string): boolean {
   if (/^#|^mailto:|\.(?:pdf|docx?|xlsx?|zip|jpe?g|png)$/i.test(reference)) return false;
-  return !/^https?:/i.test(reference) || getDisplayHost(reference) === getDisplayHost(pageUrl);
+  const url = reference.replace(/^\/\//, "https://");
+  return !/^https?:/i.test(url) || getDisplayHost(url) === getDisplayHost(pageUrl);
 }
