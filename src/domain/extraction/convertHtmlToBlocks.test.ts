@@ -150,7 +150,7 @@ describe("videos", () => {
   });
 });
 
-describe("feed furniture", () => {
+describe("feed boilerplate", () => {
   test.each([
     [
       "the publishing system's trailer",
@@ -162,7 +162,7 @@ describe("feed furniture", () => {
       '<div class="share-links"><a href="https://social.example/s">Post it</a></div>',
     ],
     ["a sponsored box", '<div class="sponsor">Try Plumwell sofas, which are delivered free.</div>'],
-  ])("loses %s", (_name, furniture) => {
-    expect(convert(`<p>Text</p>${furniture}`)).toEqual([createParagraph("Text")]);
+  ])("loses %s", (_name, boilerplate) => {
+    expect(convert(`<p>Text</p>${boilerplate}`)).toEqual([createParagraph("Text")]);
   });
 });

@@ -7,13 +7,13 @@ import { convertPlainText } from "./convertPlainText";
 import { getBlockLinkDensity, matchesNotice } from "./blockFilters";
 import { parseHtml } from "./parseHtml";
 import { FEED_TRAILER_PATTERN, PROMPT_PATTERN } from "./phrases";
-import { removeFragmentClutter } from "./removeClutter";
+import { removeFragmentBoilerplate } from "./removeBoilerplate";
 
 const MAX_TRAILER_LENGTH = 500;
 const BLOCK_MARKUP_PATTERN = /<(?:p|div|br|pre|table)\b/i;
 const MARKUP_PATTERN = /<(?:\/?[a-z][\w:-]*[\s/>]|!)/i;
 
-function isFeedFurniture(block: Block): boolean {
+function isFeedBoilerplate(block: Block): boolean {
   return (
     matchesNotice(block, FEED_TRAILER_PATTERN, MAX_TRAILER_LENGTH) ||
     (matchesNotice(block, PROMPT_PATTERN) && getBlockLinkDensity(block) > 0.5)
@@ -26,7 +26,7 @@ function convertMarkup(html: string, baseUrl: string): Block[] {
     BLOCK_MARKUP_PATTERN.test(html) ? html : html.replace(/\n\r?\n/g, "<br><br>"),
   );
   if (!document) return [];
-  removeFragmentClutter(document.root);
+  removeFragmentBoilerplate(document.root);
   return buildBlocks([document.root], { baseUrl });
 }
 
@@ -35,5 +35,5 @@ export function convertHtmlToBlocks(html: string, baseUrl: string): Block[] {
   const blocks = MARKUP_PATTERN.test(html)
     ? convertMarkup(html, baseUrl)
     : convertPlainText(decodeHTML(html));
-  return blocks.filter((block) => !isFeedFurniture(block));
+  return blocks.filter((block) => !isFeedBoilerplate(block));
 }

@@ -5,7 +5,7 @@ export type ElementRole =
   | "hidden"
   | "comments"
   | "advertisement"
-  | "furniture"
+  | "siteTemplate"
   | "byline"
   | "caption"
   | "media"
@@ -28,7 +28,7 @@ const CLASS_PATTERNS: [ElementRole, RegExp][] = [
       anzeige werbung publicidade? publicite offers? price_comparison buy_(?:now|box|button)`),
   ],
   [
-    "furniture",
+    "siteTemplate",
     compileWords(`nav navbar navigation menu bread_?crumbs? pagination pager sidebar footer masthead
       toolbar related[a-z]* recommend[a-z]* recirc[a-z]* trending popular most_read read_(?:more|next|also)
       also_read see_also more_(?:stories|news|articles|from) share[a-z]* sharing social newsletters?
@@ -67,15 +67,15 @@ const HIDDEN_STYLE_PATTERN =
 const IRRELEVANT_CLASS_PATTERN =
   /(?:^|\s)(?:(?:tag|category|topic|format|has|with|no|is)[-_]\S*|[^\s:[]*[:[]\S*)/g;
 
-const FURNITURE_ELEMENTS = new Set("nav aside footer button dialog menu label form".split(" "));
-const FURNITURE_ARIA_ROLES = new Set(
+const SITE_TEMPLATE_ELEMENTS = new Set("nav aside footer button dialog menu label form".split(" "));
+const SITE_TEMPLATE_ARIA_ROLES = new Set(
   "navigation complementary contentinfo banner dialog alertdialog menu search tooltip".split(" "),
 );
 const BOILERPLATE_ROLES = new Set<ElementRole>([
   "hidden",
   "comments",
   "advertisement",
-  "furniture",
+  "siteTemplate",
   "byline",
 ]);
 const MAX_CACHE_SIZE = 5000;
@@ -115,8 +115,8 @@ export function getRole(element: HtmlElement): ElementRole {
   if (classRole === "comments" || classRole === "hidden") return classRole;
   const idRole = attributes.id ? getClassRole(attributes.id) : "unknown";
   if (idRole === "comments") return idRole;
-  if (FURNITURE_ELEMENTS.has(name)) return "furniture";
-  if (attributes.role && FURNITURE_ARIA_ROLES.has(attributes.role)) return "furniture";
+  if (SITE_TEMPLATE_ELEMENTS.has(name)) return "siteTemplate";
+  if (attributes.role && SITE_TEMPLATE_ARIA_ROLES.has(attributes.role)) return "siteTemplate";
   if (classRole !== "unknown") return classRole;
   // The id of a section or heading is usually made from its title, so it names a topic.
   return name === "section" || isHeading(element) ? "unknown" : idRole;

@@ -82,7 +82,7 @@ describe("main content", () => {
   });
 });
 
-describe("clutter inside the body", () => {
+describe("boilerplate inside the body", () => {
   test.each([
     [
       "a sponsored box",

@@ -14,7 +14,7 @@ import { measureText, parseHtmlInSteps } from "./parseHtml";
 import { ERROR_TITLE_PATTERN } from "./phrases";
 import { readMetadata, type PageMetadata } from "./readMetadata";
 import { readStructuredData } from "./readStructuredData";
-import { removePageClutter } from "./removeClutter";
+import { removePageBoilerplate } from "./removeBoilerplate";
 import { removePromotions } from "./removePromotions";
 import { removeWidgetLabels } from "./removeWidgetLabels";
 
@@ -72,7 +72,7 @@ export function* extractArticleInSteps(html: string, url: string): Steps<Extract
   const lead = headline ? findLead(document, headline, firstContainer, metadata.description) : [];
   if (headline) headline.isRemoved = true;
   yield;
-  for (const element of [...lead, ...containers]) removePageClutter(element);
+  for (const element of [...lead, ...containers]) removePageBoilerplate(element);
   for (const container of containers) {
     removePromotions(container, baseUrl);
     removeWidgetLabels(container);

@@ -67,7 +67,7 @@ describe("HTML part", () => {
     ).toEqual([]);
   });
 
-  test("sections whose class names would be furniture on a web page are kept", () => {
+  test("sections whose class names would be boilerplate on a web page are kept", () => {
     const html = `<div class="newsletter-item">${FIRST}</div><div class="trending">${SECOND}</div><p class="date">4 May</p>`;
     expect(getPlainText(extractHtml(html))).toBe(`${FIRST}\n${SECOND}\n4 May`);
   });

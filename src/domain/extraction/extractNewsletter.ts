@@ -16,7 +16,7 @@ import {
   MAIL_HEADER_PATTERN,
   PROMPT_PATTERN,
 } from "./phrases";
-import { removeFragmentClutter } from "./removeClutter";
+import { removeFragmentBoilerplate } from "./removeBoilerplate";
 
 export interface NewsletterMessage {
   html: string | null;
@@ -36,7 +36,7 @@ const SOCIAL_NAMES_PATTERN =
 function convertHtmlPart({ html, inlineImages }: NewsletterMessage): Block[] {
   const document = html ? parseHtml(html) : null;
   if (!document) return [];
-  removeFragmentClutter(document.root);
+  removeFragmentBoilerplate(document.root);
   return promoteBoldHeadings(buildBlocks([document.root], { baseUrl: "", inlineImages }));
 }
 
@@ -58,7 +58,7 @@ function removeFooter(blocks: Block[]): Block[] {
   return blocks.slice(0, end);
 }
 
-function isMailFurniture(block: Block): boolean {
+function isMailBoilerplate(block: Block): boolean {
   return (
     matchesNotice(block, MAIL_HEADER_PATTERN, MAX_HEADER_LINE_LENGTH) ||
     matchesNotice(block, AD_LABEL_PATTERN) ||
@@ -68,7 +68,7 @@ function isMailFurniture(block: Block): boolean {
 }
 
 function cleanMailBlocks(blocks: Block[]): Block[] {
-  const contentBlocks = removeFooter(blocks.filter((block) => !isMailFurniture(block)));
+  const contentBlocks = removeFooter(blocks.filter((block) => !isMailBoilerplate(block)));
   return removeTrailingBlocks(
     contentBlocks,
     (block) => block.type === "heading" || matchesNotice(block, /^[-_=*\s]+$/),

@@ -5,7 +5,7 @@ import { AD_LABEL_PATTERN } from "./phrases";
 const MAX_LABEL_LENGTH = 60;
 const MAX_LABELLED_AD_LENGTH = 500;
 const MAX_FRAGMENT_AD_LENGTH = 1000;
-const MIN_FURNITURE_LINK_DENSITY = 0.5;
+const MIN_BOILERPLATE_LINK_DENSITY = 0.5;
 const MIN_SURROUNDING_TEXT_LENGTH = 20;
 
 type ElementTest = (element: HtmlElement) => boolean;
@@ -19,7 +19,7 @@ function isMerchantLink(element: HtmlElement): boolean {
   if (isSponsoredLink(element)) return element.imageCount > 0;
   return (
     element.ownTextLength > 0 &&
-    getLinkDensity(element) > MIN_FURNITURE_LINK_DENSITY &&
+    getLinkDensity(element) > MIN_BOILERPLATE_LINK_DENSITY &&
     element.isBlock &&
     isSmall(element) &&
     findDescendant(element, isSponsoredLink) !== null
@@ -58,11 +58,11 @@ function isControl({ name, imageCount, textLength }: HtmlElement): boolean {
   return name === "noscript" ? textLength > 0 : name === "button" && imageCount === 0;
 }
 
-function removeElements(root: HtmlElement, isFurniture: ElementTest): void {
+function removeElements(root: HtmlElement, isBoilerplate: ElementTest): void {
   function visitChildren(element: HtmlElement): void {
     for (const child of element.children) {
       if (typeof child === "string" || child.isRemoved) continue;
-      if (isControl(child) || isMerchantLink(child) || isFurniture(child)) child.isRemoved = true;
+      if (isControl(child) || isMerchantLink(child) || isBoilerplate(child)) child.isRemoved = true;
       else if (isAdLabel(child)) findLabelledBox(child, root).isRemoved = true;
       else if (child.name !== "pre") visitChildren(child);
     }
@@ -80,8 +80,8 @@ function isEmbeddedPost(element: HtmlElement): boolean {
   return quote !== null && quote.textLength > element.textLength / 2;
 }
 
-/** Marks hidden elements, advertisements, merchant links and furniture in a page as removed. */
-export function removePageClutter(root: HtmlElement): void {
+/** Marks hidden elements, advertisements, merchant links and the site template as removed. */
+export function removePageBoilerplate(root: HtmlElement): void {
   removeElements(root, (element) => {
     const role = getRole(element);
     if (role === "hidden" || role === "advertisement") return true;
@@ -90,18 +90,18 @@ export function removePageClutter(root: HtmlElement): void {
     // An element with most of the text is the article, whatever its class says.
     return (
       element.textLength <= root.textLength / 2 ||
-      getLinkDensity(element) > MIN_FURNITURE_LINK_DENSITY
+      getLinkDensity(element) > MIN_BOILERPLATE_LINK_DENSITY
     );
   });
 }
 
 /** The same for a feed body or a newsletter, where nearly everything is content. */
-export function removeFragmentClutter(root: HtmlElement): void {
+export function removeFragmentBoilerplate(root: HtmlElement): void {
   removeElements(root, (element) => {
     const role = getRole(element);
     if (role === "hidden") return true;
     if (role === "advertisement") return element.textLength <= MAX_FRAGMENT_AD_LENGTH;
-    if (role !== "furniture" || /newsletter/i.test(element.attributes.class ?? "")) return false;
-    return getLinkDensity(element) > MIN_FURNITURE_LINK_DENSITY && !isWithinSentence(element);
+    if (role !== "siteTemplate" || /newsletter/i.test(element.attributes.class ?? "")) return false;
+    return getLinkDensity(element) > MIN_BOILERPLATE_LINK_DENSITY && !isWithinSentence(element);
   });
 }
