@@ -11,7 +11,7 @@ export async function scrollUntilMounted(target: Locator, onStep?: () => Promise
     await onStep?.();
     if (isMounted) return;
     await screen.evaluate((main) => {
-      for (const element of main.querySelectorAll("div")) {
+      for (const element of Array.from(main.querySelectorAll("div"))) {
         if (getComputedStyle(element).overflowY !== "auto") continue;
         element.scrollBy(0, element.clientHeight / 2);
       }
