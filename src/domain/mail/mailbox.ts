@@ -41,7 +41,7 @@ export interface MailAccount extends Omit<MailLogin, "password"> {
   isReviewed: boolean;
   cursor: { uidValidity: string; lastUid: number } | null;
   lastSyncAt: number | null;
-  /** The newsletters whose bodies the mail server refused, the least recently requested first. */
+  /** The newsletters whose bodies were refused or timed out, the least recently requested first. */
   refusedItemIds?: string[];
   /** The code "authenticationFailed" disables the account until a login succeeds. */
   lastError: Pick<MailError, "code" | "serverMessage"> | null;

@@ -214,6 +214,18 @@ describe("a body that the mail server refuses", () => {
 });
 
 describe("failures", () => {
+  test("a body that always times out does not hold up the rest of its batch", async () => {
+    const { mail, mailbox, getItems } = await createMailServices("connected");
+    for (const subject of ["Stalled issue", "Next issue"]) mailbox.deliverMessage({ subject });
+    const stalledUid = mailbox.inbox.at(-2).uid;
+    mailbox.onRequest = () => {
+      const { messages = [] } = mailbox.requests.at(-1).body;
+      mailbox.failureCode = messages.some(({ uid }) => uid === stalledUid) ? "timeout" : null;
+    };
+    for (let index = 0; index < 3; index++) await mail.syncMailbox();
+    expect(getTitles(await getItems()).slice(1)).toEqual(["Next issue"]);
+  });
+
   test("a refused login disables the account", async () => {
     const { mail, mailbox } = await createMailServices("connected");
     mailbox.login.password = "new-password";

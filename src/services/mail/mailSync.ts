@@ -104,6 +104,8 @@ export async function fileNewsletters(
   client: MailClient,
   account: MailAccount,
 ): Promise<MailError | null> {
+  const saveRefusedIds = (refusedItemIds: string[]) =>
+    updateMailAccount(database, { refusedItemIds });
   const deferredIds = [...(account.refusedItemIds ?? [])];
   const refusedIds: string[] = [];
   let refusal: MailError | null = null;
@@ -124,6 +126,10 @@ export async function fileNewsletters(
         if (body) await fileMessage(database, message, body);
       }
     } catch (error) {
+      // Halving after a timeout could take minutes, so the batch is deferred and the run ends.
+      if (error instanceof MailError && error.code === "timeout") {
+        await saveRefusedIds([...excludedIds, ...messages.map(({ itemId }) => itemId)]);
+      }
       if (!isBodyRefusal(error)) throw error;
       // One message fails its whole request, so the batch is halved until that message is alone.
       batchSize = messages.length > 1 ? Math.ceil(messages.length / 2) : BATCH_SIZE;
@@ -132,7 +138,7 @@ export async function fileNewsletters(
       refusal = error;
     }
   }
-  await updateMailAccount(database, { refusedItemIds: [...deferredIds, ...refusedIds] });
+  await saveRefusedIds([...deferredIds, ...refusedIds]);
   return refusal;
 }
 
