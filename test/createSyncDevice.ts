@@ -10,12 +10,12 @@ import type { FakeSyncServer } from "./createFakeSyncServer";
 import { openTestConnection } from "./openTestConnection";
 
 /** Answers in the server's place, or calls `forward` to let it answer. */
-export type Interceptor = (
+type Interceptor = (
   request: { path: string; body: string },
   forward: () => Promise<Response>,
 ) => Promise<Response>;
 
-export type SyncDevice = ReturnType<typeof createSyncDevice>;
+type SyncDevice = ReturnType<typeof createSyncDevice>;
 
 export const forwardRequest: Interceptor = (_request, forward) => forward();
 export const dropRequest: Interceptor = () =>

@@ -9,7 +9,7 @@ import { createSampleMessages, type SampleMessage } from "./sample-messages.js";
 export const SAMPLE_MAIL_HOST = "mail.localhost";
 export const SAMPLE_MAIL_PASSWORD = "sample-password";
 /** Presents the same username's Trash as its inbox, so that tests can inspect it. */
-export const SAMPLE_TRASH_HOST = "trash.mail.localhost";
+const SAMPLE_TRASH_HOST = "trash.mail.localhost";
 /** A username with this prefix has no Trash, so every move fails. */
 const NO_TRASH_PREFIX = "no-trash";
 

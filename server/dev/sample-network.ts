@@ -12,7 +12,7 @@ const PROVIDER_HOSTS = new Set([
   "vimeo.com",
 ]);
 
-export interface SampleNetworkOptions {
+interface SampleNetworkOptions {
   /** Refuses every host and IP literal other than `*.localhost`. */
   sampleHostsOnly: boolean;
   /** With `sampleHostsOnly`: the plain HTTP loopback port that stands in for HTTPS hosts. */

@@ -47,7 +47,7 @@ export class BatchService {
             const result = await this.fetchResource(request, caller).catch(toErrorResult);
             const size = result.status === "ok" ? result.body.length : 0;
             const write = () => writeLine({ index, result });
-            if (!(await this.unsentCharacters.tryTask(installationId, size, write))) {
+            if (!(await this.unsentCharacters.runIfWithinLimits(installationId, size, write))) {
               // Not awaited: the refused body stays in memory until this task ends.
               void writeLine({ index, result: UNSENT_LIMIT_RESULT });
             }

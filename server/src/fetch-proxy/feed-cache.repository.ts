@@ -19,7 +19,7 @@ export type FeedMetadata = Omit<OkResult, "body">;
 /** The outcome of an upstream request. The body is absent when the cache holds it already. */
 export type FeedOutcome = ErrorResult | (FeedMetadata & { body?: string });
 
-export interface FeedEntry {
+interface FeedEntry {
   version: number;
   isFresh: boolean;
   outcome: FeedOutcome | null;

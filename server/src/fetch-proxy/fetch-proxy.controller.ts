@@ -94,7 +94,8 @@ export class FetchProxyController {
     setMaxListeners(0, controller.signal);
     finished(response, () => controller.abort());
     const caller = { installationId, signal: controller.signal };
-    if (await this.openRequests.tryTask(installationId, 1, () => handleRequest(caller))) return;
+    if (await this.openRequests.runIfWithinLimits(installationId, 1, () => handleRequest(caller)))
+      return;
     const { perInstallation, perProcess } = OPEN_REQUEST_LIMITS;
     throw new ApiException(
       HttpStatus.TOO_MANY_REQUESTS,

@@ -25,7 +25,7 @@ sharp.unblock({
 });
 sharp.cache(false);
 
-export interface ScaledImage {
+interface ScaledImage {
   bytes: Buffer;
   size: Record<keyof typeof IMAGE_SIZE_HEADERS, number>;
 }

@@ -23,7 +23,7 @@ const NETWORK_LOGIN_LIMIT: RateLimit = {
 /** The login limits count open sessions too, which bounds the queue. */
 export const SESSION_CONCURRENCY = { perInstallation: 2, perProcess: 64 };
 
-export interface MailCaller {
+interface MailCaller {
   installationId: string;
   clientNetwork: string;
 }

@@ -3,7 +3,7 @@ import type { RateLimiterService } from "./rate-limiter.service.js";
 const INSTALLATION_LIMIT = { name: "wrong codes per device", maxCount: 10, windowSeconds: 600 };
 const NETWORK_LIMIT = { name: "wrong codes per network", maxCount: 100, windowSeconds: 600 };
 
-export interface CodeAttempt {
+interface CodeAttempt {
   installationId: string;
   clientNetwork: string;
 }

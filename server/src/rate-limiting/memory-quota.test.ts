@@ -10,12 +10,14 @@ test.each([
   ["b", 6, false],
 ])("while a holds its maximum, %s can hold %i: %s", async (id, amount, expected) => {
   const quota = new MemoryQuota(LIMITS);
-  void quota.tryTask("a", 10, () => new Promise(() => {}));
-  expect(await quota.tryTask(id, amount, finishTask)).toBe(expected);
+  void quota.runIfWithinLimits("a", 10, () => new Promise(() => {}));
+  expect(await quota.runIfWithinLimits(id, amount, finishTask)).toBe(expected);
 });
 
 test("a failed task releases its amount", async () => {
   const quota = new MemoryQuota(LIMITS);
-  await expect(quota.tryTask("a", 10, () => Promise.reject(new Error()))).rejects.toThrow();
-  expect(await quota.tryTask("a", 10, finishTask)).toBe(true);
+  await expect(
+    quota.runIfWithinLimits("a", 10, () => Promise.reject(new Error())),
+  ).rejects.toThrow();
+  expect(await quota.runIfWithinLimits("a", 10, finishTask)).toBe(true);
 });

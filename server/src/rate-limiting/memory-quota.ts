@@ -8,7 +8,7 @@ export class MemoryQuota {
   constructor(private readonly limits: ProcessLimits) {}
 
   /** Holds `amount` until `task` settles. Returns false, without running it, past a limit. */
-  async tryTask(
+  async runIfWithinLimits(
     installationId: string,
     amount: number,
     task: () => Promise<void>,

@@ -7,7 +7,7 @@ import type { MailCursor, MailLogin, MessageReference } from "../../src/mail/mai
 import { NetworkPolicy } from "../../src/network/network-policy.js";
 import { DOVECOT_HOST, DOVECOT_PASSWORD, type DovecotServer } from "./dovecot-server.js";
 
-export const DAY_MS = 86_400_000;
+const DAY_MS = 86_400_000;
 
 interface MessageOptions {
   ageDays?: number;

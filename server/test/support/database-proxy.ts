@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { type AddressInfo, connect, createServer, type Socket } from "node:net";
 import { pipeline } from "node:stream";
 
-export interface DatabaseProxy {
+interface DatabaseProxy {
   url: string;
   /** Drops every connection and refuses new ones, as a stopped PostgreSQL does. */
   stop(): void;

@@ -4,7 +4,7 @@ import { createTestDatabase } from "./test-database.js";
 import { startTestOrigin, type TestOrigin } from "./test-origin.js";
 import { startTestServer, type TestServer, type TestServerOptions } from "./test-server.js";
 
-export interface ServerFixture {
+interface ServerFixture {
   server: TestServer;
   database: Database;
   databaseUrl: string;

@@ -7,7 +7,7 @@ import {
 } from "../../dev/create-database.js";
 import { parseConfig } from "../../src/config/config.js";
 
-export interface TestDatabase {
+interface TestDatabase {
   url: string;
   drop(): Promise<void>;
 }

@@ -60,7 +60,7 @@ export async function saveMoveError(
   database.notifyChange("mail");
 }
 
-export interface FailedMove {
+interface FailedMove {
   itemId: string;
   errorCode: MoveErrorCode;
 }

@@ -16,7 +16,7 @@ const MAX_TIME = 8.64e15;
 const headerSchema = z.object({ format: z.literal(FORMAT), version: z.unknown() });
 const bodySchema = z.object({ version: z.literal(VERSION), records: z.array(z.unknown()) });
 
-export type BackupErrorCode = "tooLarge" | "foreign" | "newer" | "damaged";
+type BackupErrorCode = "tooLarge" | "foreign" | "newer" | "damaged";
 
 /** The interface translates `code`; `message` is for developers. */
 export class BackupError extends Error {

@@ -1,7 +1,7 @@
 import { isHeading, type HtmlElement } from "./htmlTree";
 
 /** What an element's tag, ARIA role and class names say about its purpose. */
-export type ElementRole =
+type ElementRole =
   | "hidden"
   | "comments"
   | "advertisement"

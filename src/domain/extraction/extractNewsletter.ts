@@ -18,7 +18,7 @@ import {
 } from "./phrases";
 import { removeFragmentBoilerplate } from "./removeBoilerplate";
 
-export interface NewsletterMessage {
+interface NewsletterMessage {
   html: string | null;
   text: string | null;
   /** Data URLs by content id, without angle brackets. */

@@ -24,7 +24,7 @@ const MIN_STORY_LENGTH = 700;
 const HALF_RANK_DISTANCE = 5000;
 const MAX_CONTINUATION_DISTANCE = 1500;
 
-export interface MainContent {
+interface MainContent {
   /** The containers of the body in document order. There are several if the page splits it. */
   containers: HtmlElement[];
   /** True when the best text that the page has is marked as a banner, footer, comment or the like. */

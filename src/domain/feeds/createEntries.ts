@@ -12,7 +12,7 @@ const MIN_SHARED_IMAGE_COUNT = 3;
 /** An updated article may be listed twice. A link that more entries share is an index page. */
 const MAX_ENTRIES_PER_ARTICLE = 2;
 
-export interface FeedLocation {
+interface FeedLocation {
   sourceId: string;
   feedUrl: string;
 }

@@ -10,7 +10,7 @@ export interface TextRange {
   endOffset: number;
 }
 
-export interface TextAnchor extends TextRange {
+interface TextAnchor extends TextRange {
   text: string;
   prefix: string;
   suffix: string;

@@ -17,7 +17,7 @@ export function mergeOverlapping<Range extends TextRange>(selection: TextRange, 
   return { overlapped, union };
 }
 
-export interface RunSegment<Range> extends TextRange {
+interface RunSegment<Range> extends TextRange {
   spans: TextSpan[];
   /** The shortest range that covers the segment, so that a nested one stays reachable. */
   range: Range | null;

@@ -1,7 +1,7 @@
 export type MessageCategory =
   "newsletter" | "loginCode" | "receipt" | "discussion" | "notification" | "personal";
 
-export interface ClassificationHeaders {
+interface ClassificationHeaders {
   senderAddress: string;
   subject: string;
   hasListUnsubscribe: boolean;

@@ -1,4 +1,4 @@
-export interface MailProvider {
+interface MailProvider {
   id: "gmail" | "icloud" | "yahoo" | "fastmail" | "outlook";
   host: string;
   domainPattern: RegExp;

@@ -27,7 +27,7 @@ export interface OpmlFeed {
   isSite: boolean;
 }
 
-export type OpmlErrorCode = "tooLarge" | "tooManyFeeds" | "tooDeep" | "notOpml";
+type OpmlErrorCode = "tooLarge" | "tooManyFeeds" | "tooDeep" | "notOpml";
 
 /** The interface translates `code`; `message` is for developers. */
 export class OpmlError extends Error {

@@ -5,7 +5,7 @@ import { cleanUrl, createSourceId, normalizeAddress, resolveUrl } from "@/domain
 import { feedProvider } from "./feed";
 import { PLATFORM_PROVIDERS } from "./registry";
 
-export type SourceDescription = Pick<ResolvedSource, "id" | "kind" | "providerId" | "url">;
+type SourceDescription = Pick<ResolvedSource, "id" | "kind" | "providerId" | "url">;
 
 /** Identifies the source at a known feed address without a request. */
 export function describeSource(feedUrl: string): SourceDescription {

@@ -4,7 +4,7 @@ import { parseJson } from "@/domain/feeds/parseJson";
 import type { FetchResource, FetchResult, Validators } from "@/domain/fetching";
 import { SourceError, type SourceErrorCode, type SourceUpdate } from "@/domain/sources/types";
 
-export type FetchedDocument = Extract<FetchResult, { status: "ok" }>;
+type FetchedDocument = Extract<FetchResult, { status: "ok" }>;
 
 /** Overrides the meaning of HTTP statuses for one provider. */
 type StatusCodes = Partial<Record<number, SourceErrorCode>>;

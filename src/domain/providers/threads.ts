@@ -19,13 +19,13 @@ export interface Post {
   blocks: Block[];
 }
 
-export interface Account {
+interface Account {
   name: string;
   url: string;
 }
 
 /** A root post followed by its descendants. */
-export type Thread = [Post, ...Post[]];
+type Thread = [Post, ...Post[]];
 
 /** Returns the replies whose parent is not among `posts`. */
 export function findOrphanedPosts(posts: Post[]): Post[] {

@@ -2,12 +2,12 @@ import { foldText } from "@/domain/text/foldText";
 
 import type { SearchTerm } from "./searchQuery";
 
-export interface MatchRange {
+interface MatchRange {
   start: number;
   end: number;
 }
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }

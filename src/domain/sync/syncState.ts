@@ -28,7 +28,7 @@ export const INITIAL_SYNC_STATE: SyncState = {
   isQuotaExceeded: false,
 };
 
-export type SyncProblem = "unlinked" | "quotaExceeded";
+type SyncProblem = "unlinked" | "quotaExceeded";
 
 /** Returns the condition that stops uploads until the reader acts. */
 export function getSyncProblem({ mode, isQuotaExceeded }: SyncState): SyncProblem | null {

@@ -5,7 +5,7 @@ export interface Offer {
   displayPrice: string;
 }
 
-export type BillingErrorCode = "cancelled" | "refused" | "invalidCode" | "rateLimited";
+type BillingErrorCode = "cancelled" | "refused" | "invalidCode" | "rateLimited";
 
 export class BillingError extends Error {
   constructor(readonly code: BillingErrorCode) {

@@ -14,7 +14,7 @@ import { normalizeAddress, trimAddress } from "@/domain/urls";
 
 import { createSourceFinder } from "./followSources";
 
-export type LookupResult =
+type LookupResult =
   | { status: "found"; source: ResolvedSource }
   | { status: "followed"; source: Source }
   | { status: "video"; url: string }

@@ -50,12 +50,12 @@ export async function importOpml(
 ): Promise<ImportSummary> {
   const sources = await getSources(database);
   const findSource = createSourceFinder(sources);
-  const yieldIfBusy = createYielder();
+  const yieldIfDue = createYielder();
   let skippedCount = 0;
   let followedCount = 0;
   const newDrafts = new Map<string, SourceDraft>();
   for (const feed of await runInSlices(parseOpmlInSteps(bytes, () => skippedCount++))) {
-    await yieldIfBusy();
+    await yieldIfDue();
     const draft = createImportDraft(feed);
     if (draft.url.length > MAX_URL_LENGTH) skippedCount++;
     else if (newDrafts.has(draft.id) || findSource(draft.url)) followedCount++;
