@@ -4,7 +4,7 @@ import { getStemKey, UNKNOWN_ROW, type KeyIndex } from "./keyIndex";
 import { getNumberTerms, getWordTerms, TRANSLATED, type Term } from "./wordFeatures";
 
 /** Increment on any change to tokens, stems or term weights, to invalidate stored embeddings. */
-export const INPUT_FORMAT_VERSION = 3;
+export const INPUT_FORMAT_VERSION = 4;
 
 const MAX_TEXT_LENGTH = 5_000;
 const MAX_TOKEN_COUNT = 600;
@@ -19,6 +19,15 @@ const POSITION_WEIGHTS = Array.from(
   (_, index) => 1 + OPENING_BOOST * Math.exp(-index / OPENING_DECAY_TOKEN_COUNT),
 );
 
+/**
+ * A dateline, as in "NAIROBI, May 3 (Reuters) -" or "WASHINGTON —", is shared by all reports of one
+ * bureau. Alone, it can outweigh the rest of a short excerpt.
+ */
+const DATELINE_PATTERN =
+  /^(?:.{0,40}?\([\p{L} ./]{2,25}\)|\p{Lu}[\p{Lu} .]{3,30}(?:,[^\n–—-]{0,25})?) ?(?:[–—]|-+ )/mu;
+/** A byline or a timestamp may precede the dateline. */
+const DATELINE_SEARCH_LENGTH = 300;
+
 /** Zulu attaches lowercase prefixes to names, as in "eGoli". */
 const ZULU_NAME_PREFIX_PATTERN = /\b[a-z]{1,5}(?=[A-Z])/g;
 
@@ -27,6 +36,11 @@ export interface ModelInput {
   rows: number[];
   featureIds: number[];
   weights: number[];
+}
+
+function removeDateline(text: string): string {
+  const opening = text.slice(0, DATELINE_SEARCH_LENGTH);
+  return opening.replace(DATELINE_PATTERN, "") + text.slice(opening.length);
 }
 
 /** Returns the lowercase forms of words that are capitalised mid-sentence and never lowercase. */
@@ -68,7 +82,7 @@ export function createTextEncoder(keyIndex: KeyIndex) {
   }
 
   return function encodeText(text: string, language: string) {
-    const sample = text.slice(0, MAX_TEXT_LENGTH);
+    const sample = removeDateline(text.slice(0, MAX_TEXT_LENGTH));
     const tokens = tokenize(
       language === "zu" ? sample.replace(ZULU_NAME_PREFIX_PATTERN, "") : sample,
       (word) => keyIndex.findRow(getStemKey(language, word)) !== UNKNOWN_ROW,

@@ -1,4 +1,5 @@
 import { appendToGroup } from "./appendToGroup";
+import { DATE_FEATURE_IDS } from "./numberFeatures";
 
 /**
  * A unit vector. Each element packs a feature id (upper bits) and its weight (lower 8 bits), and
@@ -6,16 +7,30 @@ import { appendToGroup } from "./appendToGroup";
  */
 export type SparseVector = Uint32Array;
 
-const WEIGHT_BIT_COUNT = 8;
+export const WEIGHT_BIT_COUNT = 8;
 export const MAX_WEIGHT = 2 ** WEIGHT_BIT_COUNT - 1;
 
 /** One shared number or name is often a coincidence, so it counts at most twice the others. */
 const MAX_LARGEST_PRODUCT_RATIO = 2;
+/** Unrelated texts often name the same years and days. */
+const MAX_DATE_PRODUCT_RATIO = 5;
 
-/** Returns the cosine, reduced when it rests almost entirely on a single feature. */
+/** Normalises and packs `features`, whose ids must be distinct. */
+export function createSparseVector(
+  features: { featureId: number; weight: number }[],
+): SparseVector {
+  const scale = MAX_WEIGHT / Math.hypot(...features.map(({ weight }) => weight));
+  return Uint32Array.from(
+    features,
+    ({ featureId, weight }) => (featureId << WEIGHT_BIT_COUNT) | Math.round(weight * scale),
+  ).sort();
+}
+
+/** Returns the cosine, reduced when it rests almost entirely on a single feature, or on dates. */
 export function getCosine(left: SparseVector, right: SparseVector): number {
   let sum = 0;
   let largestProduct = 0;
+  let dateProductSum = 0;
   let rightIndex = 0;
   for (let leftIndex = 0; leftIndex < left.length; leftIndex++) {
     const element = left[leftIndex]!;
@@ -25,9 +40,14 @@ export function getCosine(left: SparseVector, right: SparseVector): number {
     if (rightWeight > MAX_WEIGHT) continue;
     const product = (element & MAX_WEIGHT) * rightWeight;
     sum += product;
+    if (DATE_FEATURE_IDS.has(element >>> WEIGHT_BIT_COUNT)) dateProductSum += product;
     largestProduct = Math.max(largestProduct, product);
   }
-  return Math.min(sum, (sum - largestProduct) * (1 + MAX_LARGEST_PRODUCT_RATIO)) / MAX_WEIGHT ** 2;
+  const maxSum = Math.min(
+    (sum - largestProduct) * (1 + MAX_LARGEST_PRODUCT_RATIO),
+    (sum - dateProductSum) * (1 + MAX_DATE_PRODUCT_RATIO),
+  );
+  return Math.min(sum, maxSum) / MAX_WEIGHT ** 2;
 }
 
 /** An inverted index: a query visits only the vectors that share a feature with it. */

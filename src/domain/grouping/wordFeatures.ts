@@ -3,6 +3,7 @@ import { getAlternativeStems, stemWord } from "@/domain/language/stemming";
 import { isIdeographic } from "@/domain/language/tokenize";
 
 import { getFeatureId, getStemKey, getStopWordKey, UNKNOWN_ROW, type KeyIndex } from "./keyIndex";
+import { getNumberFeatureId, getNumberWeight } from "./numberFeatures";
 
 /** One contribution of a word to the embedding. */
 export interface Term {
@@ -25,10 +26,6 @@ const WEIGHTS = {
   /** An unknown word of a script without capitals is often, but not always, a name. */
   caselessSkeleton: 0.55,
   shortSkeletonFactor: 0.5,
-  number: 1.6,
-  yearFactor: 0.8,
-  dayOfMonthFactor: 0.6,
-  smallNumberFactor: 0.3,
 };
 
 const NON_LATIN_LANGUAGES = new Set(["am", "ar", "hi", "ja", "zh"]);
@@ -37,12 +34,8 @@ const CASELESS_PATTERN = /^\p{Lo}/u;
 
 export function getNumberTerms(digits: string): Term[] {
   const value = Number(digits);
-  let factor = 1;
-  if (value <= 10) factor = WEIGHTS.smallNumberFactor;
-  else if (value <= 31) factor = WEIGHTS.dayOfMonthFactor;
-  else if (value > 1900 && value < 2100) factor = WEIGHTS.yearFactor;
   return [
-    { row: UNKNOWN_ROW, featureId: getFeatureId(`#${value}`), weight: WEIGHTS.number * factor },
+    { row: UNKNOWN_ROW, featureId: getNumberFeatureId(value), weight: getNumberWeight(value) },
   ];
 }
 
