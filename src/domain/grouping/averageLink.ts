@@ -1,6 +1,6 @@
 import PriorityQueue from "tinyqueue";
 
-import { canMerge, type Cluster, type ClusterSet } from "./clusters";
+import { canMerge, shareNewsroom, type Cluster, type ClusterSet } from "./clusters";
 import {
   calibrateSimilarity,
   getRawSimilarity,
@@ -27,7 +27,6 @@ export const MIN_PAIR_SIMILARITY = RAW_BOUNDARY / MAX_SIZE ** SIZE_RATIO_EXPONEN
 interface Link {
   similaritySum: number;
   pairCount: number;
-  /** Within one newsroom, only copies share a story. */
   sharesNewsroom: boolean;
 }
 
@@ -42,10 +41,8 @@ async function measureLink(
   right: Cluster,
   yieldControl: YieldControl,
 ): Promise<Link> {
-  const newsroomKeys = new Set(left.members.map((member) => member.newsroomKey));
-  const sharesNewsroom = right.members.some((member) => newsroomKeys.has(member.newsroomKey));
-  const link = { similaritySum: 0, pairCount: 0, sharesNewsroom };
-  if (sharesNewsroom) return link;
+  const link = { similaritySum: 0, pairCount: 0, sharesNewsroom: shareNewsroom(left, right) };
+  if (link.sharesNewsroom) return link;
   for (const leftItem of left.members) {
     for (const rightItem of right.members) {
       const similarity = getRawSimilarity(leftItem, rightItem);

@@ -20,6 +20,12 @@ export function canMerge(left: Cluster, right: Cluster): boolean {
   return left !== right && (left.storyId === null || right.storyId === null);
 }
 
+/** Within one newsroom, only copies share a story. */
+export function shareNewsroom(left: Cluster, right: Cluster): boolean {
+  const newsroomKeys = new Set(left.members.map((member) => member.newsroomKey));
+  return right.members.some((member) => newsroomKeys.has(member.newsroomKey));
+}
+
 /** Starts with one cluster per stored story and one per new item. */
 export function createClusterSet(items: GroupingItem[]): ClusterSet {
   const clustersByItem = new Map<GroupingItem, Cluster>();

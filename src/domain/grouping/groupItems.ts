@@ -1,6 +1,7 @@
 import { mergeSimilarClusters, MIN_PAIR_SIMILARITY } from "./averageLink";
 import { canMerge, createClusterSet, type Cluster } from "./clusters";
 import { areCopies, findCopyLinks, hasUnrelatedExcerpt } from "./copyDetection";
+import { attachSecondaryReports } from "./secondaryReports";
 import { areTranslations } from "./similarity";
 import { visitSimilarPairs } from "./similarPairs";
 import type { GroupingItem, YieldControl } from "./types";
@@ -56,7 +57,7 @@ export async function findAffectedStoryIds(
 
 /**
  * Finds a story for each of `items` whose `storyId` is null: first by shingles, then by the
- * average similarity of embeddings. The other items keep their stories.
+ * average similarity of embeddings, then by the profiles of large stories. The other items keep their stories.
  */
 export async function groupItems(
   items: GroupingItem[],
@@ -74,6 +75,7 @@ export async function groupItems(
     clusters.mergeClusters(longer, shorter, Math.max(longer.reportCount, shorter.reportCount));
   }
   await mergeSimilarClusters(items, clusters, yieldControl);
+  await attachSecondaryReports(items, clusters, yieldControl);
 
   const groups: StoryGroup[] = [];
   for (const cluster of new Set(newItems.map(clusters.getCluster))) {

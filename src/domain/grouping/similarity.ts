@@ -59,10 +59,13 @@ export function getTextSimilarity(left: EmbeddedText, right: EmbeddedText): numb
   );
 }
 
+export function areInSimilarityWindow(left: EmbeddedText, right: EmbeddedText): boolean {
+  return Math.abs(left.publishedAt - right.publishedAt) <= SIMILARITY_WINDOW;
+}
+
 /** Returns null when an embedding is missing or the items are more than 48 hours apart. */
 export function getRawSimilarity(left: EmbeddedText, right: EmbeddedText): number | null {
-  const isInWindow = Math.abs(left.publishedAt - right.publishedAt) <= SIMILARITY_WINDOW;
-  return isInWindow ? getTextSimilarity(left, right) : null;
+  return areInSimilarityWindow(left, right) ? getTextSimilarity(left, right) : null;
 }
 
 /** Rescales as if every vector had one more component in common, which keeps 1 at 1. */
