@@ -4,6 +4,7 @@ import { CREATE_MAIL_TABLES } from "./003MailTables";
 import { CREATE_SITE_SESSION_TABLES } from "./004SiteSessionTables";
 import { CREATE_LIBRARY_TABLES } from "./005LibraryTables";
 import { CREATE_PAGE_RETRY_TABLES } from "./006PageRetryTables";
+import { CREATE_SHELF_COUNTS } from "./007ShelfCounts";
 
 /** The index plus one is the schema version. Append only: a released migration never changes. */
 export const MIGRATIONS = [
@@ -13,4 +14,5 @@ export const MIGRATIONS = [
   CREATE_SITE_SESSION_TABLES,
   CREATE_LIBRARY_TABLES,
   CREATE_PAGE_RETRY_TABLES,
+  CREATE_SHELF_COUNTS,
 ];

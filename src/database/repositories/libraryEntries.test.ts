@@ -1,3 +1,5 @@
+import fc from "fast-check";
+
 import { createTestDatabase } from "@test/createTestDatabase";
 import { createItem } from "@test/factories";
 
@@ -7,6 +9,7 @@ import {
   addAddressToReadLater,
   addToShelf,
   countReadLaterEntries,
+  countShelfEntries,
   getItemShelfIds,
   getShelfPage,
   moveToShelf,
@@ -16,6 +19,7 @@ import {
 } from "./libraryEntries";
 import { deleteRecords, getRecords } from "./records";
 import { createShelf } from "./shelves";
+import { applyServerVersions } from "./syncRecords";
 
 const item = createItem();
 let database: Database;
@@ -84,4 +88,34 @@ test("undoing a toggle returns the entry with its time of saving", async () => {
   expect(await getItemShelfIds(database, item.id)).toEqual([]);
   await undoLibraryChange(database, removal);
   expect(await getRecords(database, "libraryEntry")).toMatchObject([{ savedAt: 1 }]);
+});
+
+test("counts and pages equal those of the stored entries, after any synced changes", async () => {
+  const change = fc.record({
+    itemId: fc.constantFrom("a", "b", "c", "d", "e", "f"),
+    shelfId: fc.constantFrom("readLater", "saved"),
+    kind: fc.constantFrom("article", "webpage", "video"),
+    isDeleted: fc.boolean(),
+  });
+  const property = fc.asyncProperty(fc.array(change, { size: "medium" }), async (changes) => {
+    const database = createTestDatabase();
+    const versions = changes.map(({ isDeleted, ...entry }, index) => ({
+      kind: "libraryEntry",
+      id: `${entry.shelfId}:${entry.itemId}`,
+      updatedAt: index,
+      data: isDeleted ? null : { ...entry, savedAt: index },
+    }));
+    await applyServerVersions(database, versions);
+
+    for (const shelfId of ["readLater", "saved"]) {
+      const expected = (await getRecords(database, "libraryEntry"))
+        .filter((entry) => entry.shelfId === shelfId)
+        .sort((first, second) => second.savedAt - first.savedAt);
+      expect(await countShelfEntries(database, shelfId)).toBe(expected.length);
+      expect((await getShelfPage(database, { shelfId }, 2)).entries).toMatchObject(
+        expected.slice(0, 2),
+      );
+    }
+  });
+  await fc.assert(property, { seed: 1, numRuns: 20 });
 });

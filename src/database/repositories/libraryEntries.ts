@@ -4,6 +4,7 @@ import type { Item } from "@/domain/items/types";
 import {
   getLibraryEntryId,
   getLibraryKind,
+  LIBRARY_KINDS,
   READ_LATER_SHELF_ID,
   SAVED_SHELF_ID,
   type LibraryKind,
@@ -21,14 +22,9 @@ import { createAddressReference, ensureItem, getItemReference } from "./referenc
 
 export const SHELF_CONTENT_TOPICS: ChangeTopic[] = ["libraryEntry", "shelf", ...ITEM_TOPICS];
 
-const BY_SHELF_SQL = `FROM records INDEXED BY library_entries_by_shelf
-  WHERE kind = 'libraryEntry' AND data ->> 'shelfId' = ?`;
-const BY_TIME_SQL = `FROM records INDEXED BY library_entries_by_time
-  WHERE kind = 'libraryEntry' AND data IS NOT NULL`;
-/** Saved also shows the entries of shelves that were deleted, here or on another device. */
-const IS_IN_SAVED_SQL = `data ->> 'shelfId' NOT IN (
-  SELECT '${READ_LATER_SHELF_ID}'
-  UNION ALL SELECT id FROM records WHERE kind = 'shelf' AND data IS NOT NULL)`;
+/** Selects the ids that Saved leaves out. It shows the entries of shelves that were deleted. */
+const OTHER_SHELF_IDS_SQL = `SELECT '${READ_LATER_SHELF_ID}'
+  UNION ALL SELECT id FROM records WHERE kind = 'shelf' AND data IS NOT NULL`;
 
 type LibraryEntry = StoredRecord<"libraryEntry">;
 
@@ -67,7 +63,8 @@ export function addToShelf(database: Database, shelfId: string, item: Item): Pro
 
 async function getItemEntries(database: Database, itemId: string) {
   const rows = await database.select<RecordRow & { isInSaved: number }>(
-    `SELECT id, data, ${IS_IN_SAVED_SQL} AS isInSaved FROM records INDEXED BY records_by_item
+    `SELECT id, data, data ->> 'shelfId' NOT IN (${OTHER_SHELF_IDS_SQL}) AS isInSaved
+     FROM records INDEXED BY records_by_item
      WHERE kind = 'libraryEntry' AND data ->> 'itemId' = ?`,
     [itemId],
   );
@@ -142,23 +139,27 @@ export function addAddressToReadLater(database: Database, url: string): Promise<
   });
 }
 
-/** Returns the FROM and WHERE clauses that select the shelf's entries, with their parameters. */
-function createShelfClauses({ shelfId, kind }: ShelfFilter): [string, SqlValue[]] {
-  if (shelfId === SAVED_SHELF_ID) return [`${BY_TIME_SQL} AND ${IS_IN_SAVED_SQL}`, []];
-  if (kind) return [`${BY_SHELF_SQL} AND data ->> 'kind' = ?`, [shelfId, kind]];
-  return [`${BY_TIME_SQL} AND data ->> 'shelfId' = ?`, [shelfId]];
+/** Returns the condition on `shelf_counts` that selects the shelf's rows, with its parameters. */
+function createShelfCondition(shelfId: string): [string, SqlValue[]] {
+  if (shelfId === SAVED_SHELF_ID) return [`shelf_id NOT IN (${OTHER_SHELF_IDS_SQL})`, []];
+  return ["shelf_id = ?", [shelfId]];
 }
 
 /** Returns at most `limit` of the shelf's entries, the most recently added first. */
 export async function getShelfPage(
   database: Database,
-  filter: ShelfFilter,
+  { shelfId, kind }: ShelfFilter,
   limit: number,
 ): Promise<ShelfPage> {
-  const [clauses, parameters] = createShelfClauses(filter);
+  const [condition, parameters] = createShelfCondition(shelfId);
+  // Each pair of shelf and kind is an ordered index range, of which SQLite reads only `limit` rows.
   const rows = await database.select<RecordRow>(
-    `SELECT id, data ${clauses} ORDER BY data ->> 'savedAt' DESC LIMIT ?`,
-    [...parameters, limit + 1],
+    `SELECT id, data FROM records INDEXED BY library_entries_by_shelf
+     WHERE kind = 'libraryEntry'
+       AND data ->> 'shelfId' IN (SELECT +shelf_id FROM shelf_counts WHERE ${condition})
+       AND data ->> 'kind' IN (SELECT +value FROM json_each(?))
+     ORDER BY data ->> 'savedAt' DESC LIMIT ?`,
+    [...parameters, JSON.stringify(kind ? [kind] : LIBRARY_KINDS), limit + 1],
   );
   const records = rows.slice(0, limit).map(parseRecordRow<"libraryEntry">);
   const entriesByItemId = new Map(records.map((entry) => [entry.itemId, entry]));
@@ -177,8 +178,8 @@ export async function countReadLaterEntries(
   database: Database,
 ): Promise<Record<LibraryKind, number>> {
   const rows = await database.select<{ libraryKind: LibraryKind; entryCount: number }>(
-    `SELECT data ->> 'kind' AS libraryKind, count(*) AS entryCount
-     ${BY_SHELF_SQL} GROUP BY libraryKind`,
+    `SELECT library_kind AS libraryKind, entry_count AS entryCount
+     FROM shelf_counts WHERE shelf_id = ?`,
     [READ_LATER_SHELF_ID],
   );
   const counts = { article: 0, webpage: 0, video: 0 };
@@ -187,9 +188,9 @@ export async function countReadLaterEntries(
 }
 
 export async function countShelfEntries(database: Database, shelfId: string): Promise<number> {
-  const [clauses, parameters] = createShelfClauses({ shelfId });
-  const [row] = await database.select<{ entryCount: number }>(
-    `SELECT count(*) AS entryCount ${clauses}`,
+  const [condition, parameters] = createShelfCondition(shelfId);
+  const [row] = await database.select<{ entryCount: number | null }>(
+    `SELECT sum(entry_count) AS entryCount FROM shelf_counts WHERE ${condition}`,
     parameters,
   );
   return row?.entryCount ?? 0;
