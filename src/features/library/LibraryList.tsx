@@ -1,12 +1,16 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import chunk from "lodash/chunk";
+import Trash from "lucide-react-native/icons/trash";
 import { useMemo, useRef, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
-import { ErrorState, Skeleton, SkeletonGroup, useContentInsets } from "@/components";
+import { ErrorState, useContentInsets } from "@/components";
+import { SwipeableRow } from "@/components/shared/SwipeableRow";
 import { createStyles, SPACING, useBreakpoint } from "@/theme";
 
-import { SwipeToRemove } from "./SwipeToRemove";
+import { CardSkeleton } from "./CardSkeleton";
 
 export const INITIAL_ROW_LIMIT = 30;
 const MIN_COLUMN_WIDTH = 380;
@@ -21,40 +25,18 @@ interface LibraryListProps<Element> {
   emptyState: ReactElement;
 }
 
-export function CardSkeleton() {
-  const styles = useStyles();
-  return (
-    <SkeletonGroup>
-      {[90, 70, 85, 60].map((percentage) => (
-        <View key={percentage} style={styles.skeletonRow}>
-          <View style={styles.skeletonLines}>
-            <Skeleton height={17} />
-            <Skeleton width={`${percentage}%`} height={17} />
-            <Skeleton width="40%" height={11} />
-          </View>
-          <Skeleton width={100} height={75} />
-        </View>
-      ))}
-    </SkeletonGroup>
-  );
-}
-
 /** A paged list of ruled rows, with as many columns as the pane has room for. */
 export function LibraryList<Element extends { id: string }>(props: LibraryListProps<Element>) {
   const { elements, query, renderElement, onRemove } = props;
+  const { t } = useTranslation();
   const styles = useStyles();
   const contentInsets = useContentInsets("wide");
   const { contentWidth } = useBreakpoint("wide");
   const listRef = useRef<FlashListRef<Element[]>>(null);
   const columnCount = Math.max(1, Math.floor(contentWidth / MIN_COLUMN_WIDTH));
   const width = (contentWidth - COLUMN_GAP * (columnCount - 1)) / columnCount;
-  const rows = useMemo(
-    () =>
-      Array.from({ length: Math.ceil((elements?.length ?? 0) / columnCount) }, (_, index) =>
-        (elements ?? []).slice(index * columnCount, (index + 1) * columnCount),
-      ),
-    [elements, columnCount],
-  );
+  const rows = useMemo(() => chunk(elements, columnCount), [elements, columnCount]);
+  const removeAction = { icon: Trash, label: t("common.remove"), isDestructive: true };
   useScrollToTop(listRef);
 
   if (query.isError || rows.length === 0) {
@@ -80,9 +62,9 @@ export function LibraryList<Element extends { id: string }>(props: LibraryListPr
         <View style={styles.row}>
           {row.map((element, index) => (
             <View key={index} style={{ width }}>
-              <SwipeToRemove onRemove={() => onRemove(element)}>
+              <SwipeableRow endAction={{ ...removeAction, onSwipe: () => onRemove(element) }}>
                 {renderElement(element)}
-              </SwipeToRemove>
+              </SwipeableRow>
             </View>
           ))}
         </View>
@@ -91,9 +73,7 @@ export function LibraryList<Element extends { id: string }>(props: LibraryListPr
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createStyles(({ colors }) => ({
   placeholder: { flexGrow: 1 },
   row: { flexDirection: "row", gap: COLUMN_GAP, borderBottomWidth: 1, borderColor: colors.rule },
-  skeletonRow: { flexDirection: "row", gap: spacing.lg, paddingVertical: spacing.lg },
-  skeletonLines: { flex: 1, gap: 10 },
 }));

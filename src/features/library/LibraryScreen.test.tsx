@@ -30,7 +30,7 @@ test("removes an entry with a swipe, and restores it with Undo", async () => {
   await addToShelf(services.database, "saved", item);
   renderScreens(SCREENS, services);
 
-  fireEvent(await screen.findByText(item.title), "swipeableOpen");
+  fireEvent(await screen.findByText(item.title), "swipeableOpen", "left");
   await screen.findByText("Nothing saved yet");
   await pressButton("Undo");
 
@@ -99,4 +99,19 @@ test("the shelf picker toggles shelves and puts the item on a new one", async ()
   await waitFor(async () =>
     expect(await getItemShelfIds(services.database, item.id)).toHaveLength(1),
   );
+});
+
+test("two quick presses in the shelf picker cancel each other", async () => {
+  const services = createTestServices();
+  const item = createItem();
+  const Picker = () => <ShelfPickerSheet item={item} isVisible onClose={() => undefined} />;
+  renderScreens({ Picker }, services);
+  const checkbox = await screen.findByRole("checkbox", { name: "Saved" });
+
+  fireEvent.press(checkbox);
+  fireEvent.press(checkbox);
+  fireEvent.press(screen.getByRole("checkbox", { name: "Read Later" }));
+
+  await screen.findByRole("checkbox", { name: "Read Later", checked: true });
+  expect(await getItemShelfIds(services.database, item.id)).toEqual(["readLater"]);
 });

@@ -5,7 +5,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Icon, ListRow, Sheet } from "@/components";
-import { addToShelf, removeFromShelf } from "@/database/repositories/libraryEntries";
+import { addToShelf, toggleShelfEntry } from "@/database/repositories/libraryEntries";
 import { createShelf } from "@/database/repositories/shelves";
 import type { Item } from "@/domain/items/types";
 import { useItemShelfIds } from "@/features/stories/useStoryActions";
@@ -28,10 +28,9 @@ export function ShelfPickerSheet({ item, isVisible, onClose }: ShelfPickerSheetP
   const shelves = useShelfOptions();
   const itemShelfIds = useItemShelfIds(item.id);
   const [isNaming, setIsNaming] = useState(false);
-  const { mutate: toggleShelf } = useAction(async (_services, shelfId: string) => {
-    if (itemShelfIds.includes(shelfId)) await removeFromShelf(database, shelfId, item.id);
-    else await addToShelf(database, shelfId, item);
-  });
+  const { mutate: toggleShelf } = useAction((_services, shelfId: string) =>
+    toggleShelfEntry(database, shelfId, item),
+  );
 
   function addToNewShelf(name: string): Promise<void> {
     return database.transaction(async (transaction) =>

@@ -15,7 +15,6 @@ import { navigationRef } from "@/features/navigation/navigationRef";
 import { useConnectionStore } from "@/stores/connectionStore";
 
 import { PaperScreen } from "./PaperScreen";
-import { SwipeActions } from "./SwipeActions";
 
 jest.mock("expo-haptics");
 
@@ -89,8 +88,7 @@ test.each([
   const replacedProperty = jest.replaceProperty(I18nManager, "isRTL", isRtl);
   await storeItems({ id: "bridge", title: "Bridge opens" });
   renderPaper();
-  await findCard("Bridge opens");
-  fireEvent(screen.UNSAFE_getByType(SwipeActions).children[0], "swipeableOpen", direction);
+  fireEvent(await findCard("Bridge opens"), "swipeableOpen", direction);
   replacedProperty.restore();
   await screen.findByText("Added to Read Later");
   expect(await getItemShelfIds(services.database, "bridge")).toEqual(["readLater"]);

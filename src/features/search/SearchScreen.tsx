@@ -16,7 +16,7 @@ import {
 } from "@/components";
 import { MAX_QUERY_LENGTH } from "@/domain/search/searchQuery";
 import { useShortcuts } from "@/features/keyboard/useShortcuts";
-import { CardSkeleton } from "@/features/library/LibraryList";
+import { CardSkeleton } from "@/features/library/CardSkeleton";
 import type { ScreenProps } from "@/features/navigation/routes";
 
 import { ResultList } from "./ResultList";
