@@ -48,7 +48,7 @@ export function LibraryScreen({ route, navigation }: ScreenProps<"Library">) {
 
   function showShelf(id: string, nextKind?: LibraryKind): void {
     const isReadLater = id === READ_LATER_SHELF_ID;
-    navigation.setParams({
+    navigation.navigate("Library", {
       shelfId: id,
       kind: isReadLater ? (nextKind ?? defaultKind) : undefined,
     });
