@@ -1,4 +1,5 @@
 import { getAvailableVoicesAsync, speak, stop, type Voice, type WebVoice } from "expo-speech";
+import { AppState, Platform, type NativeEventSubscription } from "react-native";
 import { createStore } from "zustand";
 
 import { SECOND } from "@/domain/time";
@@ -9,7 +10,7 @@ import type { Passage } from "./passages";
 /** A browser without any voice never answers the request for its voices. */
 const VOICE_LIST_TIMEOUT = 3 * SECOND;
 
-export interface NarratorState {
+interface NarratorState {
   status: "paused" | "playing" | "finished" | "noVoice" | "failed";
   passageIndex: number;
 }
@@ -30,6 +31,9 @@ async function findVoiceOptions(language: string) {
 /**
  * Speaks `passages` one at a time. Android cannot pause speech, so on every platform a pause stops
  * it, and playing starts again at the last word that the engine reported.
+ *
+ * A phone pauses when the application enters the background. expo-speech sets no playback audio
+ * session on iOS and starts no foreground service on Android, so the system would cut speech off.
  */
 export function createNarrator(passages: Passage[], language: string, startIndex: number) {
   const state = createStore<NarratorState>(() => ({ status: "paused", passageIndex: startIndex }));
@@ -38,6 +42,7 @@ export function createNarrator(passages: Passage[], language: string, startIndex
   let characterIndex = 0;
   /** Increases with each interruption, so that events of an earlier utterance are ignored. */
   let generation = 0;
+  let appStateSubscription: NativeEventSubscription | null = null;
 
   function speakPassage(): void {
     const { passageIndex } = state.getState();
@@ -60,6 +65,10 @@ export function createNarrator(passages: Passage[], language: string, startIndex
         state.setState({ passageIndex: passageIndex + 1 });
         speakPassage();
       },
+      // The current utterance is stopped only by the system or by another application.
+      onStopped: () => {
+        if (isCurrent()) pause();
+      },
       onError: () => {
         if (isCurrent()) state.setState({ status: "failed" });
       },
@@ -69,6 +78,7 @@ export function createNarrator(passages: Passage[], language: string, startIndex
   async function play(): Promise<void> {
     const startGeneration = ++generation;
     state.setState({ status: "playing" });
+    appStateSubscription ??= AppState.addEventListener("change", pauseInBackground);
     try {
       await stop();
       voiceOptions ??= await findVoiceOptions(language);
@@ -76,8 +86,21 @@ export function createNarrator(passages: Passage[], language: string, startIndex
       if (voiceOptions) speakPassage();
       else state.setState({ status: "noVoice" });
     } catch {
-      state.setState({ status: "failed" });
+      if (generation === startGeneration) state.setState({ status: "failed" });
     }
+  }
+
+  function pause(): void {
+    generation++;
+    appStateSubscription?.remove();
+    appStateSubscription = null;
+    state.setState({ status: "paused" });
+    void stop();
+  }
+
+  function pauseInBackground(appState: string): void {
+    const isSuspending = appState === "background" && Platform.OS !== "web";
+    if (isSuspending && state.getState().status === "playing") pause();
   }
 
   function restartIfPlaying(): void {
@@ -87,12 +110,7 @@ export function createNarrator(passages: Passage[], language: string, startIndex
   return {
     state,
     play,
-
-    pause(): void {
-      generation++;
-      state.setState({ status: "paused" });
-      void stop();
-    },
+    pause,
 
     skipPassages(count: number): void {
       characterIndex = 0;
