@@ -18,6 +18,14 @@ export function getCachedImages(database: Database, url: string): Promise<Cached
   );
 }
 
+/** Returns the key of every stored image, oldest first. */
+export async function getCachedImageKeys(database: Database): Promise<string[]> {
+  const rows = await database.select<{ key: string }>(
+    "SELECT key FROM cached_images ORDER BY stored_at",
+  );
+  return rows.map((row) => row.key);
+}
+
 export async function saveCachedImage(database: Database, image: CachedImage): Promise<void> {
   await database.run(
     `REPLACE INTO cached_images (key, url, natural_width, natural_height, byte_count, stored_at)

@@ -61,3 +61,7 @@ export function resetObsoletePrefetches(database: Database): Promise<void> {
        SELECT id FROM (${OFFLINE_ITEMS_SQL}) CROSS JOIN items USING (sequence))`,
   );
 }
+
+export function resetAllPrefetches(database: Database): Promise<void> {
+  return database.run("DELETE FROM prefetched_items");
+}

@@ -2,7 +2,10 @@ import { File, Paths } from "expo-file-system";
 
 import { IMAGE_CONTENT_TYPE, type ImageFiles } from "./imageFiles";
 
-/** Not the cache directory: the system may empty that, and kept articles must stay complete. */
+/**
+ * Not the cache directory: the system may empty that, and kept articles must stay complete.
+ * plugins/withImagesExcludedFromBackup.js keeps this directory out of iOS backups.
+ */
 function getFile(key: string): File {
   return new File(Paths.document, "images", `${key}.webp`);
 }
