@@ -1,11 +1,12 @@
 import { useTranslation } from "react-i18next";
 
 import { NamePrompt, showToast } from "@/components";
-import { addAddressToReadLater } from "@/database/repositories/libraryEntries";
 import { getLibraryKind, type LibraryKind } from "@/domain/library";
-import { MAX_URL_LENGTH } from "@/domain/records/schemas";
+import { MAX_URL_LENGTH } from "@/domain/records/limits";
 import { normalizeAddress } from "@/domain/urls";
 import { useServices } from "@/services/ServicesContext";
+
+import { saveAddressForLater } from "./saveAddressForLater";
 
 interface AddressPromptProps {
   isVisible: boolean;
@@ -16,7 +17,7 @@ interface AddressPromptProps {
 /** Adds a typed or pasted address to Read Later. */
 export function AddressPrompt({ onAdded, ...promptProps }: AddressPromptProps) {
   const { t } = useTranslation();
-  const { database, articles } = useServices();
+  const services = useServices();
 
   function validateAddress(text: string): string | undefined {
     const url = normalizeAddress(text);
@@ -27,10 +28,8 @@ export function AddressPrompt({ onAdded, ...promptProps }: AddressPromptProps) {
 
   async function addAddress(text: string): Promise<void> {
     const url = normalizeAddress(text);
-    const item = url === null ? null : await addAddressToReadLater(database, url);
+    const item = url === null ? null : await saveAddressForLater(services, url);
     if (!item) return;
-    // Without a connection the item stays pending, and the next refresh extracts it.
-    if (item.extractionState !== "ok") articles.extractItem(item).catch(() => undefined);
     showToast({ message: t("library.address.added") });
     onAdded(getLibraryKind(item.kind));
   }

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { NewsroomAvatar, Text, type MenuItem } from "@/components";
 import type { ShelfEntry } from "@/database/repositories/libraryEntries";
 import { StoryImage } from "@/features/stories/StoryImage";
-import { useLengthLabel } from "@/features/stories/storyText";
+import { getLengthLabel } from "@/features/stories/storyText";
 import { useFormatters } from "@/i18n/useFormatters";
 import { createStyles } from "@/theme";
 
@@ -16,7 +16,6 @@ export function EntryCard({ entry, menuItems }: { entry: ShelfEntry; menuItems: 
   const { formatDay, formatMetadata } = useFormatters();
   const styles = useStyles();
   const navigation = useNavigation();
-  const getLengthLabel = useLengthLabel();
   const { item } = entry;
   // The record of an added address was written before its page, and so its title, was known.
   const { title, sourceName } = item ?? entry;
@@ -24,7 +23,7 @@ export function EntryCard({ entry, menuItems }: { entry: ShelfEntry; menuItems: 
   function getStatus(): string | null {
     if (!item && entry.url === null) return t("library.entry.otherDevice");
     if (!item || item.extractionState === "pending") return t("library.entry.pending");
-    return item.readAt === null ? getLengthLabel(item) : t("library.entry.read");
+    return item.readAt === null ? getLengthLabel(item, t) : t("library.entry.read");
   }
 
   return (

@@ -12,13 +12,13 @@ import {
   type ShelfFilter,
 } from "@/database/repositories/libraryEntries";
 import { SAVED_SHELF_ID } from "@/domain/library";
+import { useUndoableAction } from "@/features/undo/useUndoableAction";
 
 import { EntryCard } from "./EntryCard";
 import { LibraryEmptyState } from "./LibraryEmptyState";
 import { INITIAL_ROW_LIMIT, LibraryList } from "./LibraryList";
 import { usePagedQuery } from "./usePagedQuery";
 import { useShelfOptions, type ShelfOption } from "./useShelfOptions";
-import { useUndoableAction } from "./useUndoableAction";
 
 /** Key it by shelf and kind, so that it never shows the previous shelf's entries. */
 export function EntryList(props: ShelfFilter & { onAddAddress: () => void }) {
@@ -31,7 +31,7 @@ export function EntryList(props: ShelfFilter & { onAddAddress: () => void }) {
     initialLimit: INITIAL_ROW_LIMIT,
     read: (database, limit) => getShelfPage(database, { shelfId, kind }, limit),
   });
-  const removeEntry = useUndoableAction(async (database, { itemId }: ShelfEntry) => {
+  const { mutate: removeEntry } = useUndoableAction(async (database, { itemId }: ShelfEntry) => {
     const change = await removeFromShelf(database, shelfId, itemId);
     const shelf = shelves.find(({ id }) => id === shelfId)?.name;
     return {
@@ -39,7 +39,7 @@ export function EntryList(props: ShelfFilter & { onAddAddress: () => void }) {
       undo: () => undoLibraryChange(database, change),
     };
   });
-  const moveEntry = useUndoableAction(
+  const { mutate: moveEntry } = useUndoableAction(
     async (database, { itemId, target }: { itemId: string; target: ShelfOption }) => {
       const change = await moveToShelf(database, itemId, shelfId, target.id);
       return {

@@ -7,13 +7,13 @@ import { showToast } from "@/components";
 import { getHighlightPage } from "@/database/repositories/highlightList";
 import type { Highlight } from "@/database/repositories/highlights";
 import { deleteRecords, putRecords } from "@/database/repositories/records";
+import { useUndoableAction } from "@/features/undo/useUndoableAction";
 import { useAction } from "@/services/query/useAction";
 
 import { HighlightCard } from "./HighlightCard";
 import { LibraryEmptyState } from "./LibraryEmptyState";
 import { INITIAL_ROW_LIMIT, LibraryList } from "./LibraryList";
 import { usePagedQuery } from "./usePagedQuery";
-import { useUndoableAction } from "./useUndoableAction";
 
 export function HighlightList() {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function HighlightList() {
     initialLimit: INITIAL_ROW_LIMIT,
     read: getHighlightPage,
   });
-  const removeHighlight = useUndoableAction(async (database, highlight: Highlight) => {
+  const { mutate: removeHighlight } = useUndoableAction(async (database, highlight: Highlight) => {
     await deleteRecords(database, "highlight", [highlight.id]);
     return {
       message: t("library.highlight.removed"),

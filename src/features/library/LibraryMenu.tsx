@@ -10,12 +10,12 @@ import { getAllHighlights } from "@/database/repositories/highlightList";
 import { deleteRecords, putRecords, updateRecord } from "@/database/repositories/records";
 import type { Shelf } from "@/database/repositories/shelves";
 import { formatHighlightsAsMarkdown } from "@/domain/highlights/exportMarkdown";
+import { useUndoableAction } from "@/features/undo/useUndoableAction";
 import { saveFile } from "@/services/files/saveFile";
 import { useAction } from "@/services/query/useAction";
 import { useServices } from "@/services/ServicesContext";
 
 import { ShelfNamePrompt } from "./ShelfNamePrompt";
-import { useUndoableAction } from "./useUndoableAction";
 
 interface LibraryMenuProps {
   /** The shelf on screen, when it is one of the reader's own. */
@@ -27,7 +27,7 @@ export function LibraryMenu({ shelf, onAddAddress }: LibraryMenuProps) {
   const { t } = useTranslation();
   const { database } = useServices();
   const [isRenaming, setIsRenaming] = useState(false);
-  const deleteShelf = useUndoableAction(async (_database, deletedShelf: Shelf) => {
+  const { mutate: deleteShelf } = useUndoableAction(async (_database, deletedShelf: Shelf) => {
     await deleteRecords(database, "shelf", [deletedShelf.id]);
     return {
       message: t("library.shelf.deleted"),

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { NamePrompt } from "@/components";
 import type { Shelf } from "@/database/repositories/shelves";
-import { MAX_NAME_LENGTH } from "@/domain/records/schemas";
+import { MAX_NAME_LENGTH } from "@/domain/records/limits";
 
 import { useShelfOptions } from "./useShelfOptions";
 

@@ -7,6 +7,7 @@ import { MAILBOX_SOURCE_ID, type MailAccount } from "@/domain/mail/mailbox";
 import { DEFAULT_PAPER_ID } from "@/domain/papers/paper";
 import { openTab } from "@/features/navigation/navigationRef";
 import { usePapers } from "@/features/papers/usePapers";
+import { getSourcePaperIds } from "@/features/papers/useSourceAssignment";
 import { useAction } from "@/services/query/useAction";
 import { createStyles } from "@/theme";
 
@@ -23,9 +24,7 @@ export function MailReviewView({ account }: { account: MailAccount }) {
   const papers = (usePapers().data ?? []).filter((paper) => !paper.isOverLimit);
   const [chosenIds, setChosenIds] = useState<string[] | null>(null);
   // A linked device may have chosen the papers already.
-  const assignedIds = papers
-    .filter((paper) => paper.sourceIds.includes(MAILBOX_SOURCE_ID))
-    .map((paper) => paper.id);
+  const assignedIds = getSourcePaperIds(papers, MAILBOX_SOURCE_ID);
   const paperIds = chosenIds ?? (assignedIds.length > 0 ? assignedIds : [DEFAULT_PAPER_ID]);
 
   const { mutate: startScan, ...scan } = useAction(({ mail }) => mail.syncMailbox());

@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next";
 
 import { Button, IconButton, ListRow, Screen } from "@/components";
 import { blockAllSenderImages, getSendersWithImages } from "@/database/repositories/mailSenders";
-import { addMemberships, removeMemberships } from "@/database/repositories/papers";
 import { MAILBOX_SOURCE_ID, type MailAccount } from "@/domain/mail/mailbox";
 import { ConnectionBanner } from "@/features/connection/ConnectionBanner";
 import { usePapers } from "@/features/papers/usePapers";
+import { useSourceAssignment } from "@/features/papers/useSourceAssignment";
 import { useFormatters } from "@/i18n/useFormatters";
 import { useAction } from "@/services/query/useAction";
 import { useDatabaseQuery } from "@/services/query/useDatabaseQuery";
@@ -57,10 +57,7 @@ export function MailSettingsView({ overview, account }: MailSettingsViewProps) {
   const papers = usePapers().data ?? [];
   const sync = useAction(({ mail }) => mail.syncMailbox());
   const startSync = () => sync.mutate();
-  const assignment = useAction(({ database }, choice: { paperId: string; isSelected: boolean }) => {
-    const memberships = [{ paperId: choice.paperId, sourceId: MAILBOX_SOURCE_ID }];
-    return (choice.isSelected ? addMemberships : removeMemberships)(database, memberships);
-  });
+  const assignment = useSourceAssignment(papers, MAILBOX_SOURCE_ID);
 
   const time = formatRelativeTime(account.lastSyncAt ?? 0);
   const header = (
@@ -82,13 +79,7 @@ export function MailSettingsView({ overview, account }: MailSettingsViewProps) {
       />
       <ImagePermissionRow />
       <MailNotices overview={overview} onRetry={startSync} />
-      <MailPaperPicker
-        papers={papers}
-        selectedIds={papers
-          .filter((paper) => paper.sourceIds.includes(MAILBOX_SOURCE_ID))
-          .map((paper) => paper.id)}
-        onToggle={(paperId, isSelected) => assignment.mutate({ paperId, isSelected })}
-      />
+      <MailPaperPicker {...assignment} />
     </>
   );
 

@@ -16,9 +16,9 @@ import {
   Spinner,
   Text,
 } from "@/components";
-import { addAddressToReadLater } from "@/database/repositories/libraryEntries";
 import { getSourceTitle } from "@/domain/sources/title";
 import type { Source, SourceErrorCode } from "@/domain/sources/types";
+import { saveAddressForLater } from "@/features/library/saveAddressForLater";
 import { ServerUnreachableError } from "@/services/api/errors";
 import { useAction } from "@/services/query/useAction";
 import { isAddress, lookUpAddress } from "@/services/sources/lookUpAddress";
@@ -73,9 +73,8 @@ function FollowedNotice({ source }: { source: Source }) {
 function VideoOffer({ url, onSaved }: { url: string; onSaved: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const save = useAction(async ({ database, refresher }) => {
-    await addAddressToReadLater(database, url);
-    void refresher.refreshSources();
+  const save = useAction(async (services) => {
+    await saveAddressForLater(services, url);
     showToast({ message: t("paper.shelves.readLater.added") });
     onSaved();
   });

@@ -8,28 +8,26 @@ import {
   ListSkeleton,
   Screen,
   SectionHeader,
-  showToast,
   Text,
 } from "@/components";
 import { getActiveMutes, type Mute, saveMutes } from "@/database/repositories/mutes";
 import { deleteRecords } from "@/database/repositories/records";
+import { useUndoableAction } from "@/features/undo/useUndoableAction";
 import { useFormatters } from "@/i18n/useFormatters";
-import { useAction } from "@/services/query/useAction";
 import { useDatabaseQuery } from "@/services/query/useDatabaseQuery";
+import { useCurrentDate } from "@/services/useCurrentDate";
 
 import { MuteForm } from "./MuteForm";
 
 function MuteRow({ mute: { id, phrase, expiresAt } }: { mute: Mute }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
-  const restore = useAction(({ database }) => saveMutes(database, [phrase], expiresAt));
-  const unmute = useAction(async ({ database }) => {
+  const { mutate: deleteMute } = useUndoableAction(async (database) => {
     await deleteRecords(database, "mute", [id]);
-    showToast({
+    return {
       message: t("papers.mutes.removed", { phrase }),
-      actionLabel: t("common.undo"),
-      onAction: () => restore.mutate(),
-    });
+      undo: () => saveMutes(database, [phrase], expiresAt),
+    };
   });
   return (
     <ListRow
@@ -46,7 +44,7 @@ function MuteRow({ mute: { id, phrase, expiresAt } }: { mute: Mute }) {
           aria-label={t("papers.mutes.unmuteLabel", { phrase })}
           variant="secondary"
           size="small"
-          onPress={() => unmute.mutate()}
+          onPress={() => deleteMute()}
         />
       }
     />
@@ -55,13 +53,14 @@ function MuteRow({ mute: { id, phrase, expiresAt } }: { mute: Mute }) {
 
 function MuteList() {
   const { t } = useTranslation();
+  const today = useCurrentDate();
   // Mutes expire at the end of a day, so the date is part of the key.
   const {
     data: mutes,
     isError,
     refetch,
   } = useDatabaseQuery({
-    queryKey: ["mutes", new Date().toDateString()],
+    queryKey: ["mutes", today],
     topics: ["mute"],
     read: getActiveMutes,
   });

@@ -9,10 +9,11 @@ import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { announce, ListRow, MenuButton, NamePrompt, showToast, Text } from "@/components";
+import { announce, ListRow, MenuButton, NamePrompt, Text } from "@/components";
 import { deletePaper, movePaper, restorePaper, updatePaper } from "@/database/repositories/papers";
 import type { Paper } from "@/domain/papers/paper";
 import { openTab } from "@/features/navigation/navigationRef";
+import { useUndoableAction } from "@/features/undo/useUndoableAction";
 import { useFormatters } from "@/i18n/useFormatters";
 import { useAction } from "@/services/query/useAction";
 import { useServices } from "@/services/ServicesContext";
@@ -43,14 +44,9 @@ export function PaperRow({ paper, papers, unreadCount }: PaperRowProps) {
     await movePaper(database, paper.id, offset);
     announce(t("papers.moved", { name, position: index + offset + 1, total: papers.length }));
   });
-  const restore = useAction(() => restorePaper(database, paper));
-  const remove = useAction(async () => {
+  const { mutate: removePaper } = useUndoableAction(async () => {
     await deletePaper(database, paper.id);
-    showToast({
-      message: t("papers.deleted", { name }),
-      actionLabel: t("common.undo"),
-      onAction: () => restore.mutate(),
-    });
+    return { message: t("papers.deleted", { name }), undo: () => restorePaper(database, paper) };
   });
 
   const menuItems = [
@@ -71,7 +67,7 @@ export function PaperRow({ paper, papers, unreadCount }: PaperRowProps) {
       icon: Trash,
       isDestructive: true,
       hasDividerAbove: true,
-      onPress: () => remove.mutate(),
+      onPress: () => removePaper(),
     },
   ];
   const contents = formatMetadata([

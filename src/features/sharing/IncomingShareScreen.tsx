@@ -17,8 +17,8 @@ import {
   Spinner,
   Text,
 } from "@/components";
-import { addAddressToReadLater } from "@/database/repositories/libraryEntries";
 import { cleanUrl, getDisplayHost, getUrlKey } from "@/domain/urls";
+import { saveAddressForLater } from "@/features/library/saveAddressForLater";
 import type { ScreenProps } from "@/features/navigation/routes";
 import { useAction } from "@/services/query/useAction";
 import { useConnectionStatus } from "@/stores/connectionStore";
@@ -33,19 +33,12 @@ function ShareChoices({ address }: { address: string }) {
   const navigation = useNavigation();
   const isOffline = useConnectionStatus() === "offline";
   const host = getDisplayHost(address);
-  const saveForLater = useAction(
-    async ({ database, refresher }) => {
-      await addAddressToReadLater(database, address);
-      // Fetches the page now if it can; otherwise the page stays queued.
-      void refresher.refreshSources();
+  const saveForLater = useAction((services) => saveAddressForLater(services, address), {
+    onSuccess: () => {
+      showToast({ message: t("sharing.saved") });
+      navigation.goBack();
     },
-    {
-      onSuccess: () => {
-        showToast({ message: t("sharing.saved") });
-        navigation.goBack();
-      },
-    },
-  );
+  });
 
   return (
     <View>

@@ -7,15 +7,14 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Banner, Button, EmptyState, Screen, Text } from "@/components";
-import { addMemberships, removeMemberships } from "@/database/repositories/papers";
 import { MAILBOX_SOURCE_ID } from "@/domain/mail/mailbox";
 import type { Paper } from "@/domain/papers/paper";
 import { getSourceTitle } from "@/domain/sources/title";
 import type { Source } from "@/domain/sources/types";
 import type { ScreenProps } from "@/features/navigation/routes";
 import { PaperPicker } from "@/features/papers/PaperPicker";
+import { useSourceAssignment } from "@/features/papers/useSourceAssignment";
 import { requestUnlock } from "@/features/purchase/requestUnlock";
-import { useAction } from "@/services/query/useAction";
 import { createStyles } from "@/theme";
 
 import { SourceOrigin } from "./SourceOrigin";
@@ -56,10 +55,7 @@ function SourceNotice({ source }: { source: Source }) {
 function SourceDetail(props: { source: Source; papers: Paper[]; onDelete: () => void }) {
   const { source, papers, onDelete } = props;
   const styles = useStyles();
-  const assign = useAction(({ database }, change: { paperId: string; isSelected: boolean }) => {
-    const storeChange = change.isSelected ? addMemberships : removeMemberships;
-    return storeChange(database, [{ paperId: change.paperId, sourceId: source.id }]);
-  });
+  const assignment = useSourceAssignment(papers, source.id);
   return (
     <>
       <View style={styles.heading}>
@@ -69,13 +65,7 @@ function SourceDetail(props: { source: Source; papers: Paper[]; onDelete: () => 
         <SourceOrigin source={source} />
       </View>
       <SourceNotice source={source} />
-      <PaperPicker
-        papers={papers}
-        selectedIds={papers
-          .filter((paper) => paper.sourceIds.includes(source.id))
-          .map(({ id }) => id)}
-        onToggle={(paperId, isSelected) => assign.mutate({ paperId, isSelected })}
-      />
+      <PaperPicker {...assignment} />
       <SourceSettings source={source} onDelete={onDelete} />
     </>
   );

@@ -21,7 +21,7 @@ import {
 } from "@/components";
 import { updateRecord } from "@/database/repositories/records";
 import { renameSource } from "@/database/repositories/sources";
-import { MAX_NAME_LENGTH } from "@/domain/records/schemas";
+import { MAX_NAME_LENGTH } from "@/domain/records/limits";
 import { getSourceTitle } from "@/domain/sources/title";
 import type { Source } from "@/domain/sources/types";
 import { getDisplayHost, resolveUrl } from "@/domain/urls";

@@ -1,14 +1,10 @@
 import { useTranslation } from "react-i18next";
 
 import { showToast } from "@/components";
-import {
-  type DeletedSources,
-  deleteSources,
-  getSources,
-  restoreSources,
-} from "@/database/repositories/sources";
+import { deleteSources, getSources, restoreSources } from "@/database/repositories/sources";
 import { getSourceTitle } from "@/domain/sources/title";
 import type { Source } from "@/domain/sources/types";
+import { useUndoableAction } from "@/features/undo/useUndoableAction";
 import { saveFile } from "@/services/files/saveFile";
 import { useAction } from "@/services/query/useAction";
 import { exportOpml } from "@/services/sources/opmlTransfer";
@@ -16,22 +12,17 @@ import { exportOpml } from "@/services/sources/opmlTransfer";
 /** Deletes sources by id, and offers Undo. */
 export function useDeleteSources(onDeleted?: () => void) {
   const { t } = useTranslation();
-  const restore = useAction(({ database }, deleted: DeletedSources) =>
-    restoreSources(database, deleted),
-  );
-  return useAction(({ database }, sourceIds: string[]) => deleteSources(database, sourceIds), {
-    onSuccess(deleted) {
-      const [source, ...otherSources] = deleted.sources;
-      showToast({
-        message:
-          source && otherSources.length === 0
-            ? t("sources.removed", { title: getSourceTitle(source) })
-            : t("sources.removedCount", { count: deleted.sources.length }),
-        actionLabel: t("common.undo"),
-        onAction: () => restore.mutate(deleted),
-      });
-      onDeleted?.();
-    },
+  return useUndoableAction(async (database, sourceIds: string[]) => {
+    const deleted = await deleteSources(database, sourceIds);
+    const [source, ...otherSources] = deleted.sources;
+    onDeleted?.();
+    return {
+      message:
+        source && otherSources.length === 0
+          ? t("sources.removed", { title: getSourceTitle(source) })
+          : t("sources.removedCount", { count: deleted.sources.length }),
+      undo: () => restoreSources(database, deleted),
+    };
   });
 }
 
