@@ -6,6 +6,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { createPaper, getPapers } from "@/database/repositories/papers";
 import { getSources } from "@/database/repositories/sources";
 import { DIRECTORY } from "@/domain/directory/directory";
+import { i18n } from "@/i18n/i18n";
 import { ServerUnreachableError } from "@/services/api/errors";
 
 import { AddSourcesScreen } from "./AddSourcesScreen";
@@ -32,7 +33,7 @@ async function countPaperSources({ database }) {
 test("every country and language of the directory has a name", () => {
   const unnamedEntries = DIRECTORY.filter(
     ({ countryCode, language }) =>
-      getCountryName(countryCode) === countryCode || getLanguageName(language) === language,
+      getCountryName(countryCode, i18n.t) === countryCode || getLanguageName(language) === language,
   );
   expect(unnamedEntries).toEqual([]);
 });

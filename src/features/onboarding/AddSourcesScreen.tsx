@@ -37,7 +37,10 @@ export function AddSourcesScreen(props: AddSourcesProps) {
 function AddSourcesView(props: AddSourcesProps & SourcesAndPapers) {
   const { sources, papers, defaultPaper, navigation } = props;
   const { address, paperId, section } = props.route.params ?? {};
-  const { t } = useTranslation();
+  const {
+    t,
+    i18n: { language },
+  } = useTranslation();
   const [text, setText] = useState(address ?? "");
   const [suggestedRegion] = useState(getSuggestedRegion);
   const [filter, setFilter] = useState<DirectoryFilter>({ region: suggestedRegion });
@@ -50,7 +53,10 @@ function AddSourcesView(props: AddSourcesProps & SourcesAndPapers) {
   const region = filter.region ?? suggestedRegion;
   const query = text.trim();
   const isBrowsing = query === "";
-  const rows = useMemo(() => createDirectoryRows(query, filter), [query, filter]);
+  const rows = useMemo(
+    () => createDirectoryRows(query, filter, t, language),
+    [query, filter, t, language],
+  );
   const hasNoMatch = rows.length === 0 && !isAddress(query);
 
   useEffect(() => {

@@ -66,19 +66,20 @@ interface DirectoryFiltersProps {
 
 /** Each menu offers only the values that leave a result under the other filters. */
 export function DirectoryFilters({ filter, onChange }: DirectoryFiltersProps) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const styles = useStyles();
   const getEntriesWithout = (field: keyof DirectoryFilter) =>
     searchDirectory({ ...filter, [field]: null });
+  const countryCodes = getCountryCodes(getEntriesWithout("countryCode"), t, i18n.language);
   const topics = new Set(getEntriesWithout("topic").map((entry) => entry.topic));
   const languages = new Set(getEntriesWithout("language").map((entry) => entry.language));
   return (
     <View style={styles.filters}>
       <FilterMenu
         field="country"
-        values={getCountryCodes(getEntriesWithout("countryCode")).filter((code) => code !== null)}
+        values={countryCodes.filter((code) => code !== null)}
         value={filter.countryCode}
-        getLabel={getCountryName}
+        getLabel={(code) => getCountryName(code, t)}
         onChange={(countryCode) => onChange({ ...filter, countryCode })}
       />
       <FilterMenu

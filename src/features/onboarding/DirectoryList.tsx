@@ -66,7 +66,7 @@ export function DirectoryList(props: DirectoryListProps) {
         isChecked={isAdded}
         title={entry.title}
         subtitle={formatMetadata([
-          showsCountry && getCountryName(entry.countryCode),
+          showsCountry && getCountryName(entry.countryCode, t),
           t(`onboarding.topics.${entry.topic}`),
           getLanguageName(entry.language),
         ])}

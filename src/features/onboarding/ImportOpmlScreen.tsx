@@ -8,7 +8,8 @@ import { announce, Button, EmptyState, Screen, SegmentedProgress } from "@/compo
 import { MAX_OPML_BYTES, MAX_OPML_FEED_COUNT, OpmlError } from "@/domain/opml/parseOpml";
 import { DEFAULT_PAPER_DATA } from "@/domain/papers/paper";
 import { usePaperName, usePapers } from "@/features/papers/usePapers";
-import { getFormatters } from "@/i18n/useFormatters";
+import type { Formatters } from "@/i18n/formatters";
+import { useFormatters } from "@/i18n/useFormatters";
 import { FileTooLargeError, pickFile } from "@/services/files/pickFile";
 import { useAction } from "@/services/query/useAction";
 import { importOpml, type ImportProgress } from "@/services/sources/opmlTransfer";
@@ -19,12 +20,12 @@ import { ImportSummaryView } from "./ImportSummaryView";
 const SEGMENT_COUNT = 20;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
-function describeImportError(error: Error, t: TFunction): string {
+function describeImportError(error: Error, t: TFunction, { formatNumber }: Formatters): string {
   if (isStorageFullError(error)) return t("common.storageFull");
   const fallbackCode = error instanceof FileTooLargeError ? "tooLarge" : "unknown";
   return t(`onboarding.import.errors.${error instanceof OpmlError ? error.code : fallbackCode}`, {
     size: MAX_OPML_BYTES / BYTES_PER_MEGABYTE,
-    limit: getFormatters().formatNumber(MAX_OPML_FEED_COUNT),
+    limit: formatNumber(MAX_OPML_FEED_COUNT),
   });
 }
 
@@ -48,6 +49,7 @@ function ImportProgressView({ completedCount, totalCount }: ImportProgress) {
 
 export function ImportOpmlScreen() {
   const { t } = useTranslation();
+  const formatters = useFormatters();
   const getPaperName = usePaperName();
   const defaultPaper = usePapers().data?.find((paper) => !paper.isThemed) ?? DEFAULT_PAPER_DATA;
   const [progress, setProgress] = useState<ImportProgress | null>(null);
@@ -60,7 +62,7 @@ export function ImportOpmlScreen() {
     },
     {
       onSuccess: (summary) => summary && announce(t("onboarding.import.finished")),
-      onError: (error) => announce(describeImportError(error, t)),
+      onError: (error) => announce(describeImportError(error, t, formatters)),
     },
   );
   const { data: summary, error } = importFile;
@@ -75,7 +77,9 @@ export function ImportOpmlScreen() {
         <EmptyState
           icon={FileX}
           title={t("onboarding.import.failedTitle")}
-          message={error ? describeImportError(error, t) : t("onboarding.import.noFeeds")}
+          message={
+            error ? describeImportError(error, t, formatters) : t("onboarding.import.noFeeds")
+          }
         >
           <Button
             label={t("onboarding.import.chooseAnother")}

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Sheet } from "@/components";
 import { getEditionDate } from "@/domain/editions/replacement";
 import { getMonth, MonthCalendar } from "@/features/archive/MonthCalendar";
+import { useCurrentDate } from "@/services/useCurrentDate";
 
 interface MuteDateSheetProps {
   isVisible: boolean;
@@ -15,7 +16,7 @@ interface MuteDateSheetProps {
 
 export function MuteDateSheet({ isVisible, date, onSelect, onClose }: MuteDateSheetProps) {
   const { t } = useTranslation();
-  const today = getEditionDate(new Date());
+  const today = useCurrentDate();
   const [month, setMonth] = useState(getMonth(today));
   return (
     <Sheet isVisible={isVisible} onClose={onClose} title={t("papers.mutes.date")}>

@@ -1,6 +1,8 @@
+import type { TFunction } from "i18next";
+import { useTranslation } from "react-i18next";
+
 import { showToast } from "@/components";
 import { SECOND } from "@/domain/time";
-import { i18n } from "@/i18n/i18n";
 import { ServerUnreachableError } from "@/services/api/errors";
 import { BillingError } from "@/services/billing/billing";
 import type { Services } from "@/services/createServices";
@@ -12,10 +14,10 @@ export const BILLING_TIMEOUT = 15 * SECOND;
 
 type Outcome = "unlocked" | "notFound" | "timeout";
 
-function describeError(error: Error): string {
-  if (error instanceof BillingError) return i18n.t(`purchase.outcome.${error.code}`);
-  if (error instanceof ServerUnreachableError) return i18n.t("common.serverUnreachable");
-  return i18n.t("purchase.outcome.failed");
+function describeError(error: Error, t: TFunction): string {
+  if (error instanceof BillingError) return t(`purchase.outcome.${error.code}`);
+  if (error instanceof ServerUnreachableError) return t("common.serverUnreachable");
+  return t("purchase.outcome.failed");
 }
 
 /**
@@ -25,13 +27,14 @@ function describeError(error: Error): string {
 export function useUnlockAction<Variables = void>(
   request: (services: Services, variables: Variables) => Promise<boolean>,
 ) {
+  const { t } = useTranslation();
   const action = useAction(
     async (services, variables: Variables): Promise<Outcome> => {
       let outcome: Outcome = "timeout";
       const task = request(services, variables).then(async (isUnlocked) => {
         await loadSettings(services.database);
         outcome = isUnlocked ? "unlocked" : "notFound";
-        if (isUnlocked) showToast({ message: i18n.t("purchase.outcome.unlocked") });
+        if (isUnlocked) showToast({ message: t("purchase.outcome.unlocked") });
       });
       await waitAtMost(task, BILLING_TIMEOUT);
       return outcome;
@@ -40,9 +43,9 @@ export function useUnlockAction<Variables = void>(
   );
 
   function getFailureMessage(): string | undefined {
-    if (action.error) return describeError(action.error);
+    if (action.error) return describeError(action.error, t);
     if (!action.data || action.data === "unlocked") return undefined;
-    return i18n.t(`purchase.outcome.${action.data}`);
+    return t(`purchase.outcome.${action.data}`);
   }
 
   return { ...action, failureMessage: getFailureMessage() };

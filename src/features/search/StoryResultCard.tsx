@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { parseISO } from "date-fns/parseISO";
 import Lock from "lucide-react-native/icons/lock";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,6 +12,7 @@ import type { SearchTerm } from "@/domain/search/searchQuery";
 import { LibraryCard } from "@/features/library/LibraryCard";
 import { requestUnlock } from "@/features/purchase/requestUnlock";
 import { useFormatters } from "@/i18n/useFormatters";
+import { useCurrentDate } from "@/services/useCurrentDate";
 import { useIsUnlocked } from "@/stores/settingsStore";
 import { SPACING } from "@/theme";
 
@@ -22,8 +24,9 @@ export function StoryResultCard({ story, terms }: { story: StoryResult; terms: S
   const { formatDay, formatMetadata } = useFormatters();
   const navigation = useNavigation();
   const isUnlocked = useIsUnlocked();
+  const today = useCurrentDate();
   const isLocked =
-    archivedAt !== null && !canOpenArchiveDay(new Date(archivedAt), new Date(), isUnlocked);
+    archivedAt !== null && !canOpenArchiveDay(new Date(archivedAt), parseISO(today), isUnlocked);
   const excerpt = useMemo(
     () => (item.contentWarning === null ? createExcerpt(text || item.summary, terms) : ""),
     [item, text, terms],
