@@ -3,6 +3,8 @@ import type { Validators } from "@/domain/fetching";
 import type { FetchState } from "@/domain/sources/schedule";
 import type { SourceErrorCode } from "@/domain/sources/types";
 
+import { getSources } from "./sources";
+
 /** Keeps a response that arrives after its source was deleted from recreating the source's state. */
 const FOLLOWED_SOURCE_SQL = "records.kind = 'source' AND records.data IS NOT NULL";
 
@@ -89,11 +91,9 @@ export async function saveFetchFailure(
   database.notifyChange("sourceStates");
 }
 
+/** A paused or over-limit source is not fetched, so its last error does not count. */
 export async function countFailingSources(database: Database): Promise<number> {
-  const [row] = await database.select<{ sourceCount: number }>(
-    `SELECT count(*) AS sourceCount
-     FROM source_states CROSS JOIN records ON kind = 'source' AND id = source_id
-     WHERE last_error IS NOT NULL AND NOT data ->> 'isPaused'`,
-  );
-  return row?.sourceCount ?? 0;
+  return (await getSources(database)).filter(
+    ({ lastError, isPaused, isOverLimit }) => lastError !== null && !isPaused && !isOverLimit,
+  ).length;
 }
