@@ -3,17 +3,14 @@ import type { ChangeTopic, Database } from "@/database/database";
 import { getPlainText, type Block } from "@/domain/content/blocks";
 import type { Item } from "@/domain/items/types";
 import { createMatchExpression, type SearchTerm } from "@/domain/search/searchQuery";
-import { foldText } from "@/domain/text/foldText";
 
+import { updateHighlightIndex } from "./highlightIndex";
 import { selectHighlightPage, type HighlightPage } from "./highlightList";
 import { CURRENT_ITEMS_SQL, IS_KEPT_SQL, LAST_EDITION_ID_SQL } from "./itemConditions";
 import { getItems } from "./items";
 
 export const SEARCH_TOPICS: ChangeTopic[] = ["items", "editions", "highlight", "libraryEntry"];
 
-const HIGHLIGHT_BATCH_SIZE = 100;
-const UNINDEXED_HIGHLIGHTS_SQL = `FROM highlight_search_rows
-  CROSS JOIN records ON kind = 'highlight' AND id = highlight_id WHERE is_indexed = 0`;
 /** A story has several versions, so a page of stories needs more rows than it shows. */
 const ROWS_PER_STORY = 4;
 
@@ -126,41 +123,13 @@ export async function searchStories(
   return { stories, hasMore: allRows.length > limit };
 }
 
-async function hasUnindexedHighlights(database: Database): Promise<boolean> {
-  const rows = await database.select(`SELECT 1 ${UNINDEXED_HIGHLIGHTS_SQL} LIMIT 1`);
-  return rows.length > 0;
-}
-
-function indexHighlightBatch(database: Database): Promise<void> {
-  return database.transaction(async (transaction) => {
-    const rows = await transaction.select<{ sequence: number; text: string; note: string }>(
-      `SELECT sequence, data ->> 'text' AS text, data ->> 'note' AS note
-       ${UNINDEXED_HIGHLIGHTS_SQL} LIMIT ?`,
-      [HIGHLIGHT_BATCH_SIZE],
-    );
-    const rowsJson = JSON.stringify(
-      rows.map(({ sequence, text, note }) => [sequence, foldText(text), foldText(note)]),
-    );
-    await transaction.run(
-      `INSERT INTO highlight_search (rowid, text, note)
-       SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`,
-      [rowsJson],
-    );
-    await transaction.run(
-      `UPDATE highlight_search_rows SET is_indexed = 1
-       WHERE sequence IN (SELECT value ->> 0 FROM json_each(?))`,
-      [rowsJson],
-    );
-  });
-}
-
 /** Searches the quotes and notes of highlights. */
 export async function searchHighlights(
   database: Database,
   terms: SearchTerm[],
   limit: number,
 ): Promise<HighlightPage> {
-  while (await hasUnindexedHighlights(database)) await indexHighlightBatch(database);
+  await updateHighlightIndex(database);
   return selectHighlightPage(
     database,
     `+id IN (SELECT highlight_id FROM highlight_search

@@ -1,7 +1,6 @@
 import ExternalLink from "lucide-react-native/icons/external-link";
 import KeyRound from "lucide-react-native/icons/key-round";
 import { useTranslation } from "react-i18next";
-// expo-linking would replace the application's own tab.
 
 import { Button, EmptyState, Screen } from "@/components";
 import { getDisplayHost } from "@/domain/urls";

@@ -15,7 +15,7 @@ export interface WidgetColors {
 export interface WidgetSnapshot {
   paperName: string;
   headline: string;
-  /** The newsroom of the headline, or the date of a finished paper. May be empty. */
+  /** The newsroom of the headline, or the story count of a finished paper. May be empty. */
   detail: string;
   /** The unread count or the next action. */
   status: string;
