@@ -1,5 +1,6 @@
 import { isSameDay } from "date-fns/isSameDay";
 
+import type { YieldControl } from "@/domain/grouping/types";
 import type { Item } from "@/domain/items/types";
 import type { RecordData } from "@/domain/records/schemas";
 import { createPhraseMatcher } from "@/domain/text/foldText";
@@ -101,21 +102,26 @@ function applyCap(rankedStories: DraftStory[]): DraftStory[] {
   return rankedStories.filter((story) => keptStories.has(story));
 }
 
-export function buildEdition(input: EditionInput): EditionDraft {
+function compareRank(left: DraftStory, right: DraftStory): number {
+  return right.versions.length - left.versions.length || right.publishedAt - left.publishedAt;
+}
+
+export async function buildEdition(
+  input: EditionInput,
+  yieldControl: YieldControl,
+): Promise<EditionDraft> {
   const containsMutedPhrase = createPhraseMatcher(input.mutedPhrases);
-  const eligibleStories = [...groupByStory(input.members).values()].flatMap(
-    (members) => createDraftStory(members, input) ?? [],
-  );
-  const rankedStories = eligibleStories
-    .filter(({ lead }) => !containsMutedPhrase(lead.title) && !containsMutedPhrase(lead.summary))
-    .sort(
-      (first, second) =>
-        second.versions.length - first.versions.length || second.publishedAt - first.publishedAt,
-    );
-  const stories = applyCap(rankedStories);
-  return {
-    stories,
-    overflowCount: rankedStories.length - stories.length,
-    mutedCount: eligibleStories.length - rankedStories.length,
-  };
+  const isMuted = ({ lead }: DraftStory) =>
+    containsMutedPhrase(lead.title) || containsMutedPhrase(lead.summary);
+  const eligibleStories: DraftStory[] = [];
+  let mutedCount = 0;
+  for (const members of groupByStory(input.members).values()) {
+    await yieldControl();
+    const story = createDraftStory(members, input);
+    if (story === null) continue;
+    if (isMuted(story)) mutedCount++;
+    else eligibleStories.push(story);
+  }
+  const stories = applyCap(eligibleStories.sort(compareRank));
+  return { stories, overflowCount: eligibleStories.length - stories.length, mutedCount };
 }

@@ -26,18 +26,18 @@ test("nothing is lost when the app is killed at any write of a refresh", async (
   let killCount = 0;
   for (let isKilled = true; isKilled; killCount += 1) {
     const connection = openTestConnection();
-    let remainingCount = Infinity;
+    let remainingWriteCount = Infinity;
     async function run(...parameters) {
-      if (remainingCount-- <= 0) throw new Error("The process was killed.");
+      if (remainingWriteCount-- <= 0) throw new Error("The process was killed.");
       return connection.run(...parameters);
     }
     startServices({ database: createDatabase(async () => ({ ...connection, run })) });
     const entries = [{ slug: "harvest" }, { slug: "train" }];
     const source = await followSource(entries);
-    remainingCount = killCount;
+    remainingWriteCount = killCount;
     await services.refresher.refreshSources();
     await services.editions.rebuildPaper(DEFAULT_PAPER_ID).catch(() => undefined);
-    isKilled = remainingCount < 0;
+    isKilled = remainingWriteCount < 0;
 
     startServices({ database: createDatabase(async () => connection) });
     publishFeed(source, entries);
@@ -48,7 +48,7 @@ test("nothing is lost when the app is killed at any write of a refresh", async (
   expect(killCount).toBeGreaterThan(10);
 }, 60_000);
 
-test("stories that did not fit into full storage arrive once there is room", async () => {
+test("stories that did not fit into full storage arrive once space is available", async () => {
   const source = await followSource([{ slug: "harvest" }]);
   await services.refresher.refreshSources();
   const { id } = await openPaper();

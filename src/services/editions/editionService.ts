@@ -14,6 +14,7 @@ import {
 import type { EditionContent, StoryCard } from "@/domain/editions/types";
 import type { Paper } from "@/domain/papers/paper";
 import type { Refresher } from "@/services/refresh/refresher";
+import { createYielder } from "@/services/scheduling";
 
 import { markFollowUps } from "./markFollowUps";
 
@@ -58,7 +59,8 @@ export function createEditionService(dependencies: EditionServiceDependencies) {
 
   async function createDraft({ paper, current }: PaperState) {
     const lastItemSequence = await getLastItemSequence(database);
-    const draft = buildEdition(await getEditionInput(database, paper, current, getLanguage()));
+    const input = await getEditionInput(database, paper, current, getLanguage());
+    const draft = await buildEdition(input, createYielder());
     const newStoryCount = countNewStories(draft, current?.cards ?? []);
     return { draft, lastItemSequence, newStoryCount };
   }

@@ -99,7 +99,7 @@ describe("a column", () => {
     return edition.cards;
   }
 
-  test("is similar enough to be an update when nothing shows that it recurs", async () => {
+  test("passes the similarity test, so that only its recurrence can rule out an update", async () => {
     const cards = await publishInstalments([0, "showers"], [30, "dry"]);
     expect(cards).toMatchObject([{ isUpdate: true }]);
   });
