@@ -3,12 +3,9 @@ import { extractArticle } from "@/domain/extraction/extractArticle";
 
 import { stripPage } from "../../server/src/fetch-proxy/strip-page";
 import { readCorpusPages } from "./readCorpusPages";
+import { readPathArgument } from "./readPathArgument";
 
-const [corpusDirectory] = process.argv.slice(2);
-if (!corpusDirectory) {
-  console.error("Usage: npm run -s evaluate:extraction -- <corpus_directory>");
-  process.exit(2);
-}
+const corpusDirectory = readPathArgument("npm run -s evaluate:extraction -- <corpus_directory>");
 
 for (const { id, url, html } of readCorpusPages(corpusDirectory)) {
   const { state, blocks } = extractArticle(stripPage(html), url);

@@ -1,6 +1,7 @@
 import { parseFeed } from "@/domain/feeds/parseFeed";
 
 import { type CorpusFeed, readCorpusFeeds } from "./readCorpusFeeds";
+import { readPathArgument } from "./readPathArgument";
 
 function createPrediction({ file, text, feedUrl }: CorpusFeed) {
   try {
@@ -13,11 +14,7 @@ function createPrediction({ file, text, feedUrl }: CorpusFeed) {
   }
 }
 
-const corpusDirectory = process.argv[2];
-if (corpusDirectory === undefined) {
-  console.error("Usage: npm run -s evaluate:feeds -- <corpus_directory>");
-  process.exit(2);
-}
+const corpusDirectory = readPathArgument("npm run -s evaluate:feeds -- <corpus_directory>");
 for (const corpusFeed of readCorpusFeeds(corpusDirectory)) {
   console.log(JSON.stringify(createPrediction(corpusFeed)));
 }

@@ -6,6 +6,7 @@ import { appendToGroup } from "@/domain/grouping/appendToGroup";
 import { createStoryGrouper } from "@/services/grouping/storyGrouper";
 
 import { readJsonLines, saveDocuments, type GroupingDocument } from "./groupingDocuments";
+import { readPathArgument } from "./readPathArgument";
 
 /** Groups each pool of documents in a database of its own and prints `{id, storyId}` lines. */
 async function evaluateGrouping(documentsPath: string): Promise<void> {
@@ -25,9 +26,5 @@ async function evaluateGrouping(documentsPath: string): Promise<void> {
   }
 }
 
-const [documentsPath] = process.argv.slice(2);
-if (documentsPath === undefined) {
-  console.error("Usage: npm run -s evaluate:grouping -- <documents.jsonl>");
-  process.exit(2);
-}
+const documentsPath = readPathArgument("npm run -s evaluate:grouping -- <documents.jsonl>");
 void evaluateGrouping(documentsPath);

@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import { mkdirSync, writeFileSync } from "node:fs";
 import { dirname } from "node:path";
 
+import { readPathArgument } from "../evaluation/readPathArgument";
 import { encodeEmbeddingGraph } from "./embeddingGraph";
 import { getEnglishProbabilities } from "./englishFrequency";
 import { buildLexicon, type Lexicon } from "./lexicon";
@@ -9,11 +10,7 @@ import { KEY_INDEX_PATH, MODEL_PATH } from "./modelFiles";
 import { createModelTables } from "./modelTables";
 import { getLexiconLanguages, readLanguageData } from "./translationPairs";
 
-const [lexiconDirectory] = process.argv.slice(2);
-if (lexiconDirectory === undefined) {
-  console.error("Usage: npm run build:model -- <lexicon_directory>");
-  process.exit(2);
-}
+const lexiconDirectory = readPathArgument("npm run build:model -- <lexicon_directory>");
 
 const englishProbabilities = getEnglishProbabilities(lexiconDirectory);
 const lexicons = new Map<string, Lexicon>();

@@ -15,19 +15,19 @@ export function encodeEmbeddingGraph(tables: ModelTables): Uint8Array {
   const addInt32 = (value: number) => addConstant(DataType.INT32, [], Int32Array.of(value));
   const addShape = (...values: number[]) =>
     addConstant(DataType.INT64, [values.length], BigInt64Array.from(values, BigInt));
-  const castTo = (to: number, tensor: string) => addNode("Cast", [tensor], { to });
-  const toColumn = (tensor: string) => addNode("Reshape", [tensor, addShape(-1, 1)]);
-  const toVector = (tensor: string) => addNode("Reshape", [tensor, addShape(-1)]);
+  const castTensor = (to: number, tensor: string) => addNode("Cast", [tensor], { to });
+  const reshapeToColumn = (tensor: string) => addNode("Reshape", [tensor, addShape(-1, 1)]);
+  const reshapeToVector = (tensor: string) => addNode("Reshape", [tensor, addShape(-1)]);
 
   const rows = addInput("rows", DataType.INT32);
-  const ownFeatureIds = toColumn(addInput("featureIds", DataType.INT32));
-  const termWeights = toColumn(addInput("weights", DataType.FLOAT));
+  const ownFeatureIds = reshapeToColumn(addInput("featureIds", DataType.INT32));
+  const termWeights = reshapeToColumn(addInput("weights", DataType.FLOAT));
 
   const rowShape = [tables.rowKeys.length + 1, TRANSLATIONS_PER_ROW];
   const conceptShape = [tables.conceptIdfs.length];
   const gatherRows = (dataType: number, values: ArrayBufferView) =>
     addNode("Gather", [addConstant(dataType, rowShape, values), rows]);
-  const concepts = castTo(DataType.INT32, gatherRows(DataType.UINT16, tables.rowConcepts));
+  const concepts = castTensor(DataType.INT32, gatherRows(DataType.UINT16, tables.rowConcepts));
   const gatherConcepts = (dataType: number, values: ArrayBufferView) =>
     addNode("Gather", [addConstant(dataType, conceptShape, values), concepts]);
 
@@ -40,7 +40,7 @@ export function encodeEmbeddingGraph(tables: ModelTables): Uint8Array {
     ownFeatureIds,
   ]);
   const firstColumn = Float32Array.from({ length: TRANSLATIONS_PER_ROW }).fill(0).fill(1, 0, 1);
-  const rowShares = castTo(DataType.FLOAT, gatherRows(DataType.UINT8, tables.rowShares));
+  const rowShares = castTensor(DataType.FLOAT, gatherRows(DataType.UINT8, tables.rowShares));
   const shares = addNode("Where", [
     isTranslated,
     addNode("Div", [rowShares, addFloat(255)]),
@@ -51,12 +51,12 @@ export function encodeEmbeddingGraph(tables: ModelTables): Uint8Array {
 
   // A feature's value is its heaviest occurrence, raised slightly by repetition.
   const [distinctIds, , distinctIndexes] = addNodeWithOutputs(3, "Unique", [
-    castTo(DataType.INT64, toVector(featureIds)),
+    castTensor(DataType.INT64, reshapeToVector(featureIds)),
   ]) as [string, string, string];
   const distinctCount = addNode("Shape", [distinctIds]);
   const zeros = addNode("ConstantOfShape", [distinctCount]);
   const reducePerFeature = (reduction: string, tensor: string) =>
-    addNode("ScatterElements", [zeros, distinctIndexes, toVector(tensor)], { reduction });
+    addNode("ScatterElements", [zeros, distinctIndexes, reshapeToVector(tensor)], { reduction });
   const frequencies = addNode("Max", [reducePerFeature("add", shares), addFloat(1)]);
   const values = addNode("Mul", [
     reducePerFeature("max", weights),
@@ -69,8 +69,8 @@ export function encodeEmbeddingGraph(tables: ModelTables): Uint8Array {
   ]) as [string, string];
   const norm = addNode("Max", [addNode("ReduceL2", [topValues]), addFloat(1e-6)]);
   const scaledValues = addNode("Mul", [addNode("Div", [topValues, norm]), addFloat(MAX_WEIGHT)]);
-  const quantizedValues = castTo(DataType.INT32, addNode("Round", [scaledValues]));
-  const topIds = castTo(DataType.INT32, addNode("Gather", [distinctIds, topIndexes]));
+  const quantizedValues = castTensor(DataType.INT32, addNode("Round", [scaledValues]));
+  const topIds = castTensor(DataType.INT32, addNode("Gather", [distinctIds, topIndexes]));
   const packedFeatures = addNode("Add", [
     addNode("Mul", [topIds, addInt32(MAX_WEIGHT + 1)]),
     quantizedValues,

@@ -41,8 +41,9 @@ export function getEnglishProbabilities(lexiconDirectory: string): Counts {
         totalCount += count;
       }
     }
-    for (const [stem, count] of counts)
+    for (const [stem, count] of counts) {
       addCount(probabilities, stem, (weight * count) / totalCount);
+    }
   }
   return probabilities;
 }

@@ -14,7 +14,7 @@ function createAttribute([name, value]: [string, number | string]): onnx.IAttrib
     : { name, type: AttributeType.STRING, s: Buffer.from(value) };
 }
 
-function describeVector(name: string, elemType: number, dimParam: string): onnx.IValueInfoProto {
+function createVectorInfo(name: string, elemType: number, dimParam: string): onnx.IValueInfoProto {
   return { name, type: { tensorType: { elemType, shape: { dim: [{ dimParam }] } } } };
 }
 
@@ -25,7 +25,7 @@ export function createGraphBuilder() {
   const node: onnx.INodeProto[] = [];
 
   function addInput(name: string, dataType: number): string {
-    input.push(describeVector(name, dataType, "termCount"));
+    input.push(createVectorInfo(name, dataType, "termCount"));
     return name;
   }
 
@@ -61,7 +61,7 @@ export function createGraphBuilder() {
         input,
         initializer,
         node: [...node, { opType: "Identity", input: [output.tensor], output: [output.name] }],
-        output: [describeVector(output.name, output.dataType, "featureCount")],
+        output: [createVectorInfo(output.name, output.dataType, "featureCount")],
       },
     }).finish();
   }

@@ -9,7 +9,7 @@ test("a dictionary's common translation outranks its rare one", () => {
   expect(lexicon.get("bahari").map(([english]) => english)).toEqual(["sea", "brine"]);
 });
 
-test("sentence pairs teach words that no dictionary has", () => {
+test("sentence pairs give translations of words that no dictionary has", () => {
   const sentences = createPairs(
     ["mbwa na paka", "dog and cat"],
     ["mbwa hulala", "dogs sleep"],

@@ -37,23 +37,23 @@ function areCognates(foreign: string, english: string): boolean {
   );
 }
 
-/** Favours common English stems, because a rare wrong translation would weigh the most. */
-function getCommonness(english: string, englishProbabilities: Counts): number {
+/** Scores use this to favour common English stems, because a rare wrong translation would weigh the most. */
+function getSmoothedProbability(english: string, englishProbabilities: Counts): number {
   return (englishProbabilities.get(english) ?? 0) + 1e-6;
 }
 
 /** Keeps the best translations. Their shares sum to less than 1 when the evidence is weak. */
 function selectTranslations(scores: Counts, englishProbabilities: Counts): [string, number][] {
   const confidence = Math.min(1, 1.5 * sumValues(scores.values()));
-  const best = [...scores]
+  const topScores = [...scores]
     .map(([english, score]): [string, number] => [
       english,
-      score * getCommonness(english, englishProbabilities) ** 0.2,
+      score * getSmoothedProbability(english, englishProbabilities) ** 0.2,
     ])
     .sort((left, right) => right[1] - left[1])
     .slice(0, TRANSLATIONS_PER_ROW);
-  const total = sumValues(best.map(([, score]) => score));
-  return best.map(([english, score]) => [english, (score / total) * confidence]);
+  const total = sumValues(topScores.map(([, score]) => score));
+  return topScores.map(([english, score]) => [english, (score / total) * confidence]);
 }
 
 /** Combines the dictionaries of one language with word alignments from its sentence pairs. */
@@ -73,8 +73,8 @@ export function buildLexicon(
     if (foreignStems.length > 1) sentencePairs.push([foreignStems, englishStems]);
     if (foreignStems.length !== 1) continue;
     for (const english of englishStems) {
-      const commonness = getCommonness(english, englishProbabilities) ** 0.3;
-      const score = (term.weight * commonness) / englishStems.length ** 2;
+      const frequencyFactor = getSmoothedProbability(english, englishProbabilities) ** 0.3;
+      const score = (term.weight * frequencyFactor) / englishStems.length ** 2;
       addTranslation(dictionary, foreignStems[0]!, english, score);
     }
   }

@@ -55,8 +55,8 @@ export function createModelTables(
   const rows = new Map<number, [english: string, share: number][]>();
   for (const [language, lexicon] of lexicons) {
     for (const [stem, translations] of lexicon) {
-      const known = translations.filter(([english]) => conceptIndexes.has(english));
-      if (known.length > 0) rows.set(getStemKey(language, stem), known);
+      const retained = translations.filter(([english]) => conceptIndexes.has(english));
+      if (retained.length > 0) rows.set(getStemKey(language, stem), retained);
     }
   }
   for (const stem of englishProbabilities.keys()) rows.set(getStemKey("en", stem), [[stem, 1]]);

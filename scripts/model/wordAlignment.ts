@@ -8,7 +8,7 @@ const NULL_PROBABILITY = 0.002;
 const SEED_INITIAL_WEIGHT = 30;
 const SEED_PSEUDOCOUNT = 0.5;
 
-/** One possible link between a source word and a target word of a sentence pair. */
+/** Parallel arrays with one cell per possible link between two words of a sentence pair. */
 interface Cells {
   pairIndexes: number[];
   priors: number[];

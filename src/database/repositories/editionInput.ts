@@ -13,6 +13,7 @@ import { selectEditions } from "./editions";
 import { getStoryMembers } from "./items";
 import { getActiveMutes } from "./mutes";
 import { getRecord } from "./records";
+import { IS_READ_SQL } from "./storyConditions";
 
 interface CandidateRow {
   itemId: string;
@@ -37,9 +38,7 @@ function selectCandidateRows(
        UNION ALL
        SELECT sequence FROM items WHERE sequence > ?
        UNION ALL
-       SELECT sequence FROM items WHERE kind = 'newsletter' AND NOT EXISTS (
-         SELECT 1 FROM records
-         WHERE kind = 'readState' AND records.id = items.id AND data ->> 'readAt' IS NOT NULL)
+       SELECT sequence FROM items WHERE kind = 'newsletter' AND NOT ${IS_READ_SQL}
        UNION ALL
        SELECT sequence FROM items WHERE story_id IN (
          SELECT story_id FROM edition_stories JOIN items ON id = lead_item_id WHERE edition_id = ?))

@@ -4,6 +4,7 @@ import type { Report } from "@/domain/editions/followUps";
 import type { GroupingItem, TextEmbedding } from "@/domain/grouping/types";
 
 import { decodeIntegers } from "./signatures";
+import { IS_READ_SQL } from "./storyConditions";
 
 export interface TimeRange {
   start: number;
@@ -129,12 +130,7 @@ export function getReports(database: Database, itemIds: string[]): Promise<Repor
 
 /** Returns the read items that have an embedding. */
 export function getReadReports(database: Database): Promise<Report[]> {
-  return selectReports(
-    database,
-    `EXISTS (SELECT 1 FROM records
-       WHERE records.kind = 'readState' AND records.id = items.id AND data ->> 'readAt' IS NOT NULL)`,
-    [],
-  );
+  return selectReports(database, IS_READ_SQL, []);
 }
 
 /** Returns the items of the newsroom that have an embedding. */

@@ -3,6 +3,7 @@ import type { StoryGroup } from "@/domain/grouping/groupItems";
 import { createStableId } from "@/domain/hashing";
 
 import type { TimeRange } from "./groupingInput";
+import { IS_READ_SQL } from "./storyConditions";
 
 /** Gives each item with a `storySplit` record a story that no other item can join. */
 export function applyStorySplits(database: Database): Promise<void> {
@@ -40,16 +41,14 @@ export async function getProvisionalItemIds(
     `SELECT id FROM items
      WHERE published_at BETWEEN ? AND ?
        AND sequence > (SELECT coalesce(max(last_item_sequence), 0) FROM editions)
-       AND NOT EXISTS (
-         SELECT 1 FROM records
-         WHERE kind = 'readState' AND records.id = items.id AND data ->> 'readAt' IS NOT NULL)`,
+       AND NOT ${IS_READ_SQL}`,
     [range.start, range.end],
   );
   return new Set(rows.map((row) => row.id));
 }
 
 /** Returns those of `itemIds` that already name a story with other members. */
-async function getStoryFounderIds(database: Database, itemIds: string[]): Promise<Set<string>> {
+async function getUsedStoryIds(database: Database, itemIds: string[]): Promise<Set<string>> {
   const rows = await database.select<{ storyId: string }>(
     `SELECT DISTINCT story_id AS storyId FROM items
      WHERE story_id IN (SELECT value FROM json_each(?)) AND id != story_id`,
@@ -64,12 +63,12 @@ async function getStoryFounderIds(database: Database, itemIds: string[]): Promis
  */
 export function saveStoryGroups(database: Database, groups: StoryGroup[]): Promise<void> {
   return database.transaction(async (transaction) => {
-    const founderIds = await getStoryFounderIds(
+    const usedStoryIds = await getUsedStoryIds(
       transaction,
       groups.map(({ newItems }) => newItems[0]!.id),
     );
     const createStoryId = (itemId: string) =>
-      founderIds.has(itemId) ? createStableId(itemId, String(Date.now())) : itemId;
+      usedStoryIds.has(itemId) ? createStableId(itemId, String(Date.now())) : itemId;
     const assignments = groups.flatMap(({ storyId, newItems }) => {
       const assignedId = storyId ?? createStoryId(newItems[0]!.id);
       return newItems.map(({ id, isDuplicate }) => [id, assignedId, Number(isDuplicate)]);

@@ -19,9 +19,9 @@ const SIZE_RATIO_EXPONENT = 0.2;
 const STORED_STORY_SIZE_RATIO_EXPONENT = 0.1;
 /** Two clusters that both grew large while staying apart are usually similar but distinct events. */
 const SMALLER_SIZE_EXPONENT = -0.15;
-const MAX_SIZE = 5;
+const MAX_EFFECTIVE_SIZE = 5;
 /** No average can reach the boundary unless one pair reaches this raw similarity. */
-export const MIN_PAIR_SIMILARITY = RAW_BOUNDARY / MAX_SIZE ** SIZE_RATIO_EXPONENT;
+export const MIN_PAIR_SIMILARITY = RAW_BOUNDARY / MAX_EFFECTIVE_SIZE ** SIZE_RATIO_EXPONENT;
 
 /** Totals over the member pairs of two clusters. */
 interface Link {
@@ -69,8 +69,8 @@ function getAverageCosine(left: Cluster, right: Cluster, link: Link): number {
   const isStored = left.storyId !== null || right.storyId !== null;
   const ratioExponent = isStored ? STORED_STORY_SIZE_RATIO_EXPONENT : SIZE_RATIO_EXPONENT;
   const sizeFactor =
-    Math.min(MAX_SIZE, sizeRatio) ** ratioExponent *
-    Math.min(MAX_SIZE, smallerSize) ** SMALLER_SIZE_EXPONENT;
+    Math.min(MAX_EFFECTIVE_SIZE, sizeRatio) ** ratioExponent *
+    Math.min(MAX_EFFECTIVE_SIZE, smallerSize) ** SMALLER_SIZE_EXPONENT;
   return calibrateSimilarity((link.similaritySum / link.pairCount) * sizeFactor);
 }
 

@@ -78,8 +78,8 @@ export async function findCopyLinks(
 }
 
 /** Detects a round-up: joining its unrelated excerpts would put two events in one story. */
-export function hasUnrelatedExcerpt(link: CopyLink, longerItemStory: GroupingItem[]): boolean {
-  return longerItemStory.some((member) => {
+export function hasUnrelatedExcerpt(link: CopyLink, longerItemMembers: GroupingItem[]): boolean {
+  return longerItemMembers.some((member) => {
     if (member === link.longer) return false;
     const memberLink = getCopyLink(member, link.longer);
     return (

@@ -28,7 +28,7 @@ function compareOriginality(left: GroupingItem, right: GroupingItem): number {
   return getRank(left) - getRank(right) || left.publishedAt - right.publishedAt;
 }
 
-async function describeCluster(cluster: Cluster, yieldControl: YieldControl): Promise<StoryGroup> {
+async function createStoryGroup(cluster: Cluster, yieldControl: YieldControl): Promise<StoryGroup> {
   const members = [...cluster.members].sort(compareOriginality);
   const newItems: StoryGroup["newItems"] = [];
   for (const [index, item] of members.entries()) {
@@ -79,7 +79,7 @@ export async function groupItems(
 
   const groups: StoryGroup[] = [];
   for (const cluster of new Set(newItems.map(clusters.getCluster))) {
-    groups.push(await describeCluster(cluster, yieldControl));
+    groups.push(await createStoryGroup(cluster, yieldControl));
   }
   return groups;
 }
