@@ -16,7 +16,7 @@ import { getCurrentEdition, getEdition } from "./repositories/editions";
 import { getEntitlement } from "./repositories/entitlement";
 import { getItemHighlights } from "./repositories/highlights";
 import { getItem, getItemBlocks } from "./repositories/items";
-import { getShelfPage } from "./repositories/libraryEntries";
+import { countShelfEntries, getShelfPage } from "./repositories/libraryEntries";
 import { getMailSenders } from "./repositories/mailSenders";
 import { getActiveMutes } from "./repositories/mutes";
 import { countOutboxEntries } from "./repositories/outbox";
@@ -104,6 +104,7 @@ describe("a database of schema version 6", () => {
     expect((await getShelfPage(database, { shelfId }, 10)).entries).toMatchObject([
       { item: { id } },
     ]);
+    expect(await countShelfEntries(database, shelfId)).toBe(1);
   });
 
   test("finds stories and highlights", async () => {

@@ -38,13 +38,13 @@ export interface ShelfFilter {
   kind?: LibraryKind;
 }
 
-export interface ShelfPage {
+interface ShelfPage {
   entries: ShelfEntry[];
   hasMore: boolean;
 }
 
 /** The entries that an edit created and deleted, from which `undoLibraryChange` reverts it. */
-export interface LibraryChange {
+interface LibraryChange {
   addedIds: string[];
   removedEntries: LibraryEntry[];
 }

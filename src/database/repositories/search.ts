@@ -23,7 +23,7 @@ export interface StoryResult {
   archivedAt: number | null;
 }
 
-export interface StoryPage {
+interface StoryPage {
   stories: StoryResult[];
   hasMore: boolean;
 }

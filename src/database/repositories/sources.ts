@@ -69,7 +69,7 @@ export function renameSource(database: Database, sourceId: string, title: string
   });
 }
 
-export interface DeletedSources {
+interface DeletedSources {
   sources: StoredRecord<"source">[];
   memberships: Membership[];
 }

@@ -55,7 +55,7 @@ export function SiteBrowser({ itemId, articleUrl }: { itemId: string; articleUrl
   }
 
   /** Mounts a new WebView at the article, since the failed page may have been a form's target. */
-  function restart(): void {
+  function restartAtArticle(): void {
     setPage({ url: sourceUrl, canGoBack: false });
     setProgress(0);
     setHasFailed(false);
@@ -94,7 +94,7 @@ export function SiteBrowser({ itemId, articleUrl }: { itemId: string; articleUrl
           <IconButton
             icon={RotateCw}
             label={t("browser.reload")}
-            onPress={() => (hasFailed ? restart() : webViewRef.current?.reload())}
+            onPress={() => (hasFailed ? restartAtArticle() : webViewRef.current?.reload())}
           />
           <IconButton
             icon={ExternalLink}
@@ -114,7 +114,7 @@ export function SiteBrowser({ itemId, articleUrl }: { itemId: string; articleUrl
                 ? t("browser.loadError.offlineMessage")
                 : t("browser.loadError.message", { host: getDisplayHost(page.url) })
             }
-            onRetry={restart}
+            onRetry={restartAtArticle}
           >
             <Button
               label={t("browser.openInBrowser")}

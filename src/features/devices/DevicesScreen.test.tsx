@@ -2,7 +2,8 @@ import { createFakeSyncServer } from "@test/createFakeSyncServer";
 import { createSyncDevice, pairDevices, putHighlights } from "@test/createSyncDevice";
 import { createTestServices } from "@test/createTestServices";
 import { renderScreens } from "@test/renderScreens";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { pressControl, typeText } from "@test/sourceScreens";
+import { act, screen } from "@testing-library/react-native";
 
 import { Text } from "@/components";
 import { getRecords } from "@/database/repositories/records";
@@ -21,27 +22,26 @@ beforeEach(() => {
 });
 afterEach(() => jest.useRealTimers());
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 const renderDevices = (params) =>
   renderScreens({ Devices: DevicesScreen, Tabs: () => <Text>The paper</Text> }, services, params);
 
 async function enterCode(code) {
-  fireEvent.changeText(await screen.findByLabelText("Pairing code"), code);
-  await pressButton("Link device");
+  await typeText("Pairing code", code);
+  await pressControl("Link device");
 }
 
 test("a pairing code counts down, expires and can be renewed", async () => {
   renderDevices();
-  await pressButton("Show a pairing code");
+  await pressControl("Show a pairing code");
   await screen.findByText(/Expires in (5:00|4:59)/);
   await act(async () => jest.advanceTimersByTime(5 * MINUTE));
-  await pressButton("Get a new code");
+  await pressControl("Get a new code");
   expect(await screen.findByText(/^\d{5}-\d{5}$/)).toBeVisible();
 });
 
 test("the code closes when another device has used it", async () => {
   renderDevices();
-  await pressButton("Show a pairing code");
+  await pressControl("Show a pairing code");
   const [code] = (await screen.findByText(/^\d{5}-\d{5}$/)).children;
   await otherDevice.sync.joinScope(code);
   await act(() => jest.advanceTimersByTimeAsync(2_000));
@@ -66,9 +66,9 @@ test("a wrong code is named and stays in the field", async () => {
 
 test("deleting the server's data asks first and turns sync off", async () => {
   renderDevices();
-  await pressButton("Delete my data on the server");
-  await pressButton("Delete");
-  await pressButton("Turn sync on");
+  await pressControl("Delete my data on the server");
+  await pressControl("Delete");
+  await pressControl("Turn sync on");
   expect(await screen.findByText("Show a pairing code")).toBeVisible();
 });
 
@@ -77,8 +77,8 @@ test("an unlinked device is told outside Devices, and can go on alone", async ()
   await otherDevice.sync.deleteServerData();
   await services.sync.syncNow();
   renderScreens({ Tabs: SyncBanner, Devices: DevicesScreen }, services);
-  await pressButton("Link again");
-  await pressButton("Continue on its own");
+  await pressControl("Link again");
+  await pressControl("Continue on its own");
   expect(await screen.findByText("Show a pairing code")).toBeVisible();
 });
 

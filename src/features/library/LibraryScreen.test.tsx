@@ -4,6 +4,7 @@ import { createTestServices } from "@test/createTestServices";
 import { createItem } from "@test/factories";
 import { createPage, PAGE_URL, STORY } from "@test/pages";
 import { renderScreens } from "@test/renderScreens";
+import { pressControl } from "@test/sourceScreens";
 import { storeHighlight, storeItem } from "@test/storeLibrary";
 
 import { addToShelf, getItemShelfIds } from "@/database/repositories/libraryEntries";
@@ -15,9 +16,6 @@ import { LibraryScreen } from "./LibraryScreen";
 import { ShelfPickerSheet } from "./ShelfPickerSheet";
 
 const SCREENS = { Library: LibraryScreen, Article: () => null };
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole("button", { name }));
 
 function submitField(label: string, text: string): void {
   fireEvent.changeText(screen.getByLabelText(label), text);
@@ -32,7 +30,7 @@ test("removes an entry with a swipe, and restores it with Undo", async () => {
 
   fireEvent(await screen.findByText(item.title), "swipeableOpen", "left");
   await screen.findByText("Nothing saved yet");
-  await pressButton("Undo");
+  await pressControl("Undo");
 
   expect(await screen.findByText(item.title)).toBeOnTheScreen();
 });
@@ -55,7 +53,7 @@ test("refuses a shelf name that is taken", async () => {
   const services = createTestServices();
   renderScreens(SCREENS, services);
 
-  await pressButton("New shelf");
+  await pressControl("New shelf");
   submitField("Name", " read later ");
 
   expect(await screen.findByText("You already have a shelf with this name.")).toBeOnTheScreen();
@@ -67,7 +65,7 @@ test("shows the page's title once an added address is extracted", async () => {
   services.web.replies.set(PAGE_URL, createPage(STORY));
   renderScreens(SCREENS, services, { shelfId: "readLater" });
 
-  await pressButton("Add an address");
+  await pressControl("Add an address");
   submitField("Address", "gazette.example/city/tram");
 
   expect(await screen.findByText("Hill tram to run again")).toBeOnTheScreen();
@@ -92,7 +90,7 @@ test("the shelf picker toggles shelves and puts the item on a new one", async ()
   renderScreens({ Picker }, services);
 
   fireEvent.press(await screen.findByRole("checkbox", { name: "Saved", checked: true }));
-  await pressButton("New shelf");
+  await pressControl("New shelf");
   submitField("Name", "Energy");
 
   await screen.findByRole("checkbox", { name: "Energy", checked: true });

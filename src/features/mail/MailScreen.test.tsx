@@ -2,6 +2,7 @@ import { FAKE_MAIL_LOGIN } from "@test/createFakeMailbox";
 import { createMailServices } from "@test/createMailServices";
 import { createSource } from "@test/factories";
 import { renderScreens } from "@test/renderScreens";
+import { pressControl, typeText } from "@test/sourceScreens";
 import { act, fireEvent, screen, waitForElementToBeRemoved } from "@testing-library/react-native";
 
 import { Text } from "@/components";
@@ -28,19 +29,11 @@ async function openMailScreen(stage) {
   return services;
 }
 
-async function typeText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
-
 async function submitLogin(password) {
   await typeText(USERNAME_LABEL, FAKE_MAIL_LOGIN.username);
   await typeText("App password", password);
   await typeText("Mail server", FAKE_MAIL_LOGIN.host);
-  await pressButton("Test and connect");
+  await pressControl("Test and connect");
 }
 
 async function markAllRead({ database, getItems }) {
@@ -51,7 +44,7 @@ async function markAllRead({ database, getItems }) {
 describe("the connection form", () => {
   test("each empty field shows its error", async () => {
     await openMailScreen("disconnected");
-    await pressButton("Test and connect");
+    await pressControl("Test and connect");
     expect(await screen.findAllByText(/^Enter your /)).toHaveLength(3);
   });
 
@@ -111,7 +104,7 @@ describe("the review", () => {
     const { database } = await openMailScreen("reviewing");
     fireEvent.press(await screen.findByRole("switch", { name: /Aunt Efua/ }));
     await screen.findByRole("switch", { name: /Aunt Efua/, checked: true });
-    await pressButton("Add to my paper");
+    await pressControl("Add to my paper");
     await screen.findByText("Front page");
     expect((await getCurrentEdition(database, DEFAULT_PAPER_ID)).cards).toHaveLength(2);
   });
@@ -123,7 +116,7 @@ describe("the review", () => {
     renderMailScreen(services);
     await screen.findByText("The mail server took too long to answer.");
     services.mailbox.failureCode = null;
-    await pressButton("Try again");
+    await pressControl("Try again");
     expect(await screen.findAllByRole("switch")).toHaveLength(3);
   });
 });
@@ -138,7 +131,7 @@ describe("the connected mailbox", () => {
     renderMailScreen(services);
     await screen.findByText(/1 read newsletter is still in your inbox/);
     services.mailbox.moveFailure = null;
-    await pressButton("Retry");
+    await pressControl("Retry");
     await waitForElementToBeRemoved(() => screen.queryByText(/still in your inbox/));
   });
 
@@ -149,13 +142,13 @@ describe("the connected mailbox", () => {
     renderMailScreen(services);
     await screen.findByText("Your mailbox refused the login");
     await typeText("App password", "new-password");
-    await pressButton("Reconnect");
+    await pressControl("Reconnect");
     expect(await screen.findAllByRole("switch")).toHaveLength(3);
   });
 
   test("disconnecting asks first and then shows the form", async () => {
     await openMailScreen("connected");
-    await pressButton("Disconnect");
+    await pressControl("Disconnect");
     await screen.findByText("Disconnect this mailbox?");
     fireEvent.press(screen.getAllByRole("button", { name: "Disconnect" }).at(-1));
     expect(await screen.findByLabelText(USERNAME_LABEL)).toBeOnTheScreen();
@@ -165,7 +158,7 @@ describe("the connected mailbox", () => {
     const services = await openMailScreen("connected");
     const stopWatching = watchReadNewsletters(services);
     await act(() => markAllRead(services));
-    await pressButton("Undo");
+    await pressControl("Undo");
     expect(await screen.findByText("Kept in your inbox")).toBeOnTheScreen();
     stopWatching();
   });

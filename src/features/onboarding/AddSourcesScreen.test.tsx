@@ -1,12 +1,12 @@
 import { createTestServices } from "@test/createTestServices";
 import { createHttpError, createRss } from "@test/feedFixtures";
 import { followTestSources, pressControl, renderWithPurchase, typeText } from "@test/sourceScreens";
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createPaper, getPapers } from "@/database/repositories/papers";
 import { getSources } from "@/database/repositories/sources";
 import { DIRECTORY } from "@/domain/directory/directory";
-import { i18n } from "@/i18n/i18n";
+import { applyLanguage, i18n } from "@/i18n/i18n";
 import { ServerUnreachableError } from "@/services/api/errors";
 
 import { AddSourcesScreen } from "./AddSourcesScreen";
@@ -36,6 +36,17 @@ test("every country and language of the directory has a name", () => {
       getCountryName(countryCode, i18n.t) === countryCode || getLanguageName(language) === language,
   );
   expect(unnamedEntries).toEqual([]);
+});
+
+test("the directory's country names follow a change of language", async () => {
+  renderAddSources(createTestServices());
+  await pressControl("Africa", "tab");
+  await screen.findByText("Across Africa");
+
+  await act(() => applyLanguage("fr"));
+
+  expect(await screen.findByText("Toute l’Afrique")).toBeOnTheScreen();
+  await act(() => applyLanguage("en"));
 });
 
 describe("a ready-made paper", () => {

@@ -1,7 +1,8 @@
 import { createFakeBilling, FAKE_OFFER_CODE } from "@test/createFakeBilling";
 import { createTestServices } from "@test/createTestServices";
 import { renderScreens } from "@test/renderScreens";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { pressControl, typeText } from "@test/sourceScreens";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { getEntitlement } from "@/database/repositories/entitlement";
 import { useSettingsStore } from "@/stores/settingsStore";
@@ -9,8 +10,6 @@ import { useSettingsStore } from "@/stores/settingsStore";
 import { PurchaseScreen } from "./PurchaseScreen";
 import { requestUnlock } from "./requestUnlock";
 import { BILLING_TIMEOUT } from "./useUnlockAction";
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 
 /** Opens the screen as a free-tier gate does. `onSettled` receives the gate's result. */
 async function openPurchase(billing = createFakeBilling(), limit = "sources") {
@@ -35,7 +34,7 @@ test.each([
 
 test("a purchase is stored, closes the screen and completes the blocked action", async () => {
   const { onSettled, isUnlocked } = await openPurchase();
-  await pressButton("Unlock for $14.99");
+  await pressControl("Unlock for $14.99");
   await waitFor(() => expect(onSettled).toHaveBeenCalledWith(true));
   expect(await isUnlocked()).toBe(true);
 });
@@ -45,9 +44,9 @@ test.each([
   ["cancel", /Cancelled/],
 ])("the outcome %s leaves the free tier and the action blocked", async (outcome, message) => {
   const { onSettled, isUnlocked } = await openPurchase(createFakeBilling(() => outcome));
-  await pressButton("Unlock for $14.99");
+  await pressControl("Unlock for $14.99");
   await screen.findByText(message);
-  await pressButton("Close");
+  await pressControl("Close");
   await waitFor(() => expect(onSettled).toHaveBeenCalledWith(false));
   expect(await isUnlocked()).toBe(false);
 });
@@ -58,13 +57,13 @@ test("a slow purchase times out, and still unlocks when it completes after closi
   const purchase = () =>
     new Promise((resolve) => (completePurchase = resolve)).then(store.purchase);
   const { isUnlocked } = await openPurchase({ ...store, purchase });
-  await pressButton("Unlock for $14.99");
+  await pressControl("Unlock for $14.99");
   await screen.findByRole("button", { name: "Unlock for $14.99", busy: true });
   await act(() => jest.advanceTimersByTimeAsync(BILLING_TIMEOUT));
   await screen.findByText(/took too long/);
   expect(await isUnlocked()).toBe(false);
 
-  await pressButton("Close");
+  await pressControl("Close");
   await act(async () => completePurchase());
   await screen.findByText("Endpaper is unlocked. Thank you.");
   expect(await isUnlocked()).toBe(true);
@@ -72,19 +71,19 @@ test("a slow purchase times out, and still unlocks when it completes after closi
 
 test("a restore that finds nothing says so", async () => {
   await openPurchase();
-  await pressButton("Restore purchase");
+  await pressControl("Restore purchase");
   expect(await screen.findByText(/No earlier purchase was found/)).toBeVisible();
 });
 
 test("without an offer, a wrong code is named and the right one unlocks", async () => {
   const { onSettled } = await openPurchase({ ...createFakeBilling(), getOffer: async () => null });
   await screen.findByText(/Buying isn’t available/);
-  await pressButton("Redeem a code");
-  fireEvent.changeText(await screen.findByLabelText("Offer code"), "WRONG");
-  await pressButton("Redeem");
+  await pressControl("Redeem a code");
+  await typeText("Offer code", "WRONG");
+  await pressControl("Redeem");
   await screen.findByText(/That code isn’t valid/);
-  fireEvent.changeText(screen.getByLabelText("Offer code"), FAKE_OFFER_CODE);
-  await pressButton("Redeem");
+  await typeText("Offer code", FAKE_OFFER_CODE);
+  await pressControl("Redeem");
   await waitFor(() => expect(onSettled).toHaveBeenCalledWith(true));
 });
 
@@ -93,7 +92,7 @@ test("an offer that stalls can be retried", async () => {
   const getOffer = jest.fn(store.getOffer).mockReturnValueOnce(new Promise(() => {}));
   await openPurchase({ ...store, getOffer });
   await act(() => jest.advanceTimersByTimeAsync(BILLING_TIMEOUT));
-  await pressButton("Retry");
+  await pressControl("Retry");
   expect(await screen.findByText("Unlock for $14.99")).toBeVisible();
 });
 

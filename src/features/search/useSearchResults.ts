@@ -17,7 +17,7 @@ import { usePagedQuery } from "@/features/library/usePagedQuery";
 
 const INITIAL_RESULT_LIMIT = 5;
 
-export type ResultGroup = StoryGroup | "highlights" | "sources";
+type ResultGroup = StoryGroup | "highlights" | "sources";
 
 /** A result with the terms that found it, which may lag behind the field while the reader types. */
 export type SearchResult = { key: string; terms: SearchTerm[] } & (

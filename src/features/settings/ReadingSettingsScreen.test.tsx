@@ -18,7 +18,7 @@ beforeEach(async () => {
   await screen.findByText("A paper that ends");
 });
 
-const choose = (name) => fireEvent.press(screen.getByRole("radio", { name }));
+const chooseOption = (name) => fireEvent.press(screen.getByRole("radio", { name }));
 const waitForSettings = (expected) =>
   waitFor(async () => expect(await getSettings(services.database)).toMatchObject(expected));
 
@@ -27,14 +27,14 @@ test("only the typefaces and backgrounds outside the free set are marked", () =>
 });
 
 test("a background of the other scheme also switches the theme", async () => {
-  choose("White on black");
+  chooseOption("White on black");
 
   await waitForSettings({ theme: "dark", darkBackground: "whiteOnBlack" });
   expect(requestUnlock).not.toHaveBeenCalled();
 });
 
 test("a background of the current scheme keeps following the system", async () => {
-  choose("Black on white");
+  chooseOption("Black on white");
 
   await waitForSettings({ theme: "system", lightBackground: "blackOnWhite" });
 });
@@ -45,8 +45,8 @@ test.each([
 ])("when the unlock gives %s, choosing Lora leaves %s", async (isUnlocked, typeface) => {
   (requestUnlock as jest.Mock).mockResolvedValue(isUnlocked);
 
-  choose("Lora, needs the unlock");
-  choose("Grid");
+  chooseOption("Lora, needs the unlock");
+  chooseOption("Grid");
 
   await waitForSettings({ typeface, layout: "grid" });
   expect(requestUnlock).toHaveBeenCalledWith("typeface");

@@ -2,7 +2,7 @@ import type { Source } from "@/domain/sources/types";
 
 const SECTIONS = ["failing", "active", "paused", "overLimit"] as const;
 
-export type SourceSection = (typeof SECTIONS)[number];
+type SourceSection = (typeof SECTIONS)[number];
 
 export function getSourceSection(source: Source, isMailboxFailing = false): SourceSection {
   if (source.isOverLimit) return "overLimit";

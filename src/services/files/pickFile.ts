@@ -2,7 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 
 import { openPickedFile } from "./openPickedFile";
 
-export interface PickedFile {
+interface PickedFile {
   name: string;
   bytes: Uint8Array;
 }

@@ -24,7 +24,7 @@ const CLEAR_STORAGE_SCRIPT = `
     .finally(function () { window.ReactNativeWebView.postMessage("cleared"); });
   true;`;
 
-export interface HiddenWebViewJob {
+interface HiddenWebViewJob {
   id: string;
   source: { uri: string } | { html: string; baseUrl: string };
   /** Runs each time a top-level document has loaded. */

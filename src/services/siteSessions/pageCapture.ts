@@ -25,7 +25,7 @@ export interface WebViewMessage {
   data: string;
 }
 
-export interface CaptureRequest {
+interface CaptureRequest {
   /** Evaluates in the page and posts its markup. */
   script: string;
   /** Returns null for a message that is not the answer to this request from the expected site. */
