@@ -101,3 +101,14 @@ test("an OPML file fills the first paper", async ({ page, createSite }) => {
 
   await expect(getCard(page, article.title)).toContainText(site.title);
 });
+
+test("keys pressed right after a sheet closes reach the screen", async ({ page }) => {
+  await page.goto("/add");
+  await page.getByRole("button", { name: /^Sample paper/ }).click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+
+  await page.keyboard.press("Escape");
+  await lookUpAddress(page, "zzqq xxqq");
+
+  await expect(page.getByRole("alert")).toHaveText("No readable feed at this address");
+});

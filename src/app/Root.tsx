@@ -2,11 +2,11 @@ import { hideAsync } from "expo-splash-screen";
 import AppWindow from "lucide-react-native/icons/app-window";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { Button, EmptyState, ErrorBoundary, Screen } from "@/components";
+import { GestureRoot } from "@/components/platform/GestureRoot";
+import { KeyboardProvider } from "@/components/platform/keyboardViews";
 import { getEffectiveSettings } from "@/domain/entitlements/policy";
 import { applyLanguage } from "@/i18n/i18n";
 import type { Services } from "@/services/createServices";
@@ -43,7 +43,7 @@ export function Root({ services }: { services: Services }) {
 
   if (!isPrepared) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureRoot style={{ flex: 1 }}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <ThemeProvider settings={settings}>
@@ -54,7 +54,7 @@ export function Root({ services }: { services: Services }) {
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

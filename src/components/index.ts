@@ -31,3 +31,4 @@ export { useIsHeaderFolded } from "./shared/ScreenHeader";
 export { SectionHeader } from "./shared/SectionHeader";
 export { SegmentedProgress } from "./shared/SegmentedProgress";
 export { ListSkeleton, Skeleton, SkeletonGroup } from "./shared/Skeleton";
+export { subscribeToFocus } from "./shared/subscribeToFocus";

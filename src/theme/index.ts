@@ -4,6 +4,7 @@ export { loadInitialFonts, loadTypeface, usePreviewFontFamily } from "./fontLoad
 export { ThemeProvider, useTheme } from "./ThemeProvider";
 export * from "./tokens/colors";
 export * from "./tokens/layout";
+export { MOTION } from "./tokens/motion";
 export { SYSTEM_FONT_STACK, type TextVariant } from "./tokens/typography";
 export { getTypeface, TYPEFACES } from "./typefaces/typefaces";
 export type { FontWeight, Typeface } from "./typefaces/types";

@@ -1,8 +1,8 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useTranslation } from "react-i18next";
-import { useReducedMotion } from "react-native-reanimated";
 
 import { Button, ErrorBoundary } from "@/components";
+import { useIsMotionReduced } from "@/components/platform/useIsMotionReduced";
 import { ArchiveScreen } from "@/features/archive/ArchiveScreen";
 import { ArticleScreen } from "@/features/article/ArticleScreen";
 import { BackupScreen } from "@/features/backup/BackupScreen";
@@ -35,7 +35,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 /** With `getComponent`, Metro's inline requires evaluate a screen's modules when it first opens. */
 export function RootStack() {
   const { t } = useTranslation();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false, animation: isMotionReduced ? "fade" : "default" }}

@@ -1,10 +1,10 @@
 import { type ReactNode, useEffect, useId, useLayoutEffect } from "react";
 import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { FullWindowOverlay } from "react-native-screens";
 
 import { getDirectionProps, useDirection } from "@/i18n/direction";
 
+import { GestureRoot } from "../platform/GestureRoot";
 import { registerLayer } from "./overlayStore";
 import { Toast } from "./Toast";
 
@@ -31,7 +31,7 @@ export function ModalLayer({ label, onDismiss, backdrop, children }: ModalLayerP
   }, []);
 
   const content = (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureRoot style={styles.root}>
       <View
         {...getDirectionProps(direction)}
         tabIndex={-1}
@@ -46,7 +46,7 @@ export function ModalLayer({ label, onDismiss, backdrop, children }: ModalLayerP
         {children}
         <Toast layerId={layerId} />
       </View>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 
   if (Platform.OS === "ios") return <FullWindowOverlay>{content}</FullWindowOverlay>;

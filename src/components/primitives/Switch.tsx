@@ -1,9 +1,9 @@
 import { View } from "react-native";
-import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { useDirection } from "@/i18n/direction";
 import { createStyles, MIN_TARGET_SIZE } from "@/theme";
 
+import { SlidingView } from "../platform/SlidingView";
 import { Touchable } from "./Touchable";
 
 const THUMB_TRAVEL = 20;
@@ -19,12 +19,9 @@ export interface SwitchProps {
 export function SwitchTrack({ value }: Pick<SwitchProps, "value">) {
   const styles = useStyles();
   const onOffset = useDirection() === "rtl" ? -THUMB_TRAVEL : THUMB_TRAVEL;
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? onOffset : 0, { duration: 160 }) }],
-  }));
   return (
     <View style={[styles.track, value && styles.trackOn]}>
-      <Animated.View style={[styles.thumb, value && styles.thumbOn, thumbStyle]} />
+      <SlidingView offsetX={value ? onOffset : 0} style={[styles.thumb, value && styles.thumbOn]} />
     </View>
   );
 }

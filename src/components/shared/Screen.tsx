@@ -2,11 +2,11 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { NavigationContext } from "@react-navigation/native";
 import { type ReactNode, use, useEffect, useRef } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { type ContentWidth, createStyles, SPACING, useBreakpoint } from "@/theme";
 
+import { KeyboardAwareScrollView, KeyboardStickyView } from "../platform/keyboardViews";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 import { useScreenFocus } from "./useScreenFocus";
 

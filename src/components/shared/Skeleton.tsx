@@ -1,15 +1,10 @@
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { type DimensionValue, type StyleProp, View, type ViewStyle } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from "react-native-reanimated";
 
 import { createStyles, RADIUS, useTheme } from "@/theme";
+
+import { PulsingView } from "../platform/PulsingView";
 
 interface SkeletonProps {
   width?: DimensionValue;
@@ -27,23 +22,10 @@ export function Skeleton({ width, height = 14, radius = RADIUS.thumbnail, style 
 /** Pulses its blocks together, and is one "Loading" stop for screen readers. */
 export function SkeletonGroup(props: { style?: StyleProp<ViewStyle>; children: ReactNode }) {
   const { t } = useTranslation();
-  const isMotionReduced = useReducedMotion();
-  const opacity = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
-  useEffect(() => {
-    if (!isMotionReduced) opacity.set(withRepeat(withTiming(0.5, { duration: 900 }), -1, true));
-  }, [isMotionReduced, opacity]);
-
   return (
-    <Animated.View
-      accessible
-      role="progressbar"
-      aria-label={t("common.loading")}
-      style={[props.style, pulseStyle]}
-    >
+    <PulsingView accessible role="progressbar" aria-label={t("common.loading")} style={props.style}>
       {props.children}
-    </Animated.View>
+    </PulsingView>
   );
 }
 

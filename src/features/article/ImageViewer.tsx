@@ -2,7 +2,7 @@ import { Image } from "expo-image";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, {
   clamp,
   useAnimatedStyle,
@@ -79,18 +79,20 @@ export function ImageViewer({ image, onClose }: { image: ViewedImage; onClose: (
 
   return (
     <ModalLayer label={t("article.viewer.image")} onDismiss={onClose}>
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.stage}>
-          <Animated.View style={[styles.frame, { width, height }, transformStyle]}>
-            <Image
-              source={isInline ? url : cachedImage?.uri}
-              accessible
-              accessibilityLabel={alt}
-              style={{ width, height }}
-            />
-          </Animated.View>
-        </View>
-      </GestureDetector>
+      <GestureHandlerRootView>
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} style={styles.stage}>
+            <Animated.View style={[styles.frame, { width, height }, transformStyle]}>
+              <Image
+                source={isInline ? url : cachedImage?.uri}
+                accessible
+                accessibilityLabel={alt}
+                style={{ width, height }}
+              />
+            </Animated.View>
+          </View>
+        </GestureDetector>
+      </GestureHandlerRootView>
       <IconButton
         icon={X}
         label={t("common.close")}

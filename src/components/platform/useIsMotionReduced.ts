@@ -1,0 +1,1 @@
+export { useReducedMotion as useIsMotionReduced } from "react-native-reanimated";

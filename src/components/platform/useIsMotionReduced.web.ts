@@ -1,0 +1,5 @@
+const reducedMotionQuery = matchMedia("(prefers-reduced-motion: reduce)");
+
+export function useIsMotionReduced(): boolean {
+  return reducedMotionQuery.matches;
+}

@@ -1,0 +1,1 @@
+export { ImageViewer as LazyImageViewer } from "./ImageViewer";
