@@ -1,4 +1,7 @@
+import { createArticle } from "./support/articles";
 import { expect, test } from "./support/fixtures";
+import { getCard } from "./support/paper";
+import { followSite } from "./support/sources";
 
 const DESTINATIONS = [
   "Reading",
@@ -31,4 +34,20 @@ test("Arabic turns the layout right to left, also after a restart", async ({ pag
   await page.reload();
   await expect(page.getByRole("button", { name: "العربية" })).toBeVisible();
   await expect(page.locator("html")).toHaveAttribute("dir", "rtl");
+});
+
+test("without the story model, the paper is built and Settings says what is missing", async ({
+  page,
+  context,
+  createSite,
+}) => {
+  await context.route("**/ort/**", (route) => route.abort());
+  const site = await createSite();
+  const article = createArticle();
+  await site.publishArticles([article]);
+  await followSite(page, site);
+  await expect(getCard(page, article.title)).toBeVisible();
+
+  await page.goto("/settings");
+  await expect(page.getByText("The story-matching model couldn’t be loaded")).toBeVisible();
 });

@@ -1,23 +1,12 @@
-import { wrap } from "comlink";
 import retry from "p-retry";
 
 import type { Connection } from "./connection";
+import { connectWorker } from "./connectWorker.web";
 import type { SqliteWorker } from "./sqliteWorker";
 
-const WORKER_URL = "/sqlite/worker.js";
-
 async function startWorker(): Promise<Connection> {
-  const worker = new Worker(WORKER_URL, { type: "module" });
-  const remote = wrap<SqliteWorker>(worker);
-  const loadFailure = new Promise<never>((_resolve, reject) => {
-    worker.onerror = () => reject(new Error(`The SQLite worker at ${WORKER_URL} failed to load`));
-  });
-  try {
-    await Promise.race([remote.open(), loadFailure]);
-  } catch (error) {
-    worker.terminate();
-    throw error;
-  }
+  const worker = new Worker("/sqlite/worker.js", { type: "module" });
+  const remote = await connectWorker<SqliteWorker>(worker);
   return {
     select: (sql, parameters) => remote.select(sql, parameters),
     run: (sql, parameters) => remote.run(sql, parameters),

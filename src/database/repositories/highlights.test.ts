@@ -1,7 +1,7 @@
 import { createTestDatabase } from "@test/createTestDatabase";
 import { createItem } from "@test/factories";
 
-import { MAX_QUOTE_LENGTH } from "@/domain/records/schemas";
+import { MAX_QUOTE_LENGTH } from "@/domain/records/limits";
 
 import { addHighlight, getItemHighlights, QuoteTooLongError } from "./highlights";
 import { updateRecord } from "./records";

@@ -2,7 +2,7 @@ import type { Database } from "@/database/database";
 import { createAnchor, locateAnchors, type TextRange } from "@/domain/highlights/anchors";
 import { mergeOverlapping } from "@/domain/highlights/ranges";
 import type { Item } from "@/domain/items/types";
-import { MAX_QUOTE_LENGTH } from "@/domain/records/schemas";
+import { MAX_QUOTE_LENGTH } from "@/domain/records/limits";
 
 import {
   deleteRecords,

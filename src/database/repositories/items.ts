@@ -1,7 +1,8 @@
 import type { SqlValue } from "@/database/adapter/connection";
 import type { ChangeTopic, Database } from "@/database/database";
 import { getPlainText, type Block } from "@/domain/content/blocks";
-import { isPlaceholderItem, type ItemContent } from "@/domain/items/itemContent";
+import type { ItemContent } from "@/domain/items/itemContent";
+import { isPlaceholderItem } from "@/domain/items/placeholder";
 import type { ExtractionState, Item } from "@/domain/items/types";
 import { foldText } from "@/domain/text/foldText";
 

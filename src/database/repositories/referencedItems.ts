@@ -1,7 +1,7 @@
 import type { Database } from "@/database/database";
 import type { Item } from "@/domain/items/types";
 import { findVideo } from "@/domain/providers/describeSource";
-import { MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from "@/domain/records/schemas";
+import { MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from "@/domain/records/limits";
 import { truncateText } from "@/domain/text/truncateText";
 import { createItemId, getDisplayHost, getNewsroomKey } from "@/domain/urls";
 

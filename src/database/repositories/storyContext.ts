@@ -1,16 +1,11 @@
 import type { Database } from "@/database/database";
-import { getPlainText, type Block } from "@/domain/content/blocks";
 import type { Item } from "@/domain/items/types";
 import { createAnyPhraseExpression } from "@/domain/search/searchQuery";
-import { findAdditions, type Addition } from "@/domain/summaries/findAdditions";
-import { rankEarlierArticles } from "@/domain/summaries/rankEarlierArticles";
-import { suggestKeywords } from "@/domain/summaries/suggestKeywords";
 
-import { getItem, getItemBlocks, selectItems } from "./items";
+import { getItem, selectItems } from "./items";
 import { ensureItem, type ItemReference } from "./referencedItems";
 
 const MAX_CANDIDATE_COUNT = 12;
-const MAX_COMPARED_VERSION_COUNT = 8;
 
 /** Returns the item, after creating it if only a highlight or a library entry refers to it. */
 export async function resolveItem(database: Database, itemId: string): Promise<Item | null> {
@@ -24,36 +19,15 @@ export async function resolveItem(database: Database, itemId: string): Promise<I
   return row ? ensureItem(database, JSON.parse(row.data) as ItemReference) : null;
 }
 
-function attachBlocks(database: Database, items: Item[]) {
-  return Promise.all(
-    items.map(async (item) => ({ ...item, blocks: await getItemBlocks(database, item.id) })),
-  );
-}
-
-/** Returns sentences from the other `versions` of the story with facts that `blocks` lack. */
-export async function getAdditions(
+/** Returns the best matches of `keywords` that led a story in an edition built before `item` came. */
+export async function searchEarlierLeads(
   database: Database,
   item: Item,
-  blocks: Block[],
-  versions: Item[],
-): Promise<Addition[]> {
-  const others = versions
-    .filter(({ id, extractionState }) => id !== item.id && extractionState === "ok")
-    .filter(({ language, contentWarning }) => language === item.language && !contentWarning)
-    .slice(0, MAX_COMPARED_VERSION_COUNT);
-  return findAdditions({ blocks, language: item.language }, await attachBlocks(database, others));
-}
-
-/** Returns reports on the same subject that led a story in an edition built before `item` came. */
-export async function getEarlierArticles(
-  database: Database,
-  item: Item,
-  blocks: Block[],
+  keywords: string[],
 ): Promise<Item[]> {
-  const text = getPlainText(blocks);
-  const expression = createAnyPhraseExpression(suggestKeywords(item.title, text, item.language));
+  const expression = createAnyPhraseExpression(keywords);
   if (expression === "") return [];
-  const candidates = await selectItems(
+  return selectItems(
     database,
     `JOIN (SELECT rowid, rank FROM item_search WHERE item_search MATCH ?) AS hit
        ON hit.rowid = items.sequence
@@ -70,10 +44,4 @@ export async function getEarlierArticles(
       MAX_CANDIDATE_COUNT,
     ],
   );
-  const texts = (await attachBlocks(database, candidates)).map((candidate) => ({
-    ...candidate,
-    text: getPlainText(candidate.blocks),
-  }));
-  const rankedIds = rankEarlierArticles({ ...item, text }, texts).map(({ id }) => id);
-  return rankedIds.flatMap((id) => candidates.find((candidate) => candidate.id === id) ?? []);
 }

@@ -1,6 +1,6 @@
 import { Parser } from "htmlparser2";
 
-import { MAX_URL_LENGTH } from "@/domain/records/schemas";
+import { MAX_URL_LENGTH } from "@/domain/records/limits";
 import { getNewsroomKey, resolveUrl } from "@/domain/urls";
 
 const MAX_LINK_COUNT = 6;

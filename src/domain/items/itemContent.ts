@@ -4,7 +4,7 @@ import { convertHtmlToBlocks } from "@/domain/extraction/convertHtmlToBlocks";
 import type { ExtractionResult } from "@/domain/extraction/extractArticle";
 import { isCompleteText } from "@/domain/extraction/isCompleteText";
 import { detectLanguage } from "@/domain/language/detectLanguage";
-import { MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from "@/domain/records/schemas";
+import { MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from "@/domain/records/limits";
 import { getNewsroomName } from "@/domain/sources/title";
 import type { SourceEntry } from "@/domain/sources/types";
 import { truncateText } from "@/domain/text/truncateText";
@@ -23,12 +23,7 @@ export interface ItemContent extends Omit<Item, "storyId" | "isDuplicate" | "rea
   blocks: Block[];
 }
 
-/** True for an item that was created from its address alone, and has received no text since. */
-export function isPlaceholderItem({ kind, wordCount }: Item): boolean {
-  return (kind === "webpage" || kind === "video") && wordCount === 0;
-}
-
-function measureText(blocks: Block[], title: string, declaredLanguage: string | null) {
+function analyzeText(blocks: Block[], title: string, declaredLanguage: string | null) {
   const text = getPlainText(blocks);
   const wordCount = countWords(text);
   const sample = text.startsWith(title) ? text : `${title}\n${text}`;
@@ -87,7 +82,7 @@ export function createItemContent(
     contentWarning: entry.contentWarning,
     extractionState: isComplete ? "ok" : "pending",
     blocks,
-    ...measureText(blocks, entry.title, entry.declaredLanguage),
+    ...analyzeText(blocks, entry.title, entry.declaredLanguage),
   };
 }
 
@@ -119,6 +114,6 @@ export function applyExtraction(item: Item, page: ExtractionResult): ItemContent
     imageUrl: selectLeadImage([page.leadImageUrl, item.imageUrl], page.blocks),
     extractionState: "ok",
     blocks: page.blocks,
-    ...measureText(page.blocks, title, item.language),
+    ...analyzeText(page.blocks, title, item.language),
   };
 }

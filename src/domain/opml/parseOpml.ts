@@ -3,7 +3,7 @@ import { getEncoding } from "encoding-sniffer/sniffer";
 
 import { parseXmlInSteps, XmlDepthError, type XmlElement } from "@/domain/feeds/parseXml";
 import { limitUrl } from "@/domain/providers/limitContent";
-import { MAX_NAME_LENGTH } from "@/domain/records/schemas";
+import { MAX_NAME_LENGTH } from "@/domain/records/limits";
 import { runSteps, type Steps } from "@/domain/steps";
 import { collapseWhitespace } from "@/domain/text/collapseWhitespace";
 import { truncateText } from "@/domain/text/truncateText";

@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH, MAX_TITLE_LENGTH, MAX_URL_LENGTH } from "@/domain/records/schemas";
+import { MAX_NAME_LENGTH, MAX_TITLE_LENGTH, MAX_URL_LENGTH } from "@/domain/records/limits";
 import type { SourceContent } from "@/domain/sources/types";
 import { truncateText } from "@/domain/text/truncateText";
 import { getDisplayHost } from "@/domain/urls";

@@ -1,5 +1,5 @@
 import type { FetchResource, FetchResult } from "@/domain/fetching";
-import { MAX_URL_LENGTH } from "@/domain/records/schemas";
+import { MAX_URL_LENGTH } from "@/domain/records/limits";
 import { type ResolvedSource, SourceError } from "@/domain/sources/types";
 import { cleanUrl, hasHttpScheme, normalizeAddress, trimAddress } from "@/domain/urls";
 

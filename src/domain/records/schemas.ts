@@ -1,11 +1,13 @@
 import { z } from "zod";
 
-export const MAX_NAME_LENGTH = 200;
-export const MAX_TITLE_LENGTH = 1_000;
-export const MAX_URL_LENGTH = 4_096;
-export const MAX_KEYWORD_COUNT = 100;
-export const MAX_QUOTE_LENGTH = 50_000;
-export const MAX_NOTE_LENGTH = 10_000;
+import {
+  MAX_KEYWORD_COUNT,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_QUOTE_LENGTH,
+  MAX_TITLE_LENGTH,
+  MAX_URL_LENGTH,
+} from "./limits";
 
 export const recordIdSchema = z.string().min(1).max(200);
 export const timestampSchema = z.int().min(0);

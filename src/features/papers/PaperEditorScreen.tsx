@@ -5,13 +5,13 @@ import { Button, EmptyState, ErrorState, ListSkeleton, Screen } from "@/componen
 import type { Database } from "@/database/database";
 import { getItem, getItemBlocks } from "@/database/repositories/items";
 import { getPlainText } from "@/domain/content/blocks";
-import { suggestKeywords } from "@/domain/summaries/suggestKeywords";
 import type { ScreenProps } from "@/features/navigation/routes";
 import {
   type SourcesAndPapers,
   SourcesAndPapersLoader,
 } from "@/features/sources/SourcesAndPapersLoader";
 import { useDatabaseQuery } from "@/services/query/useDatabaseQuery";
+import { loadTextTasks } from "@/services/text/loadTextTasks";
 
 import { PaperEditorForm } from "./PaperEditorForm";
 import { usePaperName } from "./usePapers";
@@ -20,7 +20,8 @@ async function getStoryKeywords(database: Database, itemId: string): Promise<str
   const item = await getItem(database, itemId);
   if (!item) return [];
   const text = getPlainText(await getItemBlocks(database, itemId)) || item.summary;
-  return suggestKeywords(item.title, text, item.language);
+  const tasks = await loadTextTasks();
+  return tasks.suggestKeywords(item.title, text, item.language);
 }
 
 function FollowStoryEditor({ itemId, ...data }: SourcesAndPapers & { itemId: string }) {

@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import { z } from "zod";
 
-import { MAX_KEYWORD_COUNT, MAX_NAME_LENGTH } from "@/domain/records/schemas";
+import { MAX_KEYWORD_COUNT, MAX_NAME_LENGTH } from "@/domain/records/limits";
 import { collapseWhitespace } from "@/domain/text/collapseWhitespace";
 import { foldText } from "@/domain/text/foldText";
 

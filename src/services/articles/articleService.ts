@@ -1,11 +1,12 @@
 import type { Database } from "@/database/database";
 import { getItem, getPendingItems, getRetryableItems } from "@/database/repositories/items";
 import type { FetchResource } from "@/domain/fetching";
+import type { Page } from "@/domain/items/pageContent";
 import type { ExtractionState, Item } from "@/domain/items/types";
 import { SECOND } from "@/domain/time";
 import { createDeduplicator, waitAtMost } from "@/services/scheduling";
 
-import { storeFetchResult, storePage, type Page } from "./storePage";
+import { storeFetchResult, storePage } from "./storePage";
 import { storeVideoPage } from "./storeVideoPage";
 
 const PAGE_BATCH_SIZE = 24;

@@ -1,40 +1,11 @@
 import type { Database } from "@/database/database";
 import { saveExtractionFailure, saveItem } from "@/database/repositories/items";
 import { getPageFailureCount, savePageFailure } from "@/database/repositories/pageRetries";
-import { extractArticleInSteps } from "@/domain/extraction/extractArticle";
 import type { FetchResult } from "@/domain/fetching";
-import { applyExtraction, type ItemContent } from "@/domain/items/itemContent";
-import { getPageRetryTime, isBlockingError, isLossOfText } from "@/domain/items/pageFailures";
+import type { FailureState, Page } from "@/domain/items/pageContent";
+import { getPageRetryTime, isBlockingError } from "@/domain/items/pageFailures";
 import type { ExtractionState, Item } from "@/domain/items/types";
-import type { Steps } from "@/domain/steps";
-import { runInSlices } from "@/services/runInSlices";
-
-export interface Page {
-  html: string;
-  url: string;
-  /** True when the server fetched the page, and absent when the reader's browser loaded it. */
-  isProxied?: true;
-}
-
-type FailureState = "failed" | "blocked";
-
-function* extractContent(
-  item: Item,
-  { html, url, isProxied }: Page,
-): Steps<ItemContent | FailureState> {
-  try {
-    const page = yield* extractArticleInSteps(html, url);
-    if (page.state !== "ok") return page.state;
-    yield;
-    const content = applyExtraction(item, page);
-    // The page that the reader's browser shows replaces a feed's excerpt of any length.
-    const isStoredTextProtected = isProxied || item.extractionState === "ok";
-    return isStoredTextProtected && isLossOfText(item, content) ? "failed" : content;
-  } catch {
-    // An item that stayed pending would stop every later run at the same page.
-    return "failed";
-  }
-}
+import { loadTextTasks } from "@/services/text/loadTextTasks";
 
 function storeFailure(
   database: Database,
@@ -55,7 +26,8 @@ export async function storePage(
   item: Item,
   page: Page,
 ): Promise<ExtractionState> {
-  const content = await runInSlices(extractContent(item, page));
+  const tasks = await loadTextTasks();
+  const content = await tasks.extractPageContent(item, page);
   if (typeof content === "string") return storeFailure(database, item.id, content);
   await saveItem(database, content);
   return "ok";

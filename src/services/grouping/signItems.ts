@@ -16,8 +16,8 @@ import { createBoilerplateFilter, getPassageHashes } from "@/domain/grouping/boi
 import { isWrittenReport } from "@/domain/grouping/copyDetection";
 import { createShingleSketch } from "@/domain/grouping/shingles";
 import type { YieldControl } from "@/domain/grouping/types";
-import { detectLanguage } from "@/domain/language/detectLanguage";
 import type { Embedder } from "@/services/embedding/embedder";
+import { loadTextTasks } from "@/services/text/loadTextTasks";
 
 const BATCH_SIZE = 20;
 /** Shorter texts say too little for an embedding to tell events apart. */
@@ -48,7 +48,8 @@ async function createSignature(
   embedder: Embedder | null,
   yieldControl: YieldControl,
 ): Promise<Signature> {
-  const language = item.language ?? detectLanguage(item.text, null);
+  const tasks = await loadTextTasks();
+  const language = item.language ?? (await tasks.detectLanguage(item.text));
   const sketch = createShingleSketch(item.text);
   await yieldControl();
   const isEmbedded =

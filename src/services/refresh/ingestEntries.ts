@@ -10,11 +10,9 @@ import {
 } from "@/database/repositories/items";
 import { getSeenItemIds, saveFetchSuccess } from "@/database/repositories/sourceStates";
 import type { Validators } from "@/domain/fetching";
-import { createItemContent } from "@/domain/items/itemContent";
 import { mergeSeenItemIds, selectAdmittedEntries } from "@/domain/sources/admission";
 import type { SourceEntry } from "@/domain/sources/types";
-import { mapInSteps } from "@/domain/steps";
-import { runInSlices } from "@/services/runInSlices";
+import { loadTextTasks } from "@/services/text/loadTextTasks";
 
 const ENTRY_BATCH_SIZE = 20;
 
@@ -29,9 +27,8 @@ async function storeEntries(
   source: SourceIdentity,
   entries: SourceEntry[],
 ): Promise<void> {
-  const items = await runInSlices(
-    mapInSteps(entries, (entry) => createItemContent(entry, source.title, Date.now())),
-  );
+  const tasks = await loadTextTasks();
+  const items = await tasks.createItemContents(entries, source.title, Date.now());
   await database.transaction(async (transaction) => {
     await insertItems(transaction, items);
     await linkItemsToSource(
@@ -65,9 +62,12 @@ async function updateThreads(database: Database, entries: SourceEntry[]): Promis
     entries.filter((entry) => entry.kind === "post").map((entry) => [entry.id, entry]),
   );
   if (threads.size === 0) return;
+  const tasks = await loadTextTasks();
   for (const item of await getItems(database, [...threads.keys()])) {
     const entry = threads.get(item.id);
-    const content = entry && createItemContent(entry, item.sourceName, item.firstSeenAt);
+    const [content] = entry
+      ? await tasks.createItemContents([entry], item.sourceName, item.firstSeenAt)
+      : [];
     // A shorter text is a thread whose later posts fell outside the fetched page.
     if (content && content.wordCount > item.wordCount) await saveItem(database, content);
   }

@@ -5,7 +5,7 @@ import { addSources, getSources } from "@/database/repositories/sources";
 import { type OpmlFeed, parseOpmlInSteps } from "@/domain/opml/parseOpml";
 import { serializeOpml } from "@/domain/opml/serializeOpml";
 import { DEFAULT_PAPER_ID } from "@/domain/papers/paper";
-import { MAX_URL_LENGTH } from "@/domain/records/schemas";
+import { MAX_URL_LENGTH } from "@/domain/records/limits";
 import { runInSlices } from "@/services/runInSlices";
 import { createYielder, yieldToEventLoop } from "@/services/scheduling";
 
