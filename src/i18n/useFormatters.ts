@@ -1,8 +1,8 @@
 import { getLocales } from "expo-localization";
-import { useTranslation } from "react-i18next";
 
 import { createFormatters, type Formatters } from "./formatters";
 import { i18n } from "./i18n";
+import { useLanguage } from "./useLanguage";
 
 const formattersByLanguage = new Map<string, Formatters>();
 
@@ -24,5 +24,5 @@ export function getFormatters(language = i18n.language): Formatters {
 }
 
 export function useFormatters(): Formatters {
-  return getFormatters(useTranslation().i18n.language);
+  return getFormatters(useLanguage());
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ErrorState, Screen } from "@/components";
 import type { ScreenProps } from "@/features/navigation/routes";
 
-import { useArticle, useInitialPosition, useItemHighlights } from "./articleQueries";
+import { useArticle, useItemHighlights, useReadingPosition } from "./articleQueries";
 import { ArticleSkeleton } from "./ArticleSkeleton";
 import { ArticleView } from "./ArticleView";
 import { EditionEnd } from "./EditionEnd";
@@ -15,14 +15,14 @@ export function ArticleScreen(props: ScreenProps<"Article">) {
   const { itemId, highlightId } = props.route.params;
   const articleQuery = useArticle(itemId);
   const highlightsQuery = useItemHighlights(itemId);
-  const positionQuery = useInitialPosition(itemId);
+  const position = useReadingPosition(itemId);
   const article = articleQuery.data;
   const session = useReadingSession(props, article?.item);
 
   if (session.finishedEdition) {
     return <EditionEnd edition={session.finishedEdition} onPrevious={session.returnToLastStory} />;
   }
-  if (article === undefined || !highlightsQuery.data || positionQuery.isPending) {
+  if (article === undefined || !highlightsQuery.data || position.isPending) {
     const failedQuery = [articleQuery, highlightsQuery].find((query) => query.isError);
     return (
       <Screen title={t("common.appName")} titleContent={null} isScrollable={!!failedQuery}>
@@ -37,7 +37,8 @@ export function ArticleScreen(props: ScreenProps<"Article">) {
       article={article}
       highlights={highlightsQuery.data}
       highlightId={highlightId}
-      initialOffset={positionQuery.data ?? 0}
+      initialOffset={position.textOffset}
+      onOffsetChange={position.savePosition}
       session={session}
     />
   );

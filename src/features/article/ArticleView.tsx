@@ -1,30 +1,27 @@
-import { useEffect, useMemo, useState } from "react";
+import { useDeferredValue, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Screen } from "@/components";
 import type { Highlight } from "@/database/repositories/highlights";
-import { saveReadingPosition } from "@/database/repositories/readingPositions";
 import { markItemOpened } from "@/database/repositories/readStates";
 import type { VideoBlock } from "@/domain/content/blocks";
 import { ConnectionBanner } from "@/features/connection/ConnectionBanner";
 import { useShortcuts } from "@/features/keyboard/useShortcuts";
-import { ShelfPickerSheet } from "@/features/library/ShelfPickerSheet";
 import { useRemoteImagePermission } from "@/features/mail/useRemoteImagePermission";
-import { ReadingPanel } from "@/features/reading/ReadingPanel";
-import { VersionsSheet } from "@/features/stories/VersionsSheet";
 import { translateContentWarning } from "@/i18n/translateContentWarning";
 import { useAction } from "@/services/query/useAction";
 import { useServices } from "@/services/ServicesContext";
 import { useConnectionStatus } from "@/stores/connectionStore";
 
-import { type Article, useStoryContext } from "./articleQueries";
+import type { Article } from "./articleQueries";
+import { ArticleSheets, type SheetName } from "./ArticleSheets";
 import { ArticleSkeleton } from "./ArticleSkeleton";
 import { ArticleToolbar } from "./ArticleToolbar";
 import ArticleDocument from "./document/ArticleDocument";
 import type { ActionId, DocumentEvent, Notice } from "./document/types";
-import { HighlightSheet } from "./HighlightSheet";
-import { ImageViewer, type ViewedImage } from "./ImageViewer";
+import type { ViewedImage } from "./ImageViewer";
+import { LazyImageViewer } from "./LazyImageViewer";
 import { addLeadImage } from "./leadImage";
 import { ListenBar } from "./ListenBar";
 import { useAppearance } from "./useAppearance";
@@ -34,6 +31,7 @@ import { useFooterModel } from "./useFooterModel";
 import { useHeaderModel } from "./useHeaderModel";
 import { useHighlighting } from "./useHighlighting";
 import type { ReadingSession } from "./useReadingSession";
+import { useStoryContext } from "./useStoryContext";
 import { useTextStatus } from "./useTextStatus";
 import { VideoPlayer } from "./VideoPlayer";
 
@@ -41,19 +39,23 @@ interface ArticleViewProps {
   article: Article;
   highlights: Highlight[];
   highlightId?: string;
+  /** Read at the first render only. */
   initialOffset: number;
+  onOffsetChange: (textOffset: number) => Promise<void>;
   session: ReadingSession;
 }
 
 /** One opening of one item: key it by the item's id. */
 export function ArticleView(props: ArticleViewProps) {
-  const { article, highlightId, initialOffset, session } = props;
-  const { item, versions } = article;
+  const { article, highlightId, session } = props;
+  const [initialOffset] = useState(props.initialOffset);
+  const isPainted = useDeferredValue(true, false);
+  const { item } = article;
   const { imageUrl } = item;
   const blocks = useMemo(() => addLeadImage(imageUrl, article.blocks), [imageUrl, article.blocks]);
   const { t } = useTranslation();
   const { database, images } = useServices();
-  const [openSheet, setOpenSheet] = useState<"panel" | "shelves" | "versions" | null>(null);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const [isRevealed, setIsRevealed] = useState(highlightId !== undefined);
   const [spokenOffset, setSpokenOffset] = useState<number | null>(null);
   const [viewedImage, setViewedImage] = useState<ViewedImage | null>(null);
@@ -120,7 +122,7 @@ export function ArticleView(props: ArticleViewProps) {
         return highlighting.open(event.highlightId);
       case "scroll":
         host.reportOffset(event.textOffset);
-        return saveReadingPosition(database, item.id, event.textOffset);
+        return props.onOffsetChange(event.textOffset);
     }
   }
 
@@ -129,7 +131,6 @@ export function ArticleView(props: ArticleViewProps) {
     session.setIsListening(!session.isListening);
   }
 
-  const closeSheet = () => setOpenSheet(null);
   const showsBlocks = !isLoading && warning === null;
   const startOffset =
     host.restartOffset ?? (highlightId === undefined ? initialOffset : highlighting.targetOffset);
@@ -189,16 +190,16 @@ export function ArticleView(props: ArticleViewProps) {
           }
         />
       </View>
-      <ReadingPanel isVisible={openSheet === "panel"} onClose={closeSheet} />
-      <ShelfPickerSheet item={item} isVisible={openSheet === "shelves"} onClose={closeSheet} />
-      <VersionsSheet
-        isVisible={openSheet === "versions"}
-        versions={versions}
-        onSelect={({ id }) => session.showItem(id)}
-        onClose={closeSheet}
-      />
-      <HighlightSheet {...highlighting.sheetProps} />
-      {viewedImage && <ImageViewer image={viewedImage} onClose={() => setViewedImage(null)} />}
+      {isPainted && (
+        <ArticleSheets
+          article={article}
+          openSheet={openSheet}
+          highlightSheet={highlighting.sheetProps}
+          onSelectVersion={session.showItem}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {viewedImage && <LazyImageViewer image={viewedImage} onClose={() => setViewedImage(null)} />}
     </Screen>
   );
 }

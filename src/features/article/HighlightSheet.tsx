@@ -8,8 +8,8 @@ import { type TextInput, View } from "react-native";
 import { Button, Sheet, showToast, TextField } from "@/components";
 import type { Highlight } from "@/database/repositories/highlights";
 import { deleteRecords, putRecords, updateRecord } from "@/database/repositories/records";
-import { MAX_NOTE_LENGTH } from "@/domain/records/schemas";
-import { useUndoableAction } from "@/features/library/useUndoableAction";
+import { MAX_NOTE_LENGTH } from "@/domain/records/limits";
+import { useUndoableAction } from "@/features/undo/useUndoableAction";
 import { useAction } from "@/services/query/useAction";
 import { createStyles } from "@/theme";
 
@@ -49,7 +49,7 @@ export function HighlightSheet({ target, onClose }: HighlightSheetProps) {
       updateRecord(database, "highlight", id, { note: note.trim() }),
     { onSuccess: onClose },
   );
-  const remove = useUndoableAction(async (database, highlight: Highlight) => {
+  const { mutate: remove } = useUndoableAction(async (database, highlight: Highlight) => {
     await deleteRecords(database, "highlight", [highlight.id]);
     onClose();
     return {

@@ -1,25 +1,20 @@
-import { useQuery } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useCallback } from "react";
 
 import { EDITION_TOPICS, getEdition } from "@/database/repositories/editions";
-import { getItemHighlights } from "@/database/repositories/highlights";
+import { getItemHighlights, type Highlight } from "@/database/repositories/highlights";
 import { getItemBlocks, getStoryMembers, ITEM_TOPICS } from "@/database/repositories/items";
-import { getReadingPosition } from "@/database/repositories/readingPositions";
-import {
-  getAdditions,
-  getEarlierArticles,
-  resolveItem,
-} from "@/database/repositories/storyContext";
+import { getReadingPosition, saveReadingPosition } from "@/database/repositories/readingPositions";
+import { resolveItem } from "@/database/repositories/storyContext";
 import type { Block } from "@/domain/content/blocks";
 import { selectVersions } from "@/domain/editions/stories";
 import type { Item } from "@/domain/items/types";
-import { summarizeText } from "@/domain/summaries/summarizeText";
-import { useDatabaseQuery } from "@/services/query/useDatabaseQuery";
-import { yieldToEventLoop } from "@/services/scheduling";
+import {
+  createQueryOptions,
+  useDatabaseQuery,
+  type DatabaseQuery,
+} from "@/services/query/useDatabaseQuery";
 import { useServices } from "@/services/ServicesContext";
-
-/** Leaves the opening transition and the first paint undisturbed. */
-const CONTEXT_DELAY_MS = 350;
 
 export interface Article {
   item: Item;
@@ -28,11 +23,11 @@ export interface Article {
   versions: Item[];
 }
 
-export function useArticle(itemId: string) {
-  return useDatabaseQuery({
+function createArticleQuery(itemId: string): DatabaseQuery<Article | null> {
+  return {
     queryKey: ["article", itemId],
     topics: [...ITEM_TOPICS, "highlight", "libraryEntry"],
-    read: async (database): Promise<Article | null> => {
+    read: async (database) => {
       const [item, members] = await Promise.all([
         resolveItem(database, itemId),
         getStoryMembers(database, [itemId]),
@@ -41,28 +36,67 @@ export function useArticle(itemId: string) {
       const blocks = await getItemBlocks(database, itemId);
       return { item, blocks, versions: selectVersions(item, members) };
     },
-  });
+  };
 }
 
-export function useItemHighlights(itemId: string) {
-  return useDatabaseQuery({
+function createHighlightsQuery(itemId: string): DatabaseQuery<Highlight[]> {
+  return {
     queryKey: ["itemHighlights", itemId],
     topics: ["highlight"],
     read: (database) => getItemHighlights(database, itemId),
-  });
+  };
 }
 
-/** Reads the position once per opening: it is not cached, and later writes do not refresh it. */
-export function useInitialPosition(itemId: string) {
-  const { database } = useServices();
-  return useQuery({
+function createPositionQuery(itemId: string): DatabaseQuery<number> {
+  return {
     queryKey: ["readingPosition", itemId],
-    queryFn: () => getReadingPosition(database, itemId),
-    networkMode: "always",
-    staleTime: Infinity,
-    gcTime: 0,
-    retry: false,
-  });
+    topics: [],
+    read: (database) => getReadingPosition(database, itemId),
+  };
+}
+
+export function useArticle(itemId: string) {
+  return useDatabaseQuery(createArticleQuery(itemId));
+}
+
+export function useItemHighlights(itemId: string) {
+  return useDatabaseQuery(createHighlightsQuery(itemId));
+}
+
+/** `savePosition` keeps the cached position current, without rendering the caller again. */
+export function useReadingPosition(itemId: string) {
+  const { database } = useServices();
+  const queryClient = useQueryClient();
+  const options = createQueryOptions(database, createPositionQuery(itemId));
+  const { data, isPending } = useQuery({ ...options, notifyOnChangeProps: ["isPending"] });
+
+  function savePosition(textOffset: number): Promise<void> {
+    queryClient.setQueryData(options.queryKey, textOffset);
+    return saveReadingPosition(database, itemId, textOffset);
+  }
+
+  return { textOffset: data ?? 0, isPending, savePosition };
+}
+
+/** Returns a function that reads an article ahead, so that it opens without a skeleton. */
+export function useArticlePrefetch(): (item: Item) => void {
+  const { database } = useServices();
+  const queryClient = useQueryClient();
+  return useCallback(
+    ({ id, extractionState }) => {
+      // An outdated copy without its text would request the page again.
+      if (extractionState !== "ok") return;
+      const queries: DatabaseQuery<unknown>[] = [
+        createArticleQuery(id),
+        createHighlightsQuery(id),
+        createPositionQuery(id),
+      ];
+      for (const query of queries) {
+        void queryClient.prefetchQuery(createQueryOptions(database, query));
+      }
+    },
+    [database, queryClient],
+  );
 }
 
 export function useEdition(editionId: number | undefined) {
@@ -73,28 +107,3 @@ export function useEdition(editionId: number | undefined) {
     isEnabled: editionId !== undefined,
   }).data;
 }
-
-/** Computes the summary and the related articles shortly after the article has opened. */
-export function useStoryContext({ item, blocks, versions }: Article) {
-  const [isDue, setIsDue] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsDue(true), CONTEXT_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  return useDatabaseQuery({
-    queryKey: ["storyContext", versions.map(({ id, wordCount }) => [id, wordCount])],
-    topics: [],
-    read: async (database) => {
-      const summary = summarizeText(blocks, item.language);
-      await yieldToEventLoop();
-      const additions = await getAdditions(database, item, blocks, versions);
-      const earlierArticles = await getEarlierArticles(database, item, blocks);
-      return { summary, additions, earlierArticles };
-    },
-    isEnabled: isDue && item.extractionState === "ok",
-    keepsPreviousData: true,
-  }).data;
-}
-
-export type StoryContext = ReturnType<typeof useStoryContext>;

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 
 import type { Item } from "@/domain/items/types";
-import { useLengthLabel } from "@/features/stories/storyText";
+import { getLengthLabel } from "@/features/stories/storyText";
 import { useFormatters } from "@/i18n/useFormatters";
 
-import type { StoryContext } from "./articleQueries";
 import type { FooterModel, LabeledAction } from "./document/types";
 import type { EditionPosition } from "./editionPosition";
+import type { StoryContext } from "./useStoryContext";
 
 export function useFooterModel(
   item: Item,
@@ -16,7 +16,6 @@ export function useFooterModel(
 ): FooterModel {
   const { t } = useTranslation();
   const { formatNumber, formatShortDate } = useFormatters();
-  const getLengthLabel = useLengthLabel();
 
   function describeNext({ next, index, storyCount }: EditionPosition): FooterModel["next"] {
     if (!next) {
@@ -28,7 +27,7 @@ export function useFooterModel(
         total: formatNumber(storyCount),
       }),
       title: next.title,
-      metadata: [next.sourceName, getLengthLabel(next)],
+      metadata: [next.sourceName, getLengthLabel(next, t)],
     };
   }
 

@@ -1,12 +1,13 @@
 import { useTranslation } from "react-i18next";
 
 import { getNewsroomColor, getNewsroomInitial } from "@/components";
-import { useLanguageCode, useLengthLabel } from "@/features/stories/storyText";
+import { getLengthLabel, useLanguageCode } from "@/features/stories/storyText";
 import { useFormatters } from "@/i18n/useFormatters";
 import { useBreakpoint } from "@/theme";
 
-import type { Article, StoryContext } from "./articleQueries";
+import type { Article } from "./articleQueries";
 import type { HeaderModel } from "./document/types";
+import type { StoryContext } from "./useStoryContext";
 
 const PILL_WIDTH = 150;
 const MAX_FULL_SIZE_TITLE_LENGTH = 100;
@@ -21,7 +22,6 @@ export function useHeaderModel(
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
   const getLanguageCode = useLanguageCode();
-  const getLengthLabel = useLengthLabel();
   const { contentWidth } = useBreakpoint("text");
   const pillCount = versions.length === 2 ? 2 : Math.floor(contentWidth / PILL_WIDTH);
   const hiddenCount = versions.length - pillCount;
@@ -37,7 +37,7 @@ export function useHeaderModel(
     metadata: [
       item.author !== item.sourceName && item.author,
       formatShortDate(item.publishedAt),
-      isComplete && getLengthLabel(item),
+      isComplete && getLengthLabel(item, t),
     ],
     pills: versions.slice(0, versions.length > 1 ? pillCount : 0).map((version) => ({
       itemId: version.id,

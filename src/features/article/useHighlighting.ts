@@ -10,7 +10,7 @@ import {
 } from "@/database/repositories/highlights";
 import { getPlainText } from "@/domain/content/blocks";
 import { locateAnchors, type TextRange } from "@/domain/highlights/anchors";
-import { MAX_QUOTE_LENGTH } from "@/domain/records/schemas";
+import { MAX_QUOTE_LENGTH } from "@/domain/records/limits";
 import { useFormatters } from "@/i18n/useFormatters";
 import { useAction } from "@/services/query/useAction";
 

@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import type { Item } from "@/domain/items/types";
 import type { ScreenProps } from "@/features/navigation/routes";
 
-import { useEdition } from "./articleQueries";
+import { useArticlePrefetch, useEdition } from "./articleQueries";
 import { findCardIndex, getEditionPosition } from "./editionPosition";
 
 export type ReadingSession = ReturnType<typeof useReadingSession>;
@@ -21,6 +21,12 @@ export function useReadingSession({ route, navigation }: ScreenProps<"Article">,
   const foundIndex = edition && item ? findCardIndex(edition.cards, item) : -1;
   if (foundIndex >= 0 && foundIndex !== cardIndex) setCardIndex(foundIndex);
   const position = edition ? getEditionPosition(edition.cards, cardIndex) : null;
+
+  const prefetchArticle = useArticlePrefetch();
+  const nextItem = position?.next;
+  useEffect(() => {
+    if (nextItem) prefetchArticle(nextItem);
+  }, [nextItem, prefetchArticle]);
 
   useEffect(() => navigation.addListener("blur", () => setIsListening(false)), [navigation]);
 

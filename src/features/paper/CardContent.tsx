@@ -1,15 +1,12 @@
 import Check from "lucide-react-native/icons/check";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
 import { Icon, Text } from "@/components";
 import type { StoryCard } from "@/domain/editions/types";
-import { isInView } from "@/domain/editions/views";
-import { useLengthLabel } from "@/features/stories/storyText";
-import { useFormatters } from "@/i18n/useFormatters";
 import { createStyles, useTheme, type TextVariant } from "@/theme";
 
 import type { CardVariant } from "./arrangeRows";
+import type { CardDescription } from "./describeCard";
 
 /** Enough for a long French headline at 320 points; it only cuts titles that are whole posts. */
 const MAX_HEADLINE_LINE_COUNT = 6;
@@ -19,7 +16,7 @@ const HEADLINE_VARIANTS: Partial<Record<CardVariant, TextVariant>> = {
   feature: "leadHeadline",
 };
 
-interface CardContentProps {
+interface CardContentProps extends CardDescription {
   card: StoryCard;
   variant: CardVariant;
 }
@@ -32,36 +29,11 @@ function getStandfirstLineCount({ card, variant }: CardContentProps): number {
   return variant === "feature" && !hasImage ? 4 : 0;
 }
 
-/** Returns the line above the headline: what sets this card apart, if anything does. */
-export function useKicker({ card, variant }: CardContentProps): string | null {
-  const { t } = useTranslation();
-  const { kind, contentWarning } = card.lead;
-  if (card.isUpdate) return t("paper.card.update");
-  if (contentWarning !== null) return t("paper.card.contentWarning");
-  if (kind === "newsletter" || kind === "post") return t(`paper.card.${kind}`);
-  const isLead = variant === "lead" || variant === "wideLead";
-  return isLead && isInView(card, "coveredEverywhere")
-    ? t("paper.card.coverage", { count: card.versions.length })
-    : null;
-}
-
-export function useCardMetadata({ card, variant }: CardContentProps): string {
-  const { t } = useTranslation();
-  const { formatMetadata, formatRelativeTime } = useFormatters();
-  const getLengthLabel = useLengthLabel();
-  return formatMetadata([
-    card.isRead && t("paper.card.read"),
-    getLengthLabel(card.lead, variant === "line" ? "short" : "long"),
-    variant !== "line" && variant !== "tile" && formatRelativeTime(card.lead.publishedAt),
-  ]);
-}
-
-export function CardMetadata(props: CardContentProps) {
+export function CardMetadata({ card, metadata }: Pick<CardContentProps, "card" | "metadata">) {
   const styles = useStyles();
-  const metadata = useCardMetadata(props);
   return (
     <View style={styles.metadata}>
-      {props.card.isRead && <Icon icon={Check} size={13} tone="secondary" />}
+      {card.isRead && <Icon icon={Check} size={13} tone="secondary" />}
       <Text variant="metadata" tone="secondary" style={styles.metadataText}>
         {metadata}
       </Text>
@@ -70,10 +42,9 @@ export function CardMetadata(props: CardContentProps) {
 }
 
 export function CardContent(props: CardContentProps) {
-  const { card, variant } = props;
+  const { card, variant, kicker } = props;
   const styles = useStyles();
   const theme = useTheme();
-  const kicker = useKicker(props);
   const { fontScale } = useWindowDimensions();
   const standfirstLineCount = getStandfirstLineCount(props);
   return (

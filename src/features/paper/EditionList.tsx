@@ -1,10 +1,11 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { memo, useCallback, useMemo, useRef, useState } from "react";
+import { memo, useMemo, useRef, useState } from "react";
 import { FlatList, RefreshControl, View, type ViewToken } from "react-native";
 
 import { useContentInsets } from "@/components";
 import type { EditionContent, StoryCard } from "@/domain/editions/types";
 import { isInView, type PaperView } from "@/domain/editions/views";
+import { useArticlePrefetch } from "@/features/article/articleQueries";
 import { createStyles, useTheme } from "@/theme";
 
 import type { CardRow } from "./arrangeRows";
@@ -16,7 +17,12 @@ import { useCardShortcuts } from "./useCardShortcuts";
 import { useRows } from "./useRows";
 import { ViewEndCard } from "./ViewEndCard";
 
-const VIEWABILITY = { itemVisiblePercentThreshold: 35 };
+/** A card that stays in view this long has its article read ahead. */
+const PREFETCH_DELAY_MS = 400;
+
+interface ViewableRows {
+  viewableItems: ViewToken<CardRow<StoryCard> | "end">[];
+}
 
 interface EditionListProps {
   edition: EditionContent;
@@ -42,11 +48,24 @@ export const EditionList = memo(function EditionList(props: EditionListProps) {
   );
   const storyRows = useRows(cards);
   const rows = useMemo(() => [...storyRows, "end" as const], [storyRows]);
-  const trackEndVisibility = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken[] }) =>
-      setIsEndVisible(viewableItems.some((token) => token.item === "end")),
-    [],
-  );
+  const prefetchArticle = useArticlePrefetch();
+  // FlatList refuses a change of these after its first render.
+  const [viewabilityPairs] = useState(() => [
+    {
+      viewabilityConfig: { itemVisiblePercentThreshold: 35 },
+      onViewableItemsChanged: ({ viewableItems }: ViewableRows) =>
+        setIsEndVisible(viewableItems.some((token) => token.item === "end")),
+    },
+    {
+      viewabilityConfig: { itemVisiblePercentThreshold: 10, minimumViewTime: PREFETCH_DELAY_MS },
+      onViewableItemsChanged({ viewableItems }: ViewableRows) {
+        const visibleCards = viewableItems.flatMap(({ item }) =>
+          item === "end" ? [] : item.cards,
+        );
+        for (const card of visibleCards) prefetchArticle(card.lead);
+      },
+    },
+  ]);
   useScrollToTop(listRef);
   useCardShortcuts(containerRef, cards, actions);
 
@@ -66,10 +85,9 @@ export const EditionList = memo(function EditionList(props: EditionListProps) {
         renderItem={({ item: row }) =>
           row === "end" ? endCard : <StoryRow row={row} actions={actions} />
         }
-        initialNumToRender={4}
-        maxToRenderPerBatch={3}
-        viewabilityConfig={VIEWABILITY}
-        onViewableItemsChanged={trackEndVisibility}
+        initialNumToRender={3}
+        maxToRenderPerBatch={2}
+        viewabilityConfigCallbackPairs={viewabilityPairs}
         contentContainerStyle={contentInsets}
         refreshControl={
           onRefresh && (

@@ -1,3 +1,4 @@
+import type { TFunction } from "i18next";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,9 +14,10 @@ import { createStyles } from "@/theme";
 
 import { type CardVariant, getImageSize } from "./arrangeRows";
 import type { CardActions } from "./cardActions";
-import { CardContent, CardMetadata, useCardMetadata, useKicker } from "./CardContent";
+import { CardContent, CardMetadata } from "./CardContent";
 import { CardMenu } from "./CardMenu";
 import { getCardElementId } from "./cardElementId";
+import { describeCard } from "./describeCard";
 
 const PILL_WIDTH = 145;
 const IS_WEB = Platform.OS === "web";
@@ -28,11 +30,7 @@ export interface StoryCardViewProps {
 }
 
 /** On a phone the card is one screen-reader stop, so its pills and menu become its actions. */
-function useAccessibilityProps({ card, variant, actions }: StoryCardViewProps) {
-  const { t } = useTranslation();
-  const { formatList } = useFormatters();
-  const kicker = useKicker({ card, variant });
-  const metadata = useCardMetadata({ card, variant });
+function getAccessibilityActionProps({ card, actions }: StoryCardViewProps, t: TFunction) {
   const commands = [
     ...card.versions.slice(1).map((version) => ({
       label: t("paper.versions.open", { name: version.sourceName }),
@@ -47,11 +45,9 @@ function useAccessibilityProps({ card, variant, actions }: StoryCardViewProps) {
       run: () => actions.toggleShelf({ shelfId, item: card.lead }),
     })),
   ];
-  const labelParts = [card.lead.title, kicker, card.lead.sourceName, metadata];
   return {
-    "aria-label": formatList(labelParts.filter((part): part is string => Boolean(part))),
-    "accessibilityActions": commands.map(({ label }) => ({ name: label, label })),
-    "onAccessibilityAction": ({ nativeEvent }: { nativeEvent: { actionName: string } }) =>
+    accessibilityActions: commands.map(({ label }) => ({ name: label, label })),
+    onAccessibilityAction: ({ nativeEvent }: { nativeEvent: { actionName: string } }) =>
       commands.find(({ label }) => label === nativeEvent.actionName)?.run(),
   };
 }
@@ -60,7 +56,9 @@ export const StoryCardView = memo(function StoryCardView(props: StoryCardViewPro
   const { card, variant, width, actions } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const accessibilityProps = useAccessibilityProps(props);
+  const formatters = useFormatters();
+  const { kicker, metadata } = describeCard(card, variant, t, formatters);
+  const labelParts = [card.lead.title, kicker ?? "", card.lead.sourceName, metadata];
   const { anchorRef, openMenu, menuProps } = useMenu();
   const openLead = () => actions.openVersion(card.lead);
   const isWideLead = variant === "wideLead";
@@ -91,15 +89,17 @@ export const StoryCardView = memo(function StoryCardView(props: StoryCardViewPro
       )}
       <View style={isWideLead && styles.wideLeadText}>
         <Touchable
-          {...accessibilityProps}
-          {...(IS_WEB && { onContextMenu: openContextMenu, dataSet: { cardLink: true } })}
+          aria-label={formatters.formatList(labelParts.filter(Boolean))}
+          {...(IS_WEB
+            ? { onContextMenu: openContextMenu, dataSet: { cardLink: true } }
+            : getAccessibilityActionProps(props, t))}
           id={getCardElementId(card)}
           onPress={openLead}
           onLongPress={openMenu}
           style={[styles.link, variant === "row" && styles.rowLink]}
         >
           {!isWideLead && image}
-          <CardContent card={card} variant={variant} />
+          <CardContent {...{ card, variant, kicker, metadata }} />
         </Touchable>
         <View ref={anchorRef} aria-hidden={!IS_WEB} style={styles.footer}>
           <NewsroomPills
@@ -110,7 +110,7 @@ export const StoryCardView = memo(function StoryCardView(props: StoryCardViewPro
             onSelect={actions.openVersion}
             style={styles.pills}
           />
-          {variant === "line" && <CardMetadata card={card} variant={variant} />}
+          {variant === "line" && <CardMetadata card={card} metadata={metadata} />}
           {hasMenuButton && (
             <IconButton
               icon={Ellipsis}

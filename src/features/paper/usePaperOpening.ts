@@ -1,8 +1,8 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { AppState } from "react-native";
 
-import { getConfigurationKey } from "@/domain/editions/replacement";
+import { subscribeToFocus } from "@/components";
 import type { EditionContent } from "@/domain/editions/types";
 import type { Paper } from "@/domain/papers/paper";
 import { MINUTE } from "@/domain/time";
@@ -19,27 +19,32 @@ const MIN_ABSENCE = 30 * MINUTE;
  * to the app. Returning from an article is not an opening, so the edition stays under the reader.
  */
 export function usePaperOpening(paper: Paper, edition: EditionContent | null | undefined) {
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const opening = useAction(({ editions }, paperId: string) => editions.openPaper(paperId), {
     onError: () => undefined,
   });
-  const openingKey = `${paper.id} ${paper.isOverLimit} ${getConfigurationKey(paper)}`;
+  const sourceIds = [...paper.sourceIds].sort();
+  const openingKey = JSON.stringify([paper.id, paper.isOverLimit, sourceIds, paper.topicKeywords]);
   const openedKeyRef = useRef<string | null>(null);
   const isEditionEmpty = edition?.storyCount === 0;
   const hasLateStories = useNewStoryCount(paper.id, isEditionEmpty) > 0 && isEditionEmpty;
 
   const openIfDue = useEffectEvent(() => {
-    if (!isFocused || openedKeyRef.current === openingKey) return;
+    if (!navigation.isFocused() || openedKeyRef.current === openingKey) return;
     openedKeyRef.current = openingKey;
     opening.mutate(paper.id);
   });
 
-  useEffect(() => {
+  const handleChange = useEffectEvent(() => {
     const isReading =
       navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === "Article";
-    if (hasLateStories || (!isFocused && !isReading)) openedKeyRef.current = null;
+    if (hasLateStories || (!navigation.isFocused() && !isReading)) openedKeyRef.current = null;
     openIfDue();
-  }, [isFocused, openingKey, hasLateStories]);
+  });
+
+  useEffect(() => handleChange(), [openingKey, hasLateStories]);
+  // A listener, since rendering the paper again on blur would delay the screen that opens.
+  useEffect(() => subscribeToFocus(navigation, () => handleChange()), [navigation]);
 
   useEffect(() => {
     let leftAt = Date.now();

@@ -6,7 +6,7 @@ import type { Item } from "@/domain/items/types";
 import { useFormatters } from "@/i18n/useFormatters";
 import { createStyles } from "@/theme";
 
-import { useLanguageCode, useLengthLabel } from "./storyText";
+import { getLengthLabel, useLanguageCode } from "./storyText";
 
 interface VersionsSheetProps {
   isVisible: boolean;
@@ -38,10 +38,10 @@ export function VersionsSheet({ isVisible, versions, onSelect, onClose }: Versio
 }
 
 function VersionRow({ version, onPress }: { version: Item; onPress: () => void }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { formatMetadata, formatRelativeTime } = useFormatters();
   const getLanguageCode = useLanguageCode();
-  const getLengthLabel = useLengthLabel();
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <NewsroomAvatar name={version.sourceName} size={32} />
@@ -53,7 +53,7 @@ function VersionRow({ version, onPress }: { version: Item; onPress: () => void }
           {version.title}
         </Text>
         <Text variant="metadata" tone="secondary">
-          {formatMetadata([getLengthLabel(version), formatRelativeTime(version.publishedAt)])}
+          {formatMetadata([getLengthLabel(version, t), formatRelativeTime(version.publishedAt)])}
         </Text>
       </View>
     </Touchable>

@@ -9,7 +9,7 @@ import {
 import { setStoriesRead } from "@/database/repositories/readStates";
 import type { Item } from "@/domain/items/types";
 import type { READ_LATER_SHELF_ID, SAVED_SHELF_ID } from "@/domain/library";
-import { useUndoableAction } from "@/features/library/useUndoableAction";
+import { useUndoableAction } from "@/features/undo/useUndoableAction";
 import { useAction } from "@/services/query/useAction";
 import { useDatabaseQuery } from "@/services/query/useDatabaseQuery";
 
@@ -30,13 +30,15 @@ export function useItemShelfIds(itemId: string): string[] {
 /** The actions that cards and the article share. Each confirms its result to the reader. */
 export function useStoryActions() {
   const { t } = useTranslation();
-  const toggleShelf = useUndoableAction(async (database, { shelfId, item }: ShelfToggle) => {
-    const change = await toggleShelfEntry(database, shelfId, item);
-    return {
-      message: t(`paper.shelves.${shelfId}.${change.addedIds.length > 0 ? "added" : "removed"}`),
-      undo: () => undoLibraryChange(database, change),
-    };
-  });
+  const { mutate: toggleShelf } = useUndoableAction(
+    async (database, { shelfId, item }: ShelfToggle) => {
+      const change = await toggleShelfEntry(database, shelfId, item);
+      return {
+        message: t(`paper.shelves.${shelfId}.${change.addedIds.length > 0 ? "added" : "removed"}`),
+        undo: () => undoLibraryChange(database, change),
+      };
+    },
+  );
   const { mutate: setRead } = useAction(
     async ({ database }, { item, isRead }: { item: Item; isRead: boolean }) => {
       await setStoriesRead(database, [item.id], isRead);

@@ -1,9 +1,9 @@
-import { keepPreviousData, useQuery, type QueryKey } from "@tanstack/react-query";
+import { keepPreviousData, queryOptions, useQuery, type QueryKey } from "@tanstack/react-query";
 
 import type { ChangeTopic, Database } from "@/database/database";
 import { useServices } from "@/services/ServicesContext";
 
-interface DatabaseQueryOptions<Data> {
+export interface DatabaseQuery<Data> {
   queryKey: QueryKey;
   /** The query is read again after a change to any of these. */
   topics: ChangeTopic[];
@@ -16,10 +16,9 @@ interface DatabaseQueryOptions<Data> {
   isPersisted?: boolean;
 }
 
-export function useDatabaseQuery<Data>(options: DatabaseQueryOptions<Data>) {
-  const { queryKey, topics, read, isEnabled = true, keepsPreviousData, isPersisted } = options;
-  const { database } = useServices();
-  return useQuery({
+export function createQueryOptions<Data>(database: Database, query: DatabaseQuery<Data>) {
+  const { queryKey, topics, read, isEnabled = true, keepsPreviousData, isPersisted } = query;
+  return queryOptions({
     queryKey,
     queryFn: () => read(database),
     meta: { topics, isPersisted },
@@ -29,4 +28,8 @@ export function useDatabaseQuery<Data>(options: DatabaseQueryOptions<Data>) {
     staleTime: Infinity,
     retry: false,
   });
+}
+
+export function useDatabaseQuery<Data>(query: DatabaseQuery<Data>) {
+  return useQuery(createQueryOptions(useServices().database, query));
 }
