@@ -36,7 +36,7 @@ export function createSyncDevice(server: FakeSyncServer, billingOverride?: Billi
     const database = createDatabase(async () => connection);
     const api = createApi({
       baseUrl: "https://server.example",
-      deviceName: "Test phone",
+      getDeviceName: () => "Test phone",
       tokenStore: { getToken: async () => token, setToken: async (value) => void (token = value) },
       fetch: (input, init): Promise<Response> =>
         device.intercept({ path: new URL(String(input)).pathname, body: String(init?.body) }, () =>

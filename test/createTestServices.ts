@@ -30,7 +30,7 @@ export function createTestServices({
   let token: string | null = null;
   const api = createApi({
     baseUrl: "https://server.example",
-    deviceName: "Test phone",
+    getDeviceName: () => "Test phone",
     tokenStore: { getToken: async () => token, setToken: async (value) => void (token = value) },
     fetch,
   });

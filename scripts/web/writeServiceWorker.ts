@@ -16,6 +16,9 @@ export async function writeServiceWorker(outputDirectory: string): Promise<void>
     ],
     // Expo writes the assets of packages below assets/node_modules, which Workbox skips by default.
     globIgnores: [],
+    // These names hold a content hash. Chromium keeps a script's compiled code only when the script
+    // is cached under its own URL, without a revision parameter.
+    dontCacheBustURLsMatching: /^(?:_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 30_000_000,
     navigateFallback: "/index.html",
     runtimeCaching: [

@@ -32,7 +32,7 @@ function canDownloadImages(): boolean {
 export function createDeviceServices(configuration: AppConfiguration): Services {
   const api = createApi({
     baseUrl: configuration.serverUrl,
-    deviceName: Device.modelName ?? Device.osName ?? "Endpaper",
+    getDeviceName: () => Device.modelName ?? Device.osName ?? "Endpaper",
     tokenStore: {
       getToken: () => tokenStorage.getSecret(TOKEN_KEY),
       setToken: (token) => tokenStorage.setSecret(TOKEN_KEY, token),

@@ -5,13 +5,16 @@ import { registerBackgroundWork } from "@/services/background/registerBackground
 
 import { createDeviceServices, type AppConfiguration } from "./createDeviceServices";
 import { Root } from "./Root";
+import { scheduleLaunch } from "./scheduleLaunch";
 import { watchConnection } from "./watchConnection";
 
 /** Starts the app. The services perform no I/O until they are first used. */
 export function registerApp(configuration: AppConfiguration): void {
-  const services = createDeviceServices(configuration);
-  void preventAutoHideAsync();
-  watchConnection();
-  registerBackgroundWork(() => services);
-  registerRootComponent(() => <Root services={services} />);
+  scheduleLaunch(() => {
+    const services = createDeviceServices(configuration);
+    void preventAutoHideAsync();
+    watchConnection();
+    registerBackgroundWork(() => services);
+    registerRootComponent(() => <Root services={services} />);
+  });
 }

@@ -10,7 +10,7 @@ export interface TokenStore {
 
 interface AuthorizationOptions {
   tokenStore: TokenStore;
-  deviceName: string;
+  getDeviceName: () => string;
 }
 
 /**
@@ -19,12 +19,12 @@ interface AuthorizationOptions {
  */
 export function withAuthorization(
   sendRequest: SendRequest,
-  { tokenStore, deviceName }: AuthorizationOptions,
+  { tokenStore, getDeviceName }: AuthorizationOptions,
 ): SendRequest {
   let currentToken: Promise<string> | null = null;
 
   async function registerInstallation(): Promise<string> {
-    const body: components["schemas"]["RegistrationRequest"] = { deviceName };
+    const body: components["schemas"]["RegistrationRequest"] = { deviceName: getDeviceName() };
     const { token } = await sendRequest(
       { method: "POST", path: "/installations", body: JSON.stringify(body) },
       async (response) => {

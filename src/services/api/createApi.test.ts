@@ -7,7 +7,7 @@ function setUpApi(respond, storedToken = null) {
   const state = { token: storedToken, registrationCount: 0, statuses: [], requests: [] };
   const api = createApi({
     baseUrl: "https://server.example/api/",
-    deviceName: "Phone",
+    getDeviceName: () => "Phone",
     tokenStore: {
       getToken: async () => state.token,
       setToken: async (token) => void (state.token = token),
@@ -84,7 +84,7 @@ describe("authorization", () => {
     const tokenStore = { getToken: async () => null, setToken: jest.fn() };
     const api = createApi({
       baseUrl: "https://server.example",
-      deviceName: "Phone",
+      getDeviceName: () => "Phone",
       tokenStore,
       fetch,
     });

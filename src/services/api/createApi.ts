@@ -32,12 +32,12 @@ export interface Api {
 interface ApiOptions {
   baseUrl: string;
   tokenStore: TokenStore;
-  deviceName: string;
+  getDeviceName: () => string;
   fetch?: typeof fetch;
 }
 
 export function createApi(options: ApiOptions): Api {
-  const { tokenStore, deviceName, fetch = globalThis.fetch } = options;
+  const { tokenStore, getDeviceName, fetch = globalThis.fetch } = options;
   const baseUrl = options.baseUrl.replace(/\/+$/, "");
   const listeners = new Set<(status: ServerStatus) => void>();
   let currentStatus: ServerStatus | null = null;
@@ -53,7 +53,7 @@ export function createApi(options: ApiOptions): Api {
     fetch,
     onReachabilityChange: (isReachable) => setStatus(isReachable ? "reachable" : "unreachable"),
   });
-  const sendRequest = withAuthorization(transport, { tokenStore, deviceName });
+  const sendRequest = withAuthorization(transport, { tokenStore, getDeviceName });
 
   return {
     baseUrl,

@@ -21,7 +21,12 @@ describe("the password's transport", () => {
   function createServicesAt(baseUrl, trustedServerUrl) {
     const mailbox = createFakeMailbox();
     const tokenStore = { getToken: async () => "token", setToken: async () => {} };
-    const api = createApi({ baseUrl, tokenStore, deviceName: "Phone", fetch: mailbox.fetch });
+    const api = createApi({
+      baseUrl,
+      tokenStore,
+      getDeviceName: () => "Phone",
+      fetch: mailbox.fetch,
+    });
     return { ...createTestServices({ api, trustedServerUrl }), mailbox };
   }
 
