@@ -85,6 +85,21 @@ test("a shelf and a search query survive a reload", async ({ page }) => {
   await expect(page.getByRole("searchbox")).toHaveValue("ferry");
 });
 
+test("Back returns through the shelves that the sidebar opened", async ({ page }) => {
+  await page.setViewportSize({ width: 1360, height: 860 });
+  await page.goto("/library");
+  const sidebar = page.getByRole("navigation");
+  await sidebar.getByRole("button", { name: "Highlights" }).click();
+  await expect(page).toHaveURL(/\/library\/highlights$/);
+  await sidebar.getByRole("button", { name: "Videos" }).click();
+  await expect(page).toHaveURL(/kind=video$/);
+
+  for (const name of ["Highlights", "Saved"]) {
+    await page.goBack();
+    await expect(page.getByRole("tab", { name, selected: true })).toBeVisible();
+  }
+});
+
 test("the focus moves to a screen that opens, and returns to its opener", async ({
   page,
   createSite,

@@ -7,6 +7,7 @@ import { Platform, View } from "react-native";
 
 import { ErrorBoundary, Icon, Text, Touchable } from "@/components";
 import { LibraryScreen } from "@/features/library/LibraryScreen";
+import { recordShelfHistory } from "@/features/library/recordShelfHistory";
 import type { TabParamList } from "@/features/navigation/routes";
 import { PaperScreen } from "@/features/paper/PaperScreen";
 import { SearchScreen } from "@/features/search/SearchScreen";
@@ -24,8 +25,9 @@ export function TabNavigator() {
   const { isWide } = useBreakpoint();
   return (
     <Tab.Navigator
-      // In a browser, every change of tab is a step for the Back button.
+      // In a browser, every change of tab or shelf is a step for the Back button.
       backBehavior={Platform.OS === "web" ? "fullHistory" : "firstRoute"}
+      UNSTABLE_router={Platform.OS === "web" ? recordShelfHistory : undefined}
       tabBar={(props) => !isWide && <TabBar {...props} />}
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       screenOptions={{ headerShown: false }}

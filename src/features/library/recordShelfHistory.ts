@@ -1,14 +1,9 @@
-import type {
-  NavigationAction,
-  ParamListBase,
-  Router,
-  TabNavigationState,
-} from "@react-navigation/native";
+import type { NavigationAction, Router, TabNavigationState } from "@react-navigation/native";
 
 import { SAVED_SHELF_ID } from "@/domain/library";
 import type { TabParamList } from "@/features/navigation/routes";
 
-type TabState = TabNavigationState<ParamListBase>;
+type TabState = TabNavigationState<TabParamList>;
 
 /** Identifies the shelf and kind on screen. Returns null while another tab is focused. */
 function getShelfKey({ routes, index }: TabState): string | null {
