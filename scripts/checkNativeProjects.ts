@@ -118,6 +118,29 @@ void describe("widget", () => {
     assertIncludes("android/app/src/main/res/xml/widgetprovider_paperwidget.xml", "home_screen");
     assertIncludes("android/app/src/main/assets/fonts/Literata_700Bold.ttf", "glyf");
   });
+
+  void it("has a gallery description in each language on both platforms", () => {
+    const androidString = '<string name="widget_paperwidget_description">';
+    assertIncludes("android/app/src/main/res/values/strings.xml", androidString);
+    const [, swiftKey] = /\.description\((".+")\)/.exec(
+      readText("ios/ExpoWidgetsTarget/PaperWidget.swift"),
+    )!;
+    for (const language of ["fr", "pt", "sw", "ar"]) {
+      const stringsPath = `${language}.lproj/Localizable.strings`;
+      assertIncludes("ios/Endpaper.xcodeproj/project.pbxproj", stringsPath);
+      assertIncludes(`ios/ExpoWidgetsTarget/${stringsPath}`, `${swiftKey} = "`);
+      assertIncludes(
+        `android/app/src/main/res/values-${language}/widget_strings.xml`,
+        androidString,
+      );
+    }
+  });
+});
+
+void describe("stored images", () => {
+  void it("are excluded from iOS backups", () => {
+    assertIncludes("ios/Endpaper/AppDelegate.swift", "isExcludedFromBackup = true");
+  });
 });
 
 void describe("incoming shares", () => {

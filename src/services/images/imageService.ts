@@ -9,6 +9,7 @@ import { createStableId } from "@/domain/hashing";
 import type { Api } from "@/services/api/createApi";
 import { createDeduplicator } from "@/services/scheduling";
 
+import { forgetMissingImages } from "./forgetMissingImages";
 import type { ImageFiles } from "./imageFiles";
 
 const IMAGE_WIDTHS = { thumbnail: 480, full: 1280 };
@@ -98,6 +99,8 @@ export function createImageService(dependencies: ImageServiceDependencies) {
       const isStored = (await getCachedImages(database, url)).some((image) => image.key === key);
       if (!isStored) await downloadImage({ url, size: "full" });
     },
+
+    forgetMissingImages: () => forgetMissingImages(database, files),
 
     async removeImages(keys: string[]): Promise<void> {
       await Promise.all(keys.map((key) => files.remove(key)));

@@ -5,9 +5,11 @@ import { createItem } from "@test/factories";
 import { createPage, PAGE_URL, STORY } from "@test/pages";
 import { storeEdition, storeItem } from "@test/storeLibrary";
 
+import { saveCachedImage } from "@/database/repositories/cachedImages";
 import { getDeviceValue } from "@/database/repositories/deviceValues";
 import { getItem } from "@/database/repositories/items";
 import { addToShelf } from "@/database/repositories/libraryEntries";
+import { createStableId } from "@/domain/hashing";
 import { useConnectionStore } from "@/stores/connectionStore";
 
 import { watchOfflineContent } from "./watchOfflineContent";
@@ -40,6 +42,18 @@ test("stores images once the connection returns", async () => {
   expect(server.requestedUrls).toEqual([]);
 
   useConnectionStore.setState({ isOnline: true });
+
+  await waitFor(() => expect(server.requestedUrls).toEqual(["lead"]));
+});
+
+test("downloads an image again whose row was restored without its file", async () => {
+  const services = createImageServices();
+  const { database, server } = services;
+  await addToShelf(database, "saved", await storeItem(database, { imageUrl: "lead" }));
+  const size = { naturalWidth: 800, naturalHeight: 600, byteCount: 1 };
+  await saveCachedImage(database, { key: createStableId("lead", "full"), url: "lead", ...size });
+
+  stopWatching = watchOfflineContent(services);
 
   await waitFor(() => expect(server.requestedUrls).toEqual(["lead"]));
 });

@@ -20,12 +20,15 @@ export function watchOfflineContent(services: Services): () => void {
   let isRunning = false;
   let isRunRequested = false;
   let hasRequestedPersistence = false;
+  let hasCheckedImageFiles = false;
   const isConnected = () => !isStopped && getConnectionStatus() === "connected";
   const prefetchImages = createImagePrefetcher(services, isConnected);
 
   async function updateContent(): Promise<void> {
     // Eviction comes first, since it may free the space that the other steps need.
     await evictExpiredEntries(services);
+    if (!hasCheckedImageFiles) await services.images.forgetMissingImages();
+    hasCheckedImageFiles = true;
     const createdCount = await createMissingItems(services);
     // Without a connection the items stay pending until the refresh that follows reconnection.
     if (createdCount > 0 && isConnected()) await articles.extractPendingItems();
