@@ -1,11 +1,13 @@
 import "react-native-gesture-handler/jestSetup";
 
-import { configure } from "@testing-library/react-native";
+import { cleanupAsync, configure } from "@testing-library/react-native/pure";
 
 import "@/i18n/i18n";
 
 // Screens read a real database, which is slow on a busy machine.
 configure({ asyncUtilTimeout: 20_000 });
+// Runs before the library's own hook, which first yields to pending renders outside act().
+afterEach(cleanupAsync);
 
 // Node's Buffer makes the library take Expo's TextDecoder for a complete one. A phone has no Buffer.
 jest.mock("@exodus/bytes/encoding.js", () => {
