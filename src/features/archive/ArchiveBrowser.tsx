@@ -1,14 +1,15 @@
+import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { ErrorState, ListSkeleton } from "@/components";
 import { getMonthEditions, type ArchiveRange } from "@/database/repositories/archive";
-import { getEditionDate } from "@/domain/editions/replacement";
 import type { Edition } from "@/domain/editions/types";
 import { canOpenArchiveDay } from "@/domain/entitlements/policy";
 import { useFormatters } from "@/i18n/useFormatters";
 import { useDatabaseQuery } from "@/services/query/useDatabaseQuery";
+import { useCurrentDate } from "@/services/useCurrentDate";
 import { useIsUnlocked } from "@/stores/settingsStore";
 import { createStyles, useBreakpoint } from "@/theme";
 
@@ -41,9 +42,9 @@ export function ArchiveBrowser({ range, paperId }: ArchiveBrowserProps) {
   const editions = editionsQuery.data ?? [];
   const isChosenInMonth = chosenDate !== null && getMonth(chosenDate) === month;
   const selectedDate = isChosenInMonth ? chosenDate : (editions[0]?.date ?? `${month}-01`);
-  const today = getEditionDate(new Date());
+  const today = useCurrentDate();
   const isLocked = (edition: Edition) =>
-    !canOpenArchiveDay(new Date(edition.builtAt), new Date(), isUnlocked);
+    !canOpenArchiveDay(new Date(edition.builtAt), parseISO(today), isUnlocked);
   const getDayEditions = (day: string) => editions.filter(({ date }) => date === day);
 
   function createMark(date: string): DayMark {

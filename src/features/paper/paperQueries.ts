@@ -1,6 +1,7 @@
 import { useStore } from "zustand";
 
 import { EDITION_TOPICS, getCurrentEdition } from "@/database/repositories/editions";
+import { SOURCE_TOPICS } from "@/database/repositories/sources";
 import { countFailingSources } from "@/database/repositories/sourceStates";
 import { useMailboxStatus } from "@/features/mail/useMailboxStatus";
 import { useDatabaseQuery } from "@/services/query/useDatabaseQuery";
@@ -31,7 +32,7 @@ export function useNewStoryCount(paperId: string, isEnabled = true): number {
 export function useFailingSourceCount(): number {
   const { data } = useDatabaseQuery({
     queryKey: ["failingSourceCount"],
-    topics: ["source", "sourceStates"],
+    topics: SOURCE_TOPICS,
     read: countFailingSources,
   });
   const failingMailboxCount = useMailboxStatus()?.needsAttention ? 1 : 0;
