@@ -1,6 +1,9 @@
+import chunk from "lodash/chunk";
+
 import { tokenize, type Token } from "@/domain/language/tokenize";
 
 import { getStemKey, UNKNOWN_ROW, type KeyIndex } from "./keyIndex";
+import type { YieldControl } from "./types";
 import { getNumberTerms, getWordTerms, TRANSLATED, type Term } from "./wordFeatures";
 
 /** Increment on any change to tokens, stems or term weights, to invalidate stored embeddings. */
@@ -10,6 +13,8 @@ const MAX_TEXT_LENGTH = 5_000;
 const MAX_TOKEN_COUNT = 600;
 const OPENING_TOKEN_COUNT = 48;
 const MAX_CACHED_WORD_COUNT = 30_000;
+/** Without a JIT, stemming all uncached words of a text can take 70 ms. */
+const WORDS_PER_STEP = 20;
 const OPENING_BOOST = 1;
 const OPENING_DECAY_TOKEN_COUNT = 120;
 
@@ -65,7 +70,7 @@ function createModelInput(termsByToken: Term[][]): ModelInput {
 }
 
 /** Returns a function that converts a text to model inputs. It caches the analysis of words. */
-export function createTextEncoder(keyIndex: KeyIndex) {
+export function createTextEncoder(keyIndex: KeyIndex, yieldControl: YieldControl) {
   const termCache = new Map<string, Term[]>();
 
   function getTerms(word: string, language: string, isName: boolean): Term[] {
@@ -81,7 +86,7 @@ export function createTextEncoder(keyIndex: KeyIndex) {
     return terms;
   }
 
-  return function encodeText(text: string, language: string) {
+  return async function encodeText(text: string, language: string) {
     const sample = removeDateline(text.slice(0, MAX_TEXT_LENGTH));
     const tokens = tokenize(
       language === "zu" ? sample.replace(ZULU_NAME_PREFIX_PATTERN, "") : sample,
@@ -89,7 +94,11 @@ export function createTextEncoder(keyIndex: KeyIndex) {
     ).slice(0, MAX_TOKEN_COUNT);
     const words = tokens.map((token) => token.text.toLowerCase());
     const names = findNames(tokens, words);
-    const termsByToken = words.map((word) => getTerms(word, language, names.has(word)));
+    const termsByToken: Term[][] = [];
+    for (const stepWords of chunk(words, WORDS_PER_STEP)) {
+      await yieldControl();
+      termsByToken.push(...stepWords.map((word) => getTerms(word, language, names.has(word))));
+    }
     return {
       opening: createModelInput(termsByToken.slice(0, OPENING_TOKEN_COUNT)),
       body: createModelInput(termsByToken),

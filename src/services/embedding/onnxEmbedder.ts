@@ -6,6 +6,7 @@ import {
   INPUT_FORMAT_VERSION,
   type ModelInput,
 } from "@/domain/grouping/modelInput";
+import { createYielder } from "@/services/scheduling";
 
 import { EmbeddingError, type Embedder } from "./embedder";
 
@@ -31,7 +32,7 @@ export async function openModel(runtime: Runtime, modelUri: string): Promise<Run
 
 export function createEmbedder(runModel: RunModel, keyIndexBytes: Uint8Array): Embedder {
   const keyIndex = openKeyIndex(keyIndexBytes);
-  const encodeText = createTextEncoder(keyIndex);
+  const encodeText = createTextEncoder(keyIndex, createYielder());
 
   async function computeVector(input: ModelInput) {
     try {
@@ -44,7 +45,7 @@ export function createEmbedder(runModel: RunModel, keyIndexBytes: Uint8Array): E
   return {
     modelVersion: `${INPUT_FORMAT_VERSION}-${keyIndex.modelChecksum.toString(16)}`,
     async embedText(text, language) {
-      const { opening, body } = encodeText(text, language ?? UNDETERMINED_LANGUAGE);
+      const { opening, body } = await encodeText(text, language ?? UNDETERMINED_LANGUAGE);
       return { opening: await computeVector(opening), body: await computeVector(body) };
     },
   };
