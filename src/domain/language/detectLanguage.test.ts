@@ -25,3 +25,13 @@ test("a declared language without a profile is kept, unless the text is English"
   expect(detectLanguage(estonian, "et")).toBe("et");
   expect(detectLanguage(FERRY_REPORTS.en, "et")).toBe("en");
 });
+
+test("a short undeclared text is English when English is a close second", () => {
+  const text =
+    "Police commander Grace Mutendi said that 12 people were taken to hospital and that nobody was missing.";
+  expect(detectLanguage(text, null)).toBe("en");
+});
+
+test("a short undeclared text in another language keeps that language", () => {
+  expect(detectLanguage(FERRY_REPORTS.fr.split("\n")[0], null)).toBe("fr");
+});

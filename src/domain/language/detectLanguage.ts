@@ -8,6 +8,8 @@ const SAMPLE_LENGTH = 500;
 const MIN_SAMPLE_LENGTH = 24;
 /** The declared language is kept when its trigram score is this close to the best score. */
 const DECLARED_SCORE_MARGIN = { shortSample: 0.2, longSample: 0.04 };
+/** A short, undeclared text is English when that is a close second: English trigrams often lose. */
+const ENGLISH_SCORE_MARGIN = 0.06;
 const LONG_SAMPLE_LENGTH = 160;
 
 /** ISO 639-3 to ISO 639-1. Restricting the candidates makes detection faster and more accurate. */
@@ -50,8 +52,12 @@ export function detectLanguage(text: string, declaredLanguage: string | null): s
     return bestCode === "en" ? bestCode : declaredCode;
   }
 
-  const declaredScore = scores.find(([code]) => LANGUAGE_CODES[code] === declaredCode)?.[1] ?? 0;
-  const margin =
-    DECLARED_SCORE_MARGIN[sample.length < LONG_SAMPLE_LENGTH ? "shortSample" : "longSample"];
-  return declaredScore >= 1 - margin ? declaredCode : bestCode;
+  const isShort = sample.length < LONG_SAMPLE_LENGTH;
+  const isWithinMargin = (language: string, margin: number) =>
+    scores.some(([code, score]) => LANGUAGE_CODES[code] === language && score >= 1 - margin);
+  if (declaredCode === null) {
+    return isShort && isWithinMargin("en", ENGLISH_SCORE_MARGIN) ? "en" : bestCode;
+  }
+  const margin = DECLARED_SCORE_MARGIN[isShort ? "shortSample" : "longSample"];
+  return isWithinMargin(declaredCode, margin) ? declaredCode : bestCode;
 }
