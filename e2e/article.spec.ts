@@ -1,5 +1,6 @@
 import { createArticle, createBody } from "./support/articles";
 import { expect, test } from "./support/fixtures";
+import { getCardButton } from "./support/paper";
 import {
   expectParagraphAtTop,
   getParagraphs,
@@ -91,6 +92,20 @@ test("the reading position returns after a restart", async ({ page, createSite }
     await expect(getParagraphs(page).first()).toBeAttached({ timeout: 60_000 });
     await expectParagraphAtTop(page, 5);
   }).toPass();
+});
+
+test("the reading position returns when the article is opened again", async ({
+  page,
+  createSite,
+}) => {
+  const article = createArticle({ body: createBody(12) });
+  await openArticle(page, await createSite(), article);
+  await scrollToParagraph(page, 5);
+
+  await page.goBack();
+  await getCardButton(page, article.title).click();
+
+  await expectParagraphAtTop(page, 5);
 });
 
 test("the player loads only when it is tapped, in a sandbox", async ({ page, createSite }) => {

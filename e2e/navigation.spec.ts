@@ -129,3 +129,13 @@ test("a selected tab beyond the edge of the screen is scrolled into view", async
     ratio: 0.99,
   });
 });
+
+test("the Tab key does not reach the controls of a tab that is covered", async ({ page }) => {
+  await page.goto("/");
+  await page.getByRole("tab", { name: "Search" }).click();
+  await expect(page.getByRole("searchbox")).toBeFocused();
+
+  await page.keyboard.press("Shift+Tab");
+
+  await expect(page.locator("[aria-hidden=true] :focus")).toHaveCount(0);
+});

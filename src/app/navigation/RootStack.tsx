@@ -28,6 +28,7 @@ import { SourceDetailScreen } from "@/features/sources/SourceDetailScreen";
 import { SourcesScreen } from "@/features/sources/SourcesScreen";
 import { StorageScreen } from "@/features/storage/StorageScreen";
 
+import { Scene, STACK_PRESENTATION } from "./Scene";
 import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -38,15 +39,21 @@ export function RootStack() {
   const isMotionReduced = useIsMotionReduced();
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, animation: isMotionReduced ? "fade" : "default" }}
+      screenOptions={{
+        headerShown: false,
+        presentation: STACK_PRESENTATION,
+        animation: isMotionReduced ? "fade" : "default",
+      }}
       screenLayout={({ children, navigation }) => (
-        <ErrorBoundary
-          actions={
-            <Button label={t("common.back")} variant="text" onPress={() => navigation.goBack()} />
-          }
-        >
-          {children}
-        </ErrorBoundary>
+        <Scene>
+          <ErrorBoundary
+            actions={
+              <Button label={t("common.back")} variant="text" onPress={() => navigation.goBack()} />
+            }
+          >
+            {children}
+          </ErrorBoundary>
+        </Scene>
       )}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />

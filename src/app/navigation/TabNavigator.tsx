@@ -13,6 +13,8 @@ import { PaperScreen } from "@/features/paper/PaperScreen";
 import { SearchScreen } from "@/features/search/SearchScreen";
 import { createStyles, useBreakpoint } from "@/theme";
 
+import { Scene } from "./Scene";
+
 const Tab = createBottomTabNavigator<TabParamList>();
 
 const TABS = {
@@ -29,7 +31,11 @@ export function TabNavigator() {
       backBehavior={Platform.OS === "web" ? "fullHistory" : "firstRoute"}
       UNSTABLE_router={Platform.OS === "web" ? recordShelfHistory : undefined}
       tabBar={(props) => !isWide && <TabBar {...props} />}
-      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      screenLayout={({ children }) => (
+        <Scene>
+          <ErrorBoundary>{children}</ErrorBoundary>
+        </Scene>
+      )}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Paper" component={PaperScreen} />

@@ -1,5 +1,5 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { memo, useMemo, useRef, useState } from "react";
+import { memo, useCallback, useMemo, useRef, useState } from "react";
 import { FlatList, RefreshControl, View, type ViewToken } from "react-native";
 
 import { useContentInsets } from "@/components";
@@ -17,12 +17,8 @@ import { useCardShortcuts } from "./useCardShortcuts";
 import { useRows } from "./useRows";
 import { ViewEndCard } from "./ViewEndCard";
 
-/** A card that stays in view this long has its article read ahead. */
-const PREFETCH_DELAY_MS = 400;
-
-interface ViewableRows {
-  viewableItems: ViewToken<CardRow<StoryCard> | "end">[];
-}
+/** Cards that only pass by are not read ahead. */
+const VIEWABILITY = { itemVisiblePercentThreshold: 35, minimumViewTime: 300 };
 
 interface EditionListProps {
   edition: EditionContent;
@@ -49,23 +45,14 @@ export const EditionList = memo(function EditionList(props: EditionListProps) {
   const storyRows = useRows(cards);
   const rows = useMemo(() => [...storyRows, "end" as const], [storyRows]);
   const prefetchArticle = useArticlePrefetch();
-  // FlatList refuses a change of these after its first render.
-  const [viewabilityPairs] = useState(() => [
-    {
-      viewabilityConfig: { itemVisiblePercentThreshold: 35 },
-      onViewableItemsChanged: ({ viewableItems }: ViewableRows) =>
-        setIsEndVisible(viewableItems.some((token) => token.item === "end")),
+  const handleViewableRows = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<CardRow<StoryCard> | "end">[] }) => {
+      setIsEndVisible(viewableItems.some(({ item }) => item === "end"));
+      const visibleCards = viewableItems.flatMap(({ item }) => (item === "end" ? [] : item.cards));
+      for (const card of visibleCards) prefetchArticle(card.lead);
     },
-    {
-      viewabilityConfig: { itemVisiblePercentThreshold: 10, minimumViewTime: PREFETCH_DELAY_MS },
-      onViewableItemsChanged({ viewableItems }: ViewableRows) {
-        const visibleCards = viewableItems.flatMap(({ item }) =>
-          item === "end" ? [] : item.cards,
-        );
-        for (const card of visibleCards) prefetchArticle(card.lead);
-      },
-    },
-  ]);
+    [prefetchArticle],
+  );
   useScrollToTop(listRef);
   useCardShortcuts(containerRef, cards, actions);
 
@@ -87,7 +74,9 @@ export const EditionList = memo(function EditionList(props: EditionListProps) {
         }
         initialNumToRender={3}
         maxToRenderPerBatch={2}
-        viewabilityConfigCallbackPairs={viewabilityPairs}
+        windowSize={9}
+        viewabilityConfig={VIEWABILITY}
+        onViewableItemsChanged={handleViewableRows}
         contentContainerStyle={contentInsets}
         refreshControl={
           onRefresh && (

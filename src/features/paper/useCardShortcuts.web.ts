@@ -24,11 +24,18 @@ export function useCardShortcuts(
   }
 
   function moveFocus(offset: number): void {
-    const index = Math.max(0, Math.min(getCurrentIndex() + offset, elementIds.length - 1));
     const list = listRef.current as unknown as HTMLElement | null;
-    const element = list?.querySelector<HTMLElement>(`[id="${elementIds[index]}"]`);
+    if (!list) return;
+    const elements = elementIds.map((id) => list.querySelector<HTMLElement>(`[id="${id}"]`));
+    const currentIndex = getCurrentIndex();
+    const { top } = list.getBoundingClientRect();
+    // The list unmounts distant cards. After scrolling far away, the first card in view is next.
+    const element =
+      elements[currentIndex] === null
+        ? elements.find((each) => each && each.getBoundingClientRect().top >= top)
+        : elements[Math.max(0, Math.min(currentIndex + offset, elements.length - 1))];
     if (!element) return;
-    lastIndexRef.current = index;
+    lastIndexRef.current = elements.indexOf(element);
     element.focus({ preventScroll: true });
     element.scrollIntoView({ block: "center" });
   }

@@ -62,10 +62,5 @@ export function createScrollAnchor(scroller: HTMLElement, body: HTMLElement) {
     return anchor?.textOffset ?? 0;
   }
 
-  /** Puts the passage back after the scroller was hidden, which resets its position. */
-  function reapplyPosition(): void {
-    if (anchor) scrollToOffset(anchor.textOffset, anchor.viewportTop);
-  }
-
-  return { scrollToOffset, restorePosition, reapplyPosition, updateAnchor };
+  return { scrollToOffset, restorePosition, updateAnchor };
 }

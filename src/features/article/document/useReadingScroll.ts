@@ -41,7 +41,6 @@ export function useReadingScroll({
     const anchor = (anchorRef.current = createScrollAnchor(scroller, body));
     let timer: ReturnType<typeof setTimeout> | undefined;
     let sendReport: (() => void) | null = null;
-    let isHidden = false;
 
     const updateProgress = () => {
       const bodyBottom = body.offsetTop + body.offsetHeight;
@@ -50,7 +49,6 @@ export function useReadingScroll({
       progress.value = distance > 0 ? scroller.scrollTop / distance : Number(hasText);
     };
     const handleScroll = () => {
-      if (isHidden) return;
       const textOffset = anchor.updateAnchor();
       updateProgress();
       // A finished article opens at its start again.
@@ -63,11 +61,7 @@ export function useReadingScroll({
       timer = setTimeout(sendReport, REPORT_DELAY_MS);
     };
     const resizeObserver = new ResizeObserver(() => {
-      const wasHidden = isHidden;
-      isHidden = scroller.clientHeight === 0;
-      if (isHidden) return;
-      if (wasHidden) anchor.reapplyPosition();
-      else anchor.restorePosition();
+      anchor.restorePosition();
       updateProgress();
     });
     const handleKeyDown = (event: KeyboardEvent) => redirectScrollKey(event, scroller);
