@@ -1,6 +1,6 @@
-import { type CSSProperties, useEffect, useEffectEvent } from "react";
+import { type CSSProperties, useDeferredValue, useEffect, useEffectEvent } from "react";
 
-import { getImageUrls, getPlainText } from "@/domain/content/blocks";
+import { type Block, getImageUrls, getPlainText } from "@/domain/content/blocks";
 
 import { Blocks } from "./Blocks";
 import { DocumentContext } from "./DocumentContext";
@@ -14,6 +14,16 @@ import { useReadingScroll } from "./useReadingScroll";
 
 const DIRECTION_SAMPLE_LENGTH = 2_000;
 const SKELETON_LINE_COUNT = 9;
+/** More text than a window shows below the header. */
+const OPENING_LENGTH = 1_500;
+
+function getOpeningBlocks(blocks: Block[]): Block[] {
+  let textLength = 0;
+  const lastIndex = blocks.findIndex(
+    (block) => (textLength += getPlainText([block]).length) >= OPENING_LENGTH,
+  );
+  return lastIndex < 0 ? blocks : blocks.slice(0, lastIndex + 1);
+}
 
 export function Page(props: DocumentProps) {
   const { appearance, labels, header, blocks, notice, isLoading, onEvent } = props;
@@ -21,6 +31,9 @@ export function Page(props: DocumentProps) {
   const direction = getTextDirection(text.slice(0, DIRECTION_SAMPLE_LENGTH));
   const fontVariables = useReadingFonts(appearance, text + (props.footer.next?.title ?? ""));
   const { scrollerRef, bodyRef, progressRef } = useReadingScroll(props);
+  // The first frame lays out only what is in view, so a long article opens as fast as a short one.
+  const isFirstFrame = useDeferredValue(false, true) && props.startOffset === 0;
+  const shownBlocks = isFirstFrame ? getOpeningBlocks(blocks) : blocks;
   const hidesImages =
     !props.allowsRemoteImages && getImageUrls(blocks).some((url) => !url.startsWith("data:"));
 
@@ -47,7 +60,7 @@ export function Page(props: DocumentProps) {
             )}
             <div ref={bodyRef} className="body" dir={direction} lang={props.language ?? ""}>
               <Blocks
-                blocks={blocks}
+                blocks={shownBlocks}
                 highlights={props.highlights}
                 spokenOffset={props.spokenOffset}
               />
@@ -66,7 +79,7 @@ export function Page(props: DocumentProps) {
                 <ActionButtons actions={notice.actions} />
               </section>
             )}
-            <Footer />
+            {!isFirstFrame && <Footer />}
           </article>
         </div>
         <SelectionToolbar bodyRef={bodyRef} />
