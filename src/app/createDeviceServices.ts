@@ -1,4 +1,4 @@
-import * as Device from "expo-device";
+import { modelName, osName } from "expo-device";
 
 import { openConnection } from "@/database/adapter/openConnection";
 import { createDatabase } from "@/database/database";
@@ -32,7 +32,7 @@ function canDownloadImages(): boolean {
 export function createDeviceServices(configuration: AppConfiguration): Services {
   const api = createApi({
     baseUrl: configuration.serverUrl,
-    getDeviceName: () => Device.modelName ?? Device.osName ?? "Endpaper",
+    getDeviceName: () => modelName ?? osName ?? "Endpaper",
     tokenStore: {
       getToken: () => tokenStorage.getSecret(TOKEN_KEY),
       setToken: (token) => tokenStorage.setSecret(TOKEN_KEY, token),
