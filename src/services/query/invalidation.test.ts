@@ -17,6 +17,7 @@ function createObservedDatabase() {
   invalidateOnChange(database, queryClient);
 
   return {
+    queryClient,
     changeTopic(topic: ChangeTopic) {
       version += 1;
       database.notifyChange(topic);
@@ -83,4 +84,28 @@ test("a burst of changes causes few reads, and the last one sees every change", 
 
   expect(query.getVersion()).toBe(100);
   expect(query.read.mock.calls.length).toBeLessThanOrEqual(5);
+});
+
+test("a query without observers becomes stale without a scan of the cache", async () => {
+  const { queryClient, changeTopic } = createObservedDatabase();
+  const queryKey = ["prefetched"];
+  await queryClient.prefetchQuery({ queryKey, queryFn: () => 0, meta: { topics: ["items"] } });
+  const findAll = jest.spyOn(queryClient.getQueryCache(), "findAll");
+
+  changeTopic("items");
+
+  expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(true);
+  expect(findAll).not.toHaveBeenCalled();
+});
+
+test("a change during a prefetch leaves its result stale", async () => {
+  const { queryClient, changeTopic } = createObservedDatabase();
+  const queryKey = ["prefetched"];
+  const queryFn = () => sleep(50).then(() => 0);
+  void queryClient.prefetchQuery({ queryKey, queryFn, meta: { topics: ["items"] } });
+
+  changeTopic("items");
+  await jest.advanceTimersByTimeAsync(60);
+
+  expect(queryClient.getQueryState(queryKey)).toMatchObject({ data: 0, isInvalidated: true });
 });

@@ -35,6 +35,11 @@ export function invalidateOnChange(database: Database, queryClient: QueryClient)
   return database.subscribe((topics) => {
     for (const query of queryClient.getQueryCache().getAll()) {
       if (!query.meta?.topics?.some((topic) => topics.includes(topic))) continue;
+      // `invalidateQueries` scans the whole cache, which holds many articles that were read ahead.
+      if (!query.isActive() && query.state.fetchStatus === "idle") {
+        query.invalidate();
+        continue;
+      }
       changedQueries.add(query);
       if (!refetchingQueries.has(query)) void refetchWhileChanged(query);
     }
