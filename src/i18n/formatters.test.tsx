@@ -26,3 +26,23 @@ test.each([
 ])("%i bytes read %s", (byteCount, expected) => {
   expect(formatters.formatByteSize(byteCount)).toBe(expected);
 });
+
+test("dates follow a change of the device's time zone", () => {
+  const { DateTimeFormat } = Intl;
+  const { formatShortDate } = createFormatters("en-GB", i18n.getFixedT("en"));
+  const time = Date.UTC(2027, 0, 10, 22);
+  function formatInTimeZone(timeZone: string, offset: number) {
+    jest.spyOn(Date.prototype, "getTimezoneOffset").mockReturnValue(offset);
+    jest
+      .spyOn(Intl, "DateTimeFormat")
+      .mockImplementation(
+        (locale, options) => new DateTimeFormat(locale, { ...options, timeZone }),
+      );
+    const text = formatShortDate(time, time);
+    jest.restoreAllMocks();
+    return text;
+  }
+
+  expect(formatInTimeZone("Europe/London", 0)).toBe("10 January");
+  expect(formatInTimeZone("Africa/Nairobi", -180)).toBe("11 January");
+});

@@ -14,8 +14,15 @@ function isolateDirection(text: string): string {
 /** Uses only the parts of Intl that Hermes has: DateTimeFormat and NumberFormat. */
 export function createFormatters(locale: string, t: TFunction) {
   const createDateFormatter = (options: Intl.DateTimeFormatOptions) => {
-    let dateFormat: Intl.DateTimeFormat | undefined;
-    return (time: Time) => (dateFormat ??= new Intl.DateTimeFormat(locale, options)).format(time);
+    // A DateTimeFormat keeps the time zone that the device had when it was constructed.
+    const dateFormatsByOffset = new Map<number, Intl.DateTimeFormat>();
+    return (time: Time) => {
+      const offset = new Date().getTimezoneOffset();
+      const dateFormat =
+        dateFormatsByOffset.get(offset) ?? new Intl.DateTimeFormat(locale, options);
+      dateFormatsByOffset.set(offset, dateFormat);
+      return dateFormat.format(time);
+    };
   };
   const createDayFormatter = (options: Intl.DateTimeFormatOptions) => {
     const formatWithoutYear = createDateFormatter(options);
