@@ -9,6 +9,7 @@ import { Text } from "react-native";
 
 import { getItem, saveItem } from "@/database/repositories/items";
 import { saveReadingPosition } from "@/database/repositories/readingPositions";
+import { textTasks } from "@/services/text/textTasks";
 import { useConnectionStore } from "@/stores/connectionStore";
 
 import { ArticleScreen } from "./ArticleScreen";
@@ -177,4 +178,12 @@ test("an unknown id leads back to the paper", async () => {
   showArticle({ itemId: "unknown" });
 
   expect(await screen.findByRole("button", { name: "Go to your paper" })).toBeOnTheScreen();
+});
+
+test("the summary panel is removed when the summary cannot be computed", async () => {
+  jest.spyOn(textTasks, "summarizeText").mockRejectedValueOnce(new Error("The worker failed."));
+
+  await openItem({ wordCount: 500 });
+
+  await waitFor(() => expect(getDocumentProps().header.summary).toEqual([]));
 });

@@ -9,6 +9,7 @@ import type { Article } from "./articleQueries";
 
 /** Leaves the opening transition and the first paint undisturbed. */
 const CONTEXT_DELAY_MS = 350;
+const EMPTY_CONTEXT = { summary: [], additions: [], earlierArticles: [] };
 
 /** Computes the summary and the related articles shortly after the article has opened. */
 export function useStoryContext({ item, blocks, versions }: Article) {
@@ -18,7 +19,7 @@ export function useStoryContext({ item, blocks, versions }: Article) {
     return () => clearTimeout(timer);
   }, []);
 
-  return useDatabaseQuery({
+  const { data, isError } = useDatabaseQuery({
     queryKey: ["storyContext", versions.map(({ id, wordCount }) => [id, wordCount])],
     topics: [],
     read: async (database) => {
@@ -31,7 +32,9 @@ export function useStoryContext({ item, blocks, versions }: Article) {
     },
     isEnabled: isDue && item.extractionState === "ok",
     keepsPreviousData: true,
-  }).data;
+  });
+  // An undefined context would leave an empty summary panel in the header.
+  return data ?? (isError ? EMPTY_CONTEXT : undefined);
 }
 
 export type StoryContext = ReturnType<typeof useStoryContext>;
