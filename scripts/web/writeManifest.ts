@@ -4,16 +4,12 @@ import path from "node:path";
 import { REPOSITORY_ROOT } from "./paths";
 
 const ICON_SIZES = [192, 512];
-const THEME_COLORS = { light: "#FAF8F3", dark: "#1B1D1E" };
+const THEME_COLOR = "#FAF8F3";
 
 /** The elements that the exported page needs in its head to be installable. */
 export const MANIFEST_HEAD_HTML = [
   '<link rel="manifest" href="/manifest.webmanifest">',
   '<link rel="apple-touch-icon" href="/icons/192.png">',
-  ...Object.entries(THEME_COLORS).map(
-    ([scheme, color]) =>
-      `<meta name="theme-color" media="(prefers-color-scheme: ${scheme})" content="${color}">`,
-  ),
 ].join("");
 
 /** Writes the web app manifest and its icons to `outputDirectory`. */
@@ -35,8 +31,8 @@ export async function writeManifest(outputDirectory: string): Promise<void> {
     description: "A daily news reader that ends.",
     start_url: "/",
     display: "standalone",
-    background_color: THEME_COLORS.light,
-    theme_color: THEME_COLORS.light,
+    background_color: THEME_COLOR,
+    theme_color: THEME_COLOR,
     categories: ["news"],
     icons,
   };
