@@ -31,7 +31,7 @@ export async function waitAtMost(task: Promise<unknown>, milliseconds: number): 
   }
 }
 
-/** Returns a function that shares one run of `work` among concurrent calls with the same key. */
+/** `runOnce` shares one run of `work` among concurrent calls with the same key. */
 export function createDeduplicator<Result>() {
   const tasks = new Map<string, Promise<Result>>();
   function runOnce(key: string, work: () => Promise<Result>): Promise<Result> {
@@ -39,5 +39,5 @@ export function createDeduplicator<Result>() {
     tasks.set(key, task);
     return task;
   }
-  return { runOnce, tasks: tasks as ReadonlyMap<string, Promise<Result>> };
+  return { runOnce };
 }

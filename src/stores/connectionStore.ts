@@ -12,7 +12,7 @@ export const useConnectionStore = create<ConnectionState>(() => ({
   isServerReachable: true,
 }));
 
-export type ConnectionStatus = "connected" | "offline" | "serverUnreachable";
+type ConnectionStatus = "connected" | "offline" | "serverUnreachable";
 
 export function getConnectionStatus(state = useConnectionStore.getState()): ConnectionStatus {
   if (!state.isOnline) return "offline";

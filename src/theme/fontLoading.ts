@@ -7,7 +7,7 @@ import { CONTROL_TYPEFACE } from "./typefaces/controlTypeface";
 import { getFontFamily, getFontSources, getTypeface } from "./typefaces/typefaces";
 import type { Typeface } from "./typefaces/types";
 
-export function loadTypeface(id: string): Promise<void> {
+function loadTypeface(id: string): Promise<void> {
   return loadAsync(getFontSources(getTypeface(id)));
 }
 

@@ -1,11 +1,11 @@
 export { createStyles } from "./createStyles";
 export { createTheme, type Theme } from "./createTheme";
-export { loadInitialFonts, loadTypeface, usePreviewFontFamily } from "./fontLoading";
+export { loadInitialFonts, usePreviewFontFamily } from "./fontLoading";
 export { ThemeProvider, useTheme } from "./ThemeProvider";
 export * from "./tokens/colors";
 export * from "./tokens/layout";
 export { MOTION } from "./tokens/motion";
 export { SYSTEM_FONT_STACK, type TextVariant } from "./tokens/typography";
-export { getTypeface, TYPEFACES } from "./typefaces/typefaces";
-export type { FontWeight, Typeface } from "./typefaces/types";
+export { TYPEFACES } from "./typefaces/typefaces";
+export type { Typeface } from "./typefaces/types";
 export { useBreakpoint } from "./useBreakpoint";

@@ -1,13 +1,10 @@
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { TextInput } from "react-native";
 
 import { Button } from "../primitives/Button";
 import { TextField, type TextFieldProps } from "../primitives/TextField";
 import { Sheet } from "./Sheet";
-
-// A field cannot take focus until the sheet's window is attached.
-const FOCUS_DELAY_MS = 100;
+import { useSheetFieldFocus } from "./useSheetFieldFocus";
 
 interface NamePromptProps {
   isVisible: boolean;
@@ -26,7 +23,7 @@ interface NamePromptProps {
 export function NamePrompt(props: NamePromptProps) {
   const { isVisible, onClose, initialValue = "" } = props;
   const { t } = useTranslation();
-  const inputRef = useRef<TextInput>(null);
+  const inputRef = useSheetFieldFocus(isVisible);
   const [text, setText] = useState(initialValue);
   const [error, setError] = useState<string>();
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -37,12 +34,6 @@ export function NamePrompt(props: NamePromptProps) {
     setText(initialValue);
     setError(undefined);
   }
-
-  useEffect(() => {
-    if (!isVisible) return;
-    const timer = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [isVisible]);
 
   async function submitText() {
     if (isSubmitting || !isVisible) return;

@@ -8,7 +8,7 @@ export interface ConfirmOptions {
   isDestructive?: boolean;
 }
 
-export interface ToastOptions {
+interface ToastOptions {
   message: string;
   actionLabel?: string;
   onAction?: () => void;

@@ -13,7 +13,7 @@ const VARIANT_TONES = {
   destructive: "danger",
 } as const;
 
-export interface ButtonProps extends Omit<TouchableProps, "children" | "feedback"> {
+interface ButtonProps extends Omit<TouchableProps, "children" | "feedback"> {
   label: string;
   variant?: keyof typeof VARIANT_TONES;
   size?: "regular" | "small";

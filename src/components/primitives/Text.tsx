@@ -26,7 +26,7 @@ const BALANCED_LINE_PROPS = {
 
 export type Tone = keyof typeof TONE_COLORS;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   /** Defaults to "paragraph"; nested text inherits its parent's. */
   variant?: TextVariant;
   tone?: Tone;

@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from "react-native";
 import { createStyles } from "@/theme";
 
 import { Icon, type IconComponent } from "../primitives/Icon";
-import { type SwitchProps, SwitchTrack } from "../primitives/Switch";
+import { SwitchTrack } from "../primitives/SwitchTrack";
 import { Text, type Tone } from "../primitives/Text";
 import { Touchable, type TouchableProps } from "../primitives/Touchable";
 
@@ -86,8 +86,13 @@ export function ListRow(props: ListRowProps) {
   );
 }
 
-type SwitchRowProps = Omit<SwitchProps, "label"> &
-  Pick<ListRowProps, "title" | "subtitle" | "icon" | "leading" | "hasDivider">;
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  "title" | "subtitle" | "icon" | "leading" | "hasDivider" | "disabled"
+> {
+  value: boolean;
+  onValueChange: (value: boolean) => void;
+}
 
 /** A row that is one switch, pressable across its width. */
 export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps) {

@@ -16,12 +16,12 @@ const MIN_NEW_TERM_COUNT = 4;
 const MIN_SHARED_TERM_COUNT = 2;
 const MAX_COUNTED_FACT_COUNT = 3;
 
-export interface ArticleText {
+interface ArticleText {
   blocks: Block[];
   language: string | null;
 }
 
-export interface ArticleVersion extends ArticleText {
+interface ArticleVersion extends ArticleText {
   id: string;
   sourceName: string;
 }

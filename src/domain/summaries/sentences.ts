@@ -14,7 +14,7 @@ const DEPENDENT_OPENING_PATTERN =
   /^(?:he|she|it|they|his|her|their|its|this|that|these|those|but|and|so|yet|however|instead|we|i|ils?|elles?|cela|cet?|cette|ces|mais|et|eles?|elas?|isso|mas|ella|ellos|esto|eso|pero|er|sie|dies|aber|doch)[\s,'’]/i;
 const QUOTATION_START_PATTERN = /^["“«„‘'「—–-]/;
 
-export interface Sentence {
+interface Sentence {
   text: string;
   /** The position among the article's sentences. */
   index: number;

@@ -70,7 +70,7 @@ export function ArticleToolbar({ article, actions, isListening, ...props }: Arti
       icon: Split,
       onPress: actions.splitFromStory,
     },
-    hasPage && { label: t("article.actions.reload"), icon: RefreshCw, onPress: actions.reload },
+    hasPage && { label: t("article.actions.reload"), icon: RefreshCw, onPress: actions.reloadText },
   ];
 
   return (
@@ -100,7 +100,7 @@ export function ArticleToolbar({ article, actions, isListening, ...props }: Arti
         isFilled={isSaved}
         onPress={actions.toggleSaved}
       />
-      <IconButton icon={Share} label={t("article.actions.share")} onPress={actions.share} />
+      <IconButton icon={Share} label={t("article.actions.share")} onPress={actions.shareItem} />
       <MenuButton label={t("common.more")} items={menuItems} />
     </>
   );

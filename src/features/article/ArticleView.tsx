@@ -69,7 +69,7 @@ export function ArticleView(props: ArticleViewProps) {
       : {
           title: t("paper.card.contentWarning"),
           message: translateContentWarning(item.contentWarning, t),
-          actions: [{ id: "reveal", label: t("article.actions.reveal") }],
+          actions: [{ id: "revealText", label: t("article.actions.reveal") }],
         };
   const isSpeaking = session.isListening && !isLoading;
   const context = useStoryContext(article);
@@ -96,7 +96,7 @@ export function ArticleView(props: ArticleViewProps) {
     ...actions,
     addToShelf: () => setOpenSheet("shelves"),
     openNext: session.openNext,
-    reveal: () => setIsRevealed(true),
+    revealText: () => setIsRevealed(true),
     showImages: imagePermission.allowImages,
     showVersions: () => setOpenSheet("versions"),
   };
@@ -117,9 +117,9 @@ export function ArticleView(props: ArticleViewProps) {
         session.setIsListening(false);
         return setVideo(event.video);
       case "addHighlight":
-        return highlighting.add(event);
+        return highlighting.createHighlight(event);
       case "openHighlight":
-        return highlighting.open(event.highlightId);
+        return highlighting.openHighlight(event.highlightId);
       case "scroll":
         host.reportOffset(event.textOffset);
         return props.onOffsetChange(event.textOffset);

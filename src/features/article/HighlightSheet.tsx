@@ -1,11 +1,11 @@
 import { setStringAsync } from "expo-clipboard";
 import Copy from "lucide-react-native/icons/copy";
 import Trash from "lucide-react-native/icons/trash";
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type TextInput, View } from "react-native";
+import { View } from "react-native";
 
-import { Button, Sheet, showToast, TextField } from "@/components";
+import { Button, Sheet, showToast, TextField, useSheetFieldFocus } from "@/components";
 import type { Highlight } from "@/database/repositories/highlights";
 import { deleteRecords, putRecords, updateRecord } from "@/database/repositories/records";
 import { MAX_NOTE_LENGTH } from "@/domain/records/limits";
@@ -14,9 +14,6 @@ import { useAction } from "@/services/query/useAction";
 import { createStyles } from "@/theme";
 
 import { Quote } from "./Quote";
-
-// A field cannot take focus until the sheet's window is attached.
-const FOCUS_DELAY_MS = 100;
 
 export interface OpenHighlight {
   highlight: Highlight;
@@ -32,24 +29,18 @@ interface HighlightSheetProps {
 export function HighlightSheet({ target, onClose }: HighlightSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const inputRef = useRef<TextInput>(null);
+  const inputRef = useSheetFieldFocus(target?.focusesNote ?? false);
   const [draft, setDraft] = useState<{ target: OpenHighlight | null; note: string } | null>(null);
   const storedNote = target?.highlight.note ?? "";
   const note = draft?.target === target ? draft.note : storedNote;
   const isDirty = note.trim() !== storedNote;
-
-  useEffect(() => {
-    if (!target?.focusesNote) return;
-    const timer = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [target]);
 
   const saveNote = useAction(
     ({ database }, { id }: Highlight) =>
       updateRecord(database, "highlight", id, { note: note.trim() }),
     { onSuccess: onClose },
   );
-  const { mutate: remove } = useUndoableAction(async (database, highlight: Highlight) => {
+  const { mutate: removeHighlight } = useUndoableAction(async (database, highlight: Highlight) => {
     await deleteRecords(database, "highlight", [highlight.id]);
     onClose();
     return {
@@ -57,7 +48,7 @@ export function HighlightSheet({ target, onClose }: HighlightSheetProps) {
       undo: () => putRecords(database, "highlight", [{ ...highlight, note: note.trim() }]),
     };
   });
-  const { mutate: copy } = useAction(async (_services, { text }: Highlight) => {
+  const { mutate: copyQuote } = useAction(async (_services, { text }: Highlight) => {
     await setStringAsync(text);
     if (!isDirty) onClose();
     showToast({ message: t("article.highlight.copied") });
@@ -96,14 +87,14 @@ export function HighlightSheet({ target, onClose }: HighlightSheetProps) {
               label={t("article.highlight.copy")}
               icon={Copy}
               variant="secondary"
-              onPress={() => copy(target.highlight)}
+              onPress={() => copyQuote(target.highlight)}
               style={styles.action}
             />
             <Button
               label={t("common.remove")}
               icon={Trash}
               variant="secondary"
-              onPress={() => remove(target.highlight)}
+              onPress={() => removeHighlight(target.highlight)}
               style={styles.action}
             />
           </View>

@@ -81,7 +81,7 @@ export function ImageViewer({ image, onClose }: { image: ViewedImage; onClose: (
     <ModalLayer label={t("article.viewer.image")} onDismiss={onClose}>
       <GestureHandlerRootView>
         <GestureDetector gesture={gesture}>
-          <View collapsable={false} style={styles.stage}>
+          <View collapsable={false} style={styles.container}>
             <Animated.View style={[styles.frame, { width, height }, transformStyle]}>
               <Image
                 source={isInline ? url : cachedImage?.uri}
@@ -105,7 +105,7 @@ export function ImageViewer({ image, onClose }: { image: ViewedImage; onClose: (
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  stage: {
+  container: {
     flex: 1,
     alignItems: "center",
     justifyContent: "center",

@@ -72,7 +72,7 @@ function ScreenWakeLock() {
 export function ListenBar(props: ListenBarProps) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
-  const { settings, update } = useReadingSettings();
+  const { settings, changeSettings } = useReadingSettings();
   const [{ passages, narrator }] = useState(() => {
     const { item, blocks } = props.article;
     const passages = createPassages(item.title, blocks);
@@ -109,7 +109,10 @@ export function ListenBar(props: ListenBarProps) {
       {hasError && <Banner variant="error" message={t(`article.listen.${status}`)} />}
       <View role="toolbar" aria-label={t("article.listen.label")} style={styles.bar}>
         <View style={styles.side}>
-          <RateMenu rate={settings.speechRate} onChange={(speechRate) => update({ speechRate })} />
+          <RateMenu
+            rate={settings.speechRate}
+            onChange={(speechRate) => changeSettings({ speechRate })}
+          />
         </View>
         <IconButton
           icon={SkipBack}

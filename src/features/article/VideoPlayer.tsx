@@ -37,7 +37,7 @@ export function VideoPlayer({ video, onOpenLink, onClose }: VideoPlayerProps) {
   const { embedUrl } = video;
 
   return (
-    <View style={styles.stage}>
+    <View style={styles.container}>
       <View style={{ width, aspectRatio: ASPECT_RATIO }}>
         {isFocused && embedUrl !== null && hasHttpScheme(embedUrl) && (
           <PlayerView
@@ -59,7 +59,7 @@ export function VideoPlayer({ video, onOpenLink, onClose }: VideoPlayerProps) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  stage: { zIndex: 1, alignItems: "center", backgroundColor: "black" },
+  container: { zIndex: 1, alignItems: "center", backgroundColor: "black" },
   // Players keep their own controls in the top right corner.
   closeButton: { position: "absolute", top: 0, start: spacing.sm },
 }));

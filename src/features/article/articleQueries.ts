@@ -1,7 +1,6 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useCallback } from "react";
 
-import { EDITION_TOPICS, getEdition } from "@/database/repositories/editions";
 import { getItemHighlights, type Highlight } from "@/database/repositories/highlights";
 import { getItemBlocks, getStoryMembers, ITEM_TOPICS } from "@/database/repositories/items";
 import { getReadingPosition, saveReadingPosition } from "@/database/repositories/readingPositions";
@@ -97,13 +96,4 @@ export function useArticlePrefetch(): (item: Item) => void {
     },
     [database, queryClient],
   );
-}
-
-export function useEdition(editionId: number | undefined) {
-  return useDatabaseQuery({
-    queryKey: ["edition", editionId],
-    topics: EDITION_TOPICS,
-    read: (database) => getEdition(database, editionId ?? 0),
-    isEnabled: editionId !== undefined,
-  }).data;
 }

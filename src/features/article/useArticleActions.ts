@@ -25,13 +25,13 @@ export function useArticleActions({ item, blocks }: Article) {
     showToast({ message: t("article.actions.linkCopied") });
   });
 
-  const { mutate: share } = useAction(async () => {
+  const { mutate: shareItem } = useAction(async () => {
     if (item.url === null) {
       await saveFile("newsletter.txt", `${item.title}\n\n${getPlainText(blocks)}`, "text/plain");
     } else if (!(await shareLink(item.url, item.title))) copyLink();
   });
 
-  const { mutate: reload } = useAction(
+  const { mutate: reloadText } = useAction(
     ({ articles }) => {
       showToast({ message: t("article.actions.reloading") });
       return articles.extractItem(item);
@@ -66,8 +66,8 @@ export function useArticleActions({ item, blocks }: Article) {
     openLink,
     toggleRead,
     copyLink: () => copyLink(),
-    share: () => share(),
-    reload: () => reload(),
+    shareItem: () => shareItem(),
+    reloadText: () => reloadText(),
     splitFromStory: () => splitFromStory(),
     openInBrowser: () => openLink(item.url),
     toggleSaved: () => toggleShelf({ shelfId: SAVED_SHELF_ID, item }),

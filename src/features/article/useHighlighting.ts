@@ -47,7 +47,7 @@ export function useHighlighting(article: Article, highlights: Highlight[], targe
     if (isTargetLost) reportLoss();
   }, [isTargetLost]);
 
-  const { mutate: add } = useAction(
+  const { mutate: createHighlight } = useAction(
     ({ database }, { range }: { range: TextRange; opensNote: boolean }) =>
       addHighlight(database, { id: randomUUID(), item, plainText: getPlainText(blocks), range }),
     {
@@ -66,11 +66,11 @@ export function useHighlighting(article: Article, highlights: Highlight[], targe
     },
   );
 
-  function open(highlightId: string): void {
+  function openHighlight(highlightId: string): void {
     const highlight = highlights.find(({ id }) => id === highlightId);
     if (highlight) setSheetTarget({ highlight, focusesNote: false });
   }
 
   const sheetProps = { target: sheetTarget, onClose: () => setSheetTarget(null) };
-  return { marks, targetOffset, add, open, sheetProps };
+  return { marks, targetOffset, createHighlight, openHighlight, sheetProps };
 }

@@ -2,8 +2,9 @@ import { useEffect, useState } from "react";
 
 import type { Item } from "@/domain/items/types";
 import type { ScreenProps } from "@/features/navigation/routes";
+import { useEdition } from "@/features/paper/paperQueries";
 
-import { useArticlePrefetch, useEdition } from "./articleQueries";
+import { useArticlePrefetch } from "./articleQueries";
 import { findCardIndex, getEditionPosition } from "./editionPosition";
 
 export type ReadingSession = ReturnType<typeof useReadingSession>;
@@ -13,7 +14,7 @@ export type ReadingSession = ReturnType<typeof useReadingSession>;
  * the route's parameters, so going back always returns to where the reader came from.
  */
 export function useReadingSession({ route, navigation }: ScreenProps<"Article">, item?: Item) {
-  const edition = useEdition(route.params.editionId);
+  const edition = useEdition(route.params.editionId).data;
   const [isListening, setIsListening] = useState(false);
   const [finishedItemId, setFinishedItemId] = useState<string | null>(null);
   // An item that is split from its story no longer matches a card, and keeps that card's index.

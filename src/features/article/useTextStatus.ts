@@ -38,7 +38,7 @@ export function useTextStatus(item: Item): TextStatus {
   }
 
   const browse: LabeledAction = { id: "openInBrowser", label: t("article.actions.openInBrowser") };
-  const retry: LabeledAction = { id: "reload", label: t("common.tryAgain") };
+  const retry: LabeledAction = { id: "reloadText", label: t("common.tryAgain") };
   const logIn: LabeledAction = { id: "logIn", label: t("article.actions.logIn") };
   const hasBrowser = Platform.OS !== "web";
   const notices = {

@@ -3,19 +3,18 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, EmptyState, ErrorState, Screen } from "@/components";
-import { EDITION_TOPICS, getEdition } from "@/database/repositories/editions";
 import type { PaperView } from "@/domain/editions/views";
 import { canOpenArchiveDay, FREE_ARCHIVE_DAYS } from "@/domain/entitlements/policy";
 import { ConnectionBanner } from "@/features/connection/ConnectionBanner";
 import type { ScreenProps } from "@/features/navigation/routes";
 import { usePaperName, usePapers } from "@/features/papers/usePapers";
 import { requestUnlock } from "@/features/purchase/requestUnlock";
-import { useDatabaseQuery } from "@/services/query/useDatabaseQuery";
 import { useIsUnlocked } from "@/stores/settingsStore";
 
 import { Dateline } from "./Dateline";
 import { EditionList } from "./EditionList";
 import { EditionSkeleton } from "./EditionSkeleton";
+import { useEdition } from "./paperQueries";
 import { ViewTabs } from "./ViewTabs";
 
 /** Shows one edition from the archive. */
@@ -25,11 +24,7 @@ export function EditionScreen({ route, navigation }: ScreenProps<"Edition">) {
   const getPaperName = usePaperName();
   const isUnlocked = useIsUnlocked();
   const [view, setView] = useState<PaperView>("all");
-  const editionQuery = useDatabaseQuery({
-    queryKey: ["edition", editionId],
-    topics: EDITION_TOPICS,
-    read: (database) => getEdition(database, editionId),
-  });
+  const editionQuery = useEdition(editionId);
   const edition = editionQuery.data;
   const paper = usePapers().data?.find(({ id }) => id === edition?.paperId);
 

@@ -29,7 +29,9 @@ export function FinalCard({ edition, isReached, onRefresh }: FinalCardProps) {
   const styles = useStyles();
   const { formatDateline, formatNumber } = useFormatters();
   const { newsroomCount, repeatCount } = getEditionTotals(edition.cards);
-  const { mutate: finish } = useAction(({ database }, id: number) => finishEdition(database, id));
+  const { mutate: markFinished } = useAction(({ database }, id: number) =>
+    finishEdition(database, id),
+  );
   const isCurrent = onRefresh !== undefined;
   const isEmpty = edition.cards.length === 0;
   const isFocused = useIsFocused();
@@ -38,9 +40,9 @@ export function FinalCard({ edition, isReached, onRefresh }: FinalCardProps) {
 
   useEffect(() => {
     if (!isFinishing) return;
-    finish(edition.id);
+    markFinished(edition.id);
     if (Platform.OS !== "web") void notificationAsync(NotificationFeedbackType.Success);
-  }, [isFinishing, finish, edition.id]);
+  }, [isFinishing, markFinished, edition.id]);
 
   const figures = [
     ["stories", edition.cards.length],

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { Button, showToast } from "@/components";
+import { Button } from "@/components";
 import { countShelfEntries } from "@/database/repositories/libraryEntries";
 import { setStoriesRead } from "@/database/repositories/readStates";
 import type { EditionContent, StoryCard } from "@/domain/editions/types";
 import { READ_LATER_SHELF_ID } from "@/domain/library";
 import { openTab } from "@/features/navigation/navigationRef";
-import { useAction } from "@/services/query/useAction";
+import { useUndoableAction } from "@/features/undo/useUndoableAction";
 import { useDatabaseQuery } from "@/services/query/useDatabaseQuery";
 
 import { useFailingSourceCount, useNewStoryCount } from "./paperQueries";
@@ -18,14 +18,12 @@ export function MarkRestButton({ cards }: { cards: StoryCard[] }) {
   const itemIds = cards
     .filter((card) => !card.isRead && card.versions.every((item) => item.kind !== "newsletter"))
     .map((card) => card.lead.id);
-  const undo = useAction(({ database }, ids: string[]) => setStoriesRead(database, ids, false));
-  const markRest = useAction(async ({ database }) => {
+  const markRest = useUndoableAction(async (database) => {
     await setStoriesRead(database, itemIds, true);
-    showToast({
+    return {
       message: t("paper.final.markedRest", { count: itemIds.length }),
-      actionLabel: t("common.undo"),
-      onAction: () => undo.mutate(itemIds),
-    });
+      undo: () => setStoriesRead(database, itemIds, false),
+    };
   });
   if (itemIds.length === 0) return null;
   return (

@@ -1,8 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
-import GalleryVertical from "lucide-react-native/icons/gallery-vertical";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
-import List from "lucide-react-native/icons/list";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Rss from "lucide-react-native/icons/rss";
@@ -12,13 +10,12 @@ import { Platform } from "react-native";
 
 import { IconButton, MenuButton, type MenuItem, useIsHeaderFolded } from "@/components";
 import { LAYOUTS, type Layout } from "@/domain/settings";
+import { LAYOUT_ICONS } from "@/features/reading/layoutIcons";
 import { useAction } from "@/services/query/useAction";
 import { updateSettings, useSettings } from "@/stores/settingsStore";
 import { useBreakpoint } from "@/theme";
 
 import { useFailingSourceCount } from "./paperQueries";
-
-const LAYOUT_ICONS = { paper: Newspaper, magazine: GalleryVertical, grid: LayoutGrid, list: List };
 
 interface PaperActionsProps {
   paperId: string;

@@ -1,6 +1,6 @@
 import { useStore } from "zustand";
 
-import { EDITION_TOPICS, getCurrentEdition } from "@/database/repositories/editions";
+import { EDITION_TOPICS, getCurrentEdition, getEdition } from "@/database/repositories/editions";
 import { SOURCE_TOPICS } from "@/database/repositories/sources";
 import { countFailingSources } from "@/database/repositories/sourceStates";
 import { useMailboxStatus } from "@/features/mail/useMailboxStatus";
@@ -13,6 +13,15 @@ export function useCurrentEdition(paperId: string) {
     topics: EDITION_TOPICS,
     read: (database) => getCurrentEdition(database, paperId),
     isPersisted: true,
+  });
+}
+
+export function useEdition(editionId: number | undefined) {
+  return useDatabaseQuery({
+    queryKey: ["edition", editionId],
+    topics: EDITION_TOPICS,
+    read: (database) => getEdition(database, editionId ?? 0),
+    isEnabled: editionId !== undefined,
   });
 }
 

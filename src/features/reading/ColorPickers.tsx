@@ -1,3 +1,4 @@
+import chunk from "lodash/chunk";
 import Check from "lucide-react-native/icons/check";
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
@@ -52,9 +53,9 @@ function SwatchGroup(props: { label: string; rowLength: number; children: ReactN
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {Array.from({ length: Math.ceil(children.length / rowLength) }, (_, index) => (
+      {chunk(children, rowLength).map((swatches, index) => (
         <View key={index} style={styles.row}>
-          {children.slice(index * rowLength, (index + 1) * rowLength)}
+          {swatches}
         </View>
       ))}
     </View>
@@ -105,7 +106,7 @@ export function AccentPicker() {
   const { t } = useTranslation();
   const { scheme } = useTheme();
   const { contentWidth } = useBreakpoint("text");
-  const { settings, update } = useReadingSettings();
+  const { settings, changeSettings } = useReadingSettings();
   const fitsOneRow = contentWidth + 8 >= ACCENT_IDS.length * MIN_TARGET_SIZE;
   return (
     <SwatchGroup label={t("reading.accent")} rowLength={ACCENT_IDS.length / (fitsOneRow ? 1 : 2)}>
@@ -116,7 +117,7 @@ export function AccentPicker() {
           color={ACCENTS[accent][scheme]}
           size={42}
           isSelected={accent === settings.accent}
-          onPress={() => update({ accent })}
+          onPress={() => changeSettings({ accent })}
         >
           {accent === settings.accent && <Icon icon={Check} size={16} tone="inverse" />}
         </Swatch>

@@ -13,7 +13,7 @@ export function ReadingPanel({ isVisible, onClose }: { isVisible: boolean; onClo
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { settings, update } = useReadingSettings();
+  const { settings, changeSettings } = useReadingSettings();
 
   function openSettings() {
     onClose();
@@ -30,7 +30,7 @@ export function ReadingPanel({ isVisible, onClose }: { isVisible: boolean; onClo
       <SwitchRow
         title={t("reading.strongContrast")}
         value={settings.strongContrast}
-        onValueChange={(strongContrast) => update({ strongContrast })}
+        onValueChange={(strongContrast) => changeSettings({ strongContrast })}
       />
       <ListRow title={t("reading.allSettings")} hasDivider={false} onPress={openSettings} />
     </Sheet>

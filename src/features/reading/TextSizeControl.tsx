@@ -10,9 +10,9 @@ import { useReadingSettings } from "./useReadingSettings";
 export function TextSizeControl() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { settings, update } = useReadingSettings();
+  const { settings, changeSettings } = useReadingSettings();
   const setSize = (size: number) =>
-    update({ textSize: Math.min(MAX_TEXT_SIZE, Math.max(MIN_TEXT_SIZE, size)) });
+    changeSettings({ textSize: Math.min(MAX_TEXT_SIZE, Math.max(MIN_TEXT_SIZE, size)) });
 
   const renderStepButton = (label: string, step: number, fontSize: number) => (
     <Touchable

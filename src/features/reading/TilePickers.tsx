@@ -1,8 +1,4 @@
-import GalleryVertical from "lucide-react-native/icons/gallery-vertical";
-import LayoutGrid from "lucide-react-native/icons/layout-grid";
-import List from "lucide-react-native/icons/list";
 import Moon from "lucide-react-native/icons/moon";
-import Newspaper from "lucide-react-native/icons/newspaper";
 import Sun from "lucide-react-native/icons/sun";
 import SunMoon from "lucide-react-native/icons/sun-moon";
 import { useTranslation } from "react-i18next";
@@ -11,11 +7,11 @@ import { useWindowDimensions, View } from "react-native";
 import { Icon, type IconComponent, Text, Touchable } from "@/components";
 import { createStyles } from "@/theme";
 
+import { LAYOUT_ICONS } from "./layoutIcons";
 import { useReadingSettings } from "./useReadingSettings";
 
 const MIN_TILE_WIDTH = 80;
 const THEME_ICONS = { light: Sun, dark: Moon, system: SunMoon };
-const LAYOUT_ICONS = { paper: Newspaper, magazine: GalleryVertical, grid: LayoutGrid, list: List };
 
 interface TileGroupProps<Value extends string> {
   label: string;
@@ -58,28 +54,28 @@ function TileGroup<Value extends string>(props: TileGroupProps<Value>) {
 
 export function ThemePicker() {
   const { t } = useTranslation();
-  const { settings, update } = useReadingSettings();
+  const { settings, changeSettings } = useReadingSettings();
   return (
     <TileGroup
       label={t("reading.appearance")}
       icons={THEME_ICONS}
       value={settings.theme}
       getLabel={(theme) => t(`reading.themes.${theme}`)}
-      onChange={(theme) => update({ theme })}
+      onChange={(theme) => changeSettings({ theme })}
     />
   );
 }
 
 export function LayoutPicker() {
   const { t } = useTranslation();
-  const { settings, update } = useReadingSettings();
+  const { settings, changeSettings } = useReadingSettings();
   return (
     <TileGroup
       label={t("paper.layouts.label")}
       icons={LAYOUT_ICONS}
       value={settings.layout}
       getLabel={(layout) => t(`paper.layouts.${layout}`)}
-      onChange={(layout) => update({ layout })}
+      onChange={(layout) => changeSettings({ layout })}
     />
   );
 }

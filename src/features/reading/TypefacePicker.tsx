@@ -1,3 +1,4 @@
+import chunk from "lodash/chunk";
 import Lock from "lucide-react-native/icons/lock";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -47,9 +48,7 @@ export function TypefacePicker({ rowCount }: { rowCount: number }) {
   const { width } = useWindowDimensions();
   const { settings, isUnlocked, selectTypeface } = useReadingSettings();
   const scrollRef = useRef<ScrollView>(null);
-  const columns = Array.from({ length: Math.ceil(TYPEFACES.length / rowCount) }, (_, index) =>
-    TYPEFACES.slice(index * rowCount, (index + 1) * rowCount),
-  );
+  const columns = chunk(TYPEFACES, rowCount);
   const visibleCount = Math.ceil(Math.min(width, MAX_PICKER_WIDTH) / TILE_STRIDE);
   const [initialIndex] = useState(() => {
     const index = columns.findIndex((column) => column.some(({ id }) => id === settings.typeface));

@@ -10,21 +10,24 @@ export function useReadingSettings() {
   const settings = useSettings();
   const isUnlocked = useIsUnlocked();
   const theme = useTheme();
-  const { mutate: update } = useAction(({ database }, changes: Partial<Settings>) =>
+  const { mutate: changeSettings } = useAction(({ database }, changes: Partial<Settings>) =>
     updateSettings(database, changes),
   );
 
   async function selectTypeface(typeface: string): Promise<void> {
     if (canUseTypeface(typeface, isUnlocked) || (await requestUnlock("typeface"))) {
-      update({ typeface });
+      changeSettings({ typeface });
     }
   }
 
   async function selectBackground(id: BackgroundId): Promise<void> {
     if (!canUseBackground(id, isUnlocked) && !(await requestUnlock("background"))) return;
     const { scheme } = BACKGROUNDS[id];
-    update({ [`${scheme}Background`]: id, ...(scheme !== theme.scheme && { theme: scheme }) });
+    changeSettings({
+      [`${scheme}Background`]: id,
+      ...(scheme !== theme.scheme && { theme: scheme }),
+    });
   }
 
-  return { settings, isUnlocked, update, selectTypeface, selectBackground };
+  return { settings, isUnlocked, changeSettings, selectTypeface, selectBackground };
 }

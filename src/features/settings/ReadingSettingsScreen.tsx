@@ -54,7 +54,7 @@ export function ReadingSettingsScreen() {
   const { typeface, backgroundId } = useTheme();
   const { contentWidth } = useBreakpoint("text");
   const isPreviewFixed = useWindowDimensions().height >= MIN_HEIGHT_FOR_FIXED_PREVIEW;
-  const { settings, isUnlocked, update } = useReadingSettings();
+  const { settings, isUnlocked, changeSettings } = useReadingSettings();
   const preview = <Preview textSize={settings.textSize} />;
   const getBackgroundName = (id: string) =>
     t(`reading.backgrounds.${BACKGROUND_IDS.find((each) => each === id) ?? backgroundId}`);
@@ -66,7 +66,7 @@ export function ReadingSettingsScreen() {
         title={t("reading.strongContrast")}
         subtitle={t("reading.strongContrastHint")}
         value={settings.strongContrast}
-        onValueChange={(strongContrast) => update({ strongContrast })}
+        onValueChange={(strongContrast) => changeSettings({ strongContrast })}
       />
       <ControlHeader title={t("reading.textSize")} value={formatNumber(settings.textSize)} />
       <TextSizeControl />

@@ -23,7 +23,7 @@ import {
 import { getStorageUse } from "@/database/repositories/storage";
 import type { Settings } from "@/domain/settings";
 import { useFormatters } from "@/i18n/useFormatters";
-import { forgetImageUris } from "@/services/images/useImage";
+import { removeUnusedImageUris } from "@/services/images/useImage";
 import { clearCache, MAX_CACHE_DAYS } from "@/services/offline/retention";
 import { useAction } from "@/services/query/useAction";
 import { useDatabaseQuery } from "@/services/query/useDatabaseQuery";
@@ -57,7 +57,7 @@ export function StorageScreen() {
     const measureUse = async () => getTotalByteCount(await getStorageUse(services.database));
     const initialByteCount = await measureUse();
     await clearCache(services);
-    forgetImageUris(queryClient);
+    removeUnusedImageUris(queryClient);
     const freedByteCount = initialByteCount - (await measureUse());
     const size = formatByteSize(freedByteCount);
     showToast({

@@ -40,7 +40,7 @@ export function StoryImage({ item, width, height, isDimmed, hasFallback }: Story
         />
       )}
       {isMissing && (
-        <View style={[styles.nameplate, { borderColor: getNewsroomColor(item.sourceName) }]}>
+        <View style={[styles.fallback, { borderColor: getNewsroomColor(item.sourceName) }]}>
           <Text
             variant="headline"
             tone="secondary"
@@ -71,7 +71,7 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
   },
   dimmed: { opacity: 0.55 },
   image: { position: "absolute", width: "100%", height: "100%" },
-  nameplate: {
+  fallback: {
     marginHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderTopWidth: 2,

@@ -6,9 +6,9 @@ import { assertResponseOk } from "./responses";
 import type { components, paths } from "./schema.generated";
 import { createTransport, type SendRequest } from "./transport";
 
-export type ServerStatus = "reachable" | "unreachable";
+type ServerStatus = "reachable" | "unreachable";
 
-export interface FetchedImage {
+interface FetchedImage {
   bytes: Uint8Array;
   contentType: string;
   width: number;

@@ -6,7 +6,7 @@ const MAIL_TIMEOUT_MILLISECONDS = 120_000;
 /** The slowest upload that does not time out, about 80 kbit/s. */
 const MIN_UPLOAD_CHARACTERS_PER_MILLISECOND = 10;
 
-export interface ServerRequest {
+interface ServerRequest {
   method: string;
   /** Path and query, relative to the server's base URL. */
   path: string;
@@ -16,10 +16,7 @@ export interface ServerRequest {
 }
 
 /** Consumes the body. A streaming reader calls `restartTimeout` whenever data arrives. */
-export type ReadResponse<Result> = (
-  response: Response,
-  restartTimeout: () => void,
-) => Promise<Result>;
+type ReadResponse<Result> = (response: Response, restartTimeout: () => void) => Promise<Result>;
 
 export type SendRequest = <Result>(
   request: ServerRequest,

@@ -17,7 +17,7 @@ const STALL_TIMEOUT = SECOND / 2;
 type ProgressListener = (completedCount: number) => void;
 
 /** Loads a page with the reader's site login; resolves to null when there is none for `url`. */
-export type SessionLoader = (url: string) => Promise<Page | null>;
+type SessionLoader = (url: string) => Promise<Page | null>;
 
 export type ArticleService = ReturnType<typeof createArticleService>;
 

@@ -29,7 +29,7 @@ const SIGNATURE_RETENTION = 5 * DAY;
 /** On web the model is a download, which must not hold back an edition. */
 const MODEL_LOAD_TIMEOUT = 20 * SECOND;
 
-export type EmbedderStatus = "ready" | "unavailable";
+type EmbedderStatus = "ready" | "unavailable";
 
 export interface StoryGrouper {
   /**

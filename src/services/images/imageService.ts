@@ -9,7 +9,7 @@ import { createStableId } from "@/domain/hashing";
 import type { Api } from "@/services/api/createApi";
 import { createDeduplicator } from "@/services/scheduling";
 
-import { forgetMissingImages } from "./forgetMissingImages";
+import { deleteMissingImageRows } from "./deleteMissingImageRows";
 import type { ImageFiles } from "./imageFiles";
 
 const IMAGE_WIDTHS = { thumbnail: 480, full: 1280 };
@@ -25,7 +25,7 @@ export interface ImageRequest {
   isExplicit?: boolean;
 }
 
-export interface LoadedImage {
+interface LoadedImage {
   uri: string;
   naturalWidth: number;
   naturalHeight: number;
@@ -100,7 +100,7 @@ export function createImageService(dependencies: ImageServiceDependencies) {
       if (!isStored) await downloadImage({ url, size: "full" });
     },
 
-    forgetMissingImages: () => forgetMissingImages(database, files),
+    deleteMissingImageRows: () => deleteMissingImageRows(database, files),
 
     async removeImages(keys: string[]): Promise<void> {
       await Promise.all(keys.map((key) => files.remove(key)));

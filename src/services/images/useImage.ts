@@ -26,6 +26,6 @@ export function useImage(url: string | null, size: ImageSize) {
 }
 
 /** Drops the URIs of images that are not on screen, since their files may have been removed. */
-export function forgetImageUris(queryClient: QueryClient): void {
+export function removeUnusedImageUris(queryClient: QueryClient): void {
   queryClient.removeQueries({ queryKey: ["image"], type: "inactive" });
 }

@@ -27,7 +27,7 @@ export function watchOfflineContent(services: Services): () => void {
   async function updateContent(): Promise<void> {
     // Eviction comes first, since it may free the space that the other steps need.
     await evictExpiredEntries(services);
-    if (!hasCheckedImageFiles) await services.images.forgetMissingImages();
+    if (!hasCheckedImageFiles) await services.images.deleteMissingImageRows();
     hasCheckedImageFiles = true;
     const createdCount = await createMissingItems(services);
     // Without a connection the items stay pending until the refresh that follows reconnection.

@@ -56,7 +56,7 @@ async function storeContent(
  */
 export function createSourceFetcher(database: Database, fetchResource: FetchResource) {
   const unchangedSources = new Map<string, FetchSuccess>();
-  const runInTurn = createLimiter(1);
+  const runSerially = createLimiter(1);
 
   /** Stores all the responses that arrived during the previous write in one statement. */
   async function flushUnchangedSources(): Promise<void> {
@@ -73,7 +73,7 @@ export function createSourceFetcher(database: Database, fetchResource: FetchReso
       await saveFetchFailure(database, source.id, update.code, retryAt);
     } else if (update.status === "unchanged") {
       unchangedSources.set(source.id, { validators: update.validators });
-      await runInTurn(flushUnchangedSources);
+      await runSerially(flushUnchangedSources);
     } else {
       await storeContent(database, source.id, update);
     }

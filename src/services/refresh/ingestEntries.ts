@@ -73,7 +73,7 @@ async function updateThreads(database: Database, entries: SourceEntry[]): Promis
   }
 }
 
-export interface FetchedContent {
+interface FetchedContent {
   entries: SourceEntry[];
   validators: Validators | null;
   permanentUrl: string | null;

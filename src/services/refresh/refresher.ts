@@ -30,7 +30,7 @@ export interface RefreshProgress {
   totalCount: number;
 }
 
-export interface RefreshStatus {
+interface RefreshStatus {
   /** Null unless a paper is being prepared. */
   progress: RefreshProgress | null;
   /** Counts the complete runs, including their background part. */
@@ -62,7 +62,7 @@ export function createRefresher(dependencies: RefresherDependencies) {
   const sourceFetches = createDeduplicator<void>();
   const preparations = createDeduplicator<void>();
   /** Preparations share one progress value, so a manual one waits for an automatic one. */
-  const runInTurn = createLimiter(1);
+  const runSerially = createLimiter(1);
 
   function reportFailure(error: unknown): void {
     // An unreachable server has its own banner, and the work resumes with the next refresh.
@@ -174,7 +174,7 @@ export function createRefresher(dependencies: RefresherDependencies) {
 
     /** Refreshes with visible progress, and leaves slow sources and pages to the background. */
     prepareItems(trigger: RefreshTrigger): Promise<void> {
-      return preparations.runOnce(trigger, () => runInTurn(() => runPreparation(trigger)));
+      return preparations.runOnce(trigger, () => runSerially(() => runPreparation(trigger)));
     },
 
     /** Fetches one source now, whatever its backoff. Rejects when the server is unreachable. */

@@ -44,7 +44,7 @@ export const ACCENTS = {
 };
 
 export type BackgroundId = keyof typeof BACKGROUNDS;
-export type AccentId = keyof typeof ACCENTS;
+type AccentId = keyof typeof ACCENTS;
 
 export const BACKGROUND_IDS = Object.keys(BACKGROUNDS) as BackgroundId[];
 export const ACCENT_IDS = Object.keys(ACCENTS) as AccentId[];

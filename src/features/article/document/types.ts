@@ -9,8 +9,8 @@ export type ActionId =
   | "logIn"
   | "openInBrowser"
   | "openNext"
-  | "reload"
-  | "reveal"
+  | "reloadText"
+  | "revealText"
   | "showImages"
   | "showVersions";
 
@@ -53,8 +53,7 @@ export type MetadataParts = (string | null | false)[];
 export interface HeaderModel {
   sourceName: string;
   title: string;
-  /** Set for a long title, and for a post, whose title is only its opening words. */
-  /** "hidden" keeps the title for screen readers only. */
+  /** "compact" is for a long title. "hidden" keeps the title for screen readers only. */
   titleStyle: "full" | "compact" | "hidden";
   metadata: MetadataParts;
   /** Starts with the version on show; empty for a story with one version. */

@@ -1,22 +1,14 @@
 import { View } from "react-native";
 
 import { useDirection } from "@/i18n/direction";
-import { createStyles, MIN_TARGET_SIZE } from "@/theme";
+import { createStyles } from "@/theme";
 
 import { SlidingView } from "../platform/SlidingView";
-import { Touchable } from "./Touchable";
 
 const THUMB_TRAVEL = 20;
 
-export interface SwitchProps {
-  label: string;
-  value: boolean;
-  onValueChange: (value: boolean) => void;
-  disabled?: boolean;
-}
-
-/** The drawing alone, for a row that is itself the control. */
-export function SwitchTrack({ value }: Pick<SwitchProps, "value">) {
+/** Only the drawing: the row that contains it is the control. */
+export function SwitchTrack({ value }: { value: boolean }) {
   const styles = useStyles();
   const onOffset = useDirection() === "rtl" ? -THUMB_TRAVEL : THUMB_TRAVEL;
   return (
@@ -26,24 +18,7 @@ export function SwitchTrack({ value }: Pick<SwitchProps, "value">) {
   );
 }
 
-export function Switch({ label, value, onValueChange, disabled }: SwitchProps) {
-  const styles = useStyles();
-  return (
-    <Touchable
-      role="switch"
-      aria-label={label}
-      aria-checked={value}
-      disabled={disabled}
-      onPress={() => onValueChange(!value)}
-      style={styles.target}
-    >
-      <SwitchTrack value={value} />
-    </Touchable>
-  );
-}
-
 const useStyles = createStyles(({ colors, radius }) => ({
-  target: { minHeight: MIN_TARGET_SIZE, justifyContent: "center", borderRadius: radius.full },
   track: {
     width: 50,
     height: 30,

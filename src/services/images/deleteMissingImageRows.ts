@@ -10,7 +10,7 @@ import type { ImageFiles } from "./imageFiles";
  * An iOS backup restores the database without the files. The restored rows are the oldest ones, so
  * the check ends at the first file that exists.
  */
-export async function forgetMissingImages(database: Database, files: ImageFiles): Promise<void> {
+export async function deleteMissingImageRows(database: Database, files: ImageFiles): Promise<void> {
   const missingKeys: string[] = [];
   const yieldIfDue = createYielder();
   for (const key of await getCachedImageKeys(database)) {

@@ -5,7 +5,7 @@ import { storeItem } from "@test/storeLibrary";
 import { addToShelf } from "@/database/repositories/libraryEntries";
 import { createImagePrefetcher } from "@/services/offline/prefetch";
 
-import { forgetMissingImages } from "./forgetMissingImages";
+import { deleteMissingImageRows } from "./deleteMissingImageRows";
 import { createImageService } from "./imageService";
 
 /** Runs a launch with `files`, and resolves to the URLs that it downloaded. */
@@ -20,7 +20,7 @@ async function launchWithFiles(database, files) {
       return { bytes: new Uint8Array(1), naturalWidth: 800, naturalHeight: 600 };
     },
   });
-  await forgetMissingImages(database, files);
+  await deleteMissingImageRows(database, files);
   await createImagePrefetcher({ database, images }, () => true)();
   return requestedUrls;
 }
