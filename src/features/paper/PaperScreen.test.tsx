@@ -94,6 +94,18 @@ test.each([
   expect(await getItemShelfIds(services.database, "bridge")).toEqual(["readLater"]);
 });
 
+test("a second swipe leaves the story in Read Later", async () => {
+  await storeItems({ id: "bridge", title: "Bridge opens" });
+  renderPaper();
+  fireEvent(await findCard("Bridge opens"), "swipeableOpen", "left");
+  await screen.findByText("Added to Read Later");
+
+  fireEvent(await findCard("Bridge opens"), "swipeableOpen", "left");
+
+  await screen.findByText("Already in your library");
+  expect(await getItemShelfIds(services.database, "bridge")).toEqual(["readLater"]);
+});
+
 test("Quick reads leaves out long stories", async () => {
   await storeItems({ title: "Brief", wordCount: 600 }, { title: "Essay", wordCount: 3000 });
   renderPaper();

@@ -42,7 +42,7 @@ function getAccessibilityActionProps({ card, actions }: StoryCardViewProps, t: T
     },
     ...([READ_LATER_SHELF_ID, SAVED_SHELF_ID] as const).map((shelfId) => ({
       label: t(`paper.shelves.${shelfId}.add`),
-      run: () => actions.toggleShelf({ shelfId, item: card.lead }),
+      run: () => actions.addToShelf({ shelfId, item: card.lead }),
     })),
   ];
   return {

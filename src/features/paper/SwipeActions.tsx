@@ -16,7 +16,7 @@ interface SwipeActionsProps {
   children: ReactNode;
 }
 
-/** A swipe in the reading direction toggles the read state, and one against it Read Later. */
+/** A swipe in the reading direction toggles the read state, and one against it adds to Read Later. */
 export function SwipeActions({ card, actions, children }: SwipeActionsProps) {
   const { t } = useTranslation();
   return (
@@ -29,7 +29,7 @@ export function SwipeActions({ card, actions, children }: SwipeActionsProps) {
       endAction={{
         icon: Clock,
         label: t("paper.shelves.readLater.add"),
-        onSwipe: () => actions.toggleShelf({ shelfId: READ_LATER_SHELF_ID, item: card.lead }),
+        onSwipe: () => actions.addToShelf({ shelfId: READ_LATER_SHELF_ID, item: card.lead }),
       }}
     >
       {children}

@@ -10,13 +10,14 @@ export type CardActions = ReturnType<typeof useCardActions>;
 /** The result is stable, so that a card renders again only when its own story changes. */
 export function useCardActions(editionId: number) {
   const navigation = useNavigation();
-  const { toggleShelf, setRead } = useStoryActions();
+  const { addToShelf, toggleShelf, setRead } = useStoryActions();
   return useMemo(
     () => ({
       openVersion: (item: Item) => navigation.navigate("Article", { itemId: item.id, editionId }),
       toggleRead: (card: StoryCard) => setRead({ item: card.lead, isRead: !card.isRead }),
+      addToShelf,
       toggleShelf,
     }),
-    [navigation, editionId, setRead, toggleShelf],
+    [navigation, editionId, setRead, addToShelf, toggleShelf],
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { announce } from "@/components";
+import { announce, showToast } from "@/components";
 import {
   getItemShelfIds,
   toggleShelfEntry,
@@ -13,7 +13,7 @@ import { useUndoableAction } from "@/features/undo/useUndoableAction";
 import { useAction } from "@/services/query/useAction";
 import { useDatabaseQuery } from "@/services/query/useDatabaseQuery";
 
-interface ShelfToggle {
+interface ShelfTarget {
   shelfId: typeof SAVED_SHELF_ID | typeof READ_LATER_SHELF_ID;
   item: Item;
 }
@@ -31,7 +31,7 @@ export function useItemShelfIds(itemId: string): string[] {
 export function useStoryActions() {
   const { t } = useTranslation();
   const { mutate: toggleShelf } = useUndoableAction(
-    async (database, { shelfId, item }: ShelfToggle) => {
+    async (database, { shelfId, item }: ShelfTarget) => {
       const change = await toggleShelfEntry(database, shelfId, item);
       return {
         message: t(`paper.shelves.${shelfId}.${change.addedIds.length > 0 ? "added" : "removed"}`),
@@ -39,11 +39,17 @@ export function useStoryActions() {
       };
     },
   );
+  // For a control that is labelled without knowing the story's shelves.
+  const { mutate: addToShelf } = useAction(async ({ database }, target: ShelfTarget) => {
+    const shelfIds = await getItemShelfIds(database, target.item.id);
+    if (shelfIds.includes(target.shelfId)) showToast({ message: t("paper.shelves.alreadyAdded") });
+    else toggleShelf(target);
+  });
   const { mutate: setRead } = useAction(
     async ({ database }, { item, isRead }: { item: Item; isRead: boolean }) => {
       await setStoriesRead(database, [item.id], isRead);
       announce(t(isRead ? "paper.actions.markedRead" : "paper.actions.markedUnread"));
     },
   );
-  return { toggleShelf, setRead };
+  return { addToShelf, toggleShelf, setRead };
 }
