@@ -87,7 +87,8 @@ export class Driver {
       return [...document.querySelectorAll(selector)].every((element) => {
         const { top, bottom } = element.getBoundingClientRect();
         const isLoaded = element instanceof HTMLImageElement && element.complete;
-        return top >= innerHeight || bottom <= 0 || isLoaded;
+        // A covered screen keeps its layout, but its lazy images do not load.
+        return !element.checkVisibility() || top >= innerHeight || bottom <= 0 || isLoaded;
       });
     });
   }

@@ -27,6 +27,8 @@ export const reading: Tour = {
       name: "article-selection",
       async open({ page }) {
         const words = (await getParagraphs(page).nth(1).innerText()).split(" ");
+        // As with a drag, the focus leaves the summary, where a closing sheet would scroll back to.
+        await getParagraphs(page).nth(1).click();
         await selectText(page, words.slice(0, 10).join(" "));
       },
       align: ({ page }) => getParagraphs(page).nth(1).scrollIntoViewIfNeeded(),
@@ -58,7 +60,13 @@ export const reading: Tour = {
       open: (app) => app.getControl("menuitem", "article.actions.addToShelf").click(),
     },
     createArticleScene("article-failed", "interactive census"),
-    { name: "article-image", open: ({ page }) => page.locator(".article-page .image").click() },
+    {
+      name: "article-image",
+      async open(app) {
+        await app.page.locator(".article-page .image").click();
+        await app.getControl("dialog", "article.viewer.image").locator("img").waitFor();
+      },
+    },
     createArticleScene("article-blocked", "dictionary sisters"),
     {
       name: "browser",
