@@ -29,15 +29,18 @@ export const useSettingsStore = create<SettingsState>()(
   ),
 );
 
-let pendingWriteCount = 0;
+let startedWriteCount = 0;
+let finishedWriteCount = 0;
 
 export async function loadSettings(database: Database): Promise<void> {
+  const initialWriteCount = finishedWriteCount;
   const [settings, { unlocked }] = await Promise.all([
     getSettings(database),
     getEntitlement(database),
   ]);
-  // A value that was read before a pending write would undo that write on screen.
-  useSettingsStore.setState({ isUnlocked: unlocked, ...(pendingWriteCount === 0 && { settings }) });
+  // A value that was read before a write finished would undo that write on screen.
+  const isCurrent = startedWriteCount === initialWriteCount;
+  useSettingsStore.setState({ isUnlocked: unlocked, ...(isCurrent && { settings }) });
 }
 
 /** Follows changes from sync, a restore and the unlock. Returns the function that stops it. */
@@ -56,11 +59,11 @@ export async function updateSettings(
   if (changes.language === undefined) {
     useSettingsStore.setState(({ settings }) => ({ settings: { ...settings, ...changes } }));
   }
-  pendingWriteCount += 1;
+  startedWriteCount += 1;
   try {
     await saveSettings(database, changes);
   } finally {
-    pendingWriteCount -= 1;
+    finishedWriteCount += 1;
     await loadSettings(database);
   }
 }
