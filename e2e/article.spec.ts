@@ -108,6 +108,21 @@ test("the reading position returns when the article is opened again", async ({
   await expectParagraphAtTop(page, 5);
 });
 
+test("closing a sheet does not scroll back to a control that was used before", async ({
+  page,
+  createSite,
+}) => {
+  await openArticle(page, await createSite(), createArticle({ body: createBody(12) }));
+  await page.getByText("Summary", { exact: true }).click();
+  await scrollToParagraph(page, 5);
+
+  await page.keyboard.press("?");
+  await page.getByRole("dialog").getByRole("button", { name: "Close" }).click();
+
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await expectParagraphAtTop(page, 5);
+});
+
 test("the player loads only when it is tapped, in a sandbox", async ({ page, createSite }) => {
   const embedUrl = "https://www.youtube-nocookie.com/embed/abcdefghijk";
   const referrers: (string | undefined)[] = [];

@@ -17,6 +17,14 @@ function redirectScrollKey(event: KeyboardEvent, scroller: HTMLElement): void {
   if (isScrollKey && !target.closest(KEY_CONSUMERS)) scroller.focus({ preventScroll: true });
 }
 
+/** A dialog that closes returns the focus and scrolls to it, so none may stay far up the page. */
+function releasePassedFocus(scroller: HTMLElement): void {
+  const focused = document.activeElement;
+  if (!focused || !scroller.contains(focused)) return;
+  const isPassed = focused.getBoundingClientRect().bottom < scroller.getBoundingClientRect().top;
+  if (isPassed) scroller.focus({ preventScroll: true });
+}
+
 /** Restores, keeps and reports the reading position, and follows the spoken passage. */
 export function useReadingScroll({
   startOffset,
@@ -49,6 +57,7 @@ export function useReadingScroll({
       progress.value = distance > 0 ? scroller.scrollTop / distance : Number(hasText);
     };
     const handleScroll = () => {
+      releasePassedFocus(scroller);
       const textOffset = anchor.updateAnchor();
       updateProgress();
       // A finished article opens at its start again.
