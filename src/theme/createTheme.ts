@@ -84,6 +84,8 @@ export function createTheme(settings: ThemeSettings, systemScheme: ColorScheme) 
       fill,
       ink: strongContrast ? pureInk : ink,
       secondaryInk: strongContrast ? pureInk : secondaryInk,
+      /** Stays apart from typed text, also with stronger contrast. */
+      placeholder: secondaryInk,
       rule: strongContrast ? pureInk : rule,
       /** Border of filled controls: visible only when rules are drawn in ink. */
       outline: strongContrast || rule === ink ? pureInk : "transparent",

@@ -25,7 +25,7 @@ export function InputBox({ leading, trailing, isInvalid, style, ...props }: Inpu
     <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
       {leading}
       <TextInput
-        placeholderTextColor={colors.secondaryInk}
+        placeholderTextColor={colors.placeholder}
         cursorColor={colors.accent}
         selectionHandleColor={colors.accent}
         keyboardAppearance={scheme}

@@ -63,6 +63,11 @@ export function Text(props: TextProps) {
   const contentDirection =
     isContent && typeof children === "string" ? detectDirection(children) : direction;
   const isLarge = variant === "display" || variant === "masthead" || variant === "leadHeadline";
+  const textDirection = contentDirection ?? layoutDirection;
+  // A line limit clips at the line box, which would cut off large descenders and Arabic dots.
+  const needsOverhang = rest.numberOfLines !== undefined && (isLarge || textDirection === "rtl");
+  const overhang =
+    textDirection === "rtl" ? Math.ceil(theme.text[variant ?? "paragraph"].fontSize / 4) : 4;
 
   return (
     <NativeText
@@ -74,14 +79,13 @@ export function Text(props: TextProps) {
         !isNested && {
           ...theme.text.paragraph,
           color: theme.colors.ink,
-          textAlign: getTextAlign(contentDirection ?? layoutDirection, layoutDirection),
+          textAlign: getTextAlign(textDirection, layoutDirection),
           writingDirection: contentDirection,
         },
         variant && theme.text[variant],
         tone && { color: getToneColor(theme, tone) },
         isCentered && CENTERED_STYLE,
-        // A line limit clips at the tight line box, which would cut off descenders.
-        isLarge && rest.numberOfLines !== undefined && { paddingBottom: 4, marginBottom: -4 },
+        needsOverhang && { paddingBottom: overhang, marginBottom: -overhang },
         style,
       ]}
     >

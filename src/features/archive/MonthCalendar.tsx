@@ -3,7 +3,6 @@ import { addMonths } from "date-fns/addMonths";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { startOfWeek } from "date-fns/startOfWeek";
-import { getCalendars } from "expo-localization";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useTranslation } from "react-i18next";
@@ -15,6 +14,7 @@ import { useFormatters } from "@/i18n/useFormatters";
 import { createStyles } from "@/theme";
 
 import { CalendarDay, DaySelectionContext, type DaySelection } from "./CalendarDay";
+import { getFirstWeekday } from "./getFirstWeekday";
 
 const CALENDAR_THEME = { calendarBackground: "transparent", weekVerticalMargin: 1 };
 
@@ -26,11 +26,6 @@ interface MonthCalendarProps extends DaySelection {
 
 export function getMonth(date: string): string {
   return date.slice(0, "yyyy-MM".length);
-}
-
-/** Returns the device's first day of the week, with 0 for Sunday; Monday when it is unknown. */
-function getFirstWeekday(): number {
-  return (getCalendars()[0]?.firstWeekday ?? 2) - 1;
 }
 
 function WeekdayHeader() {

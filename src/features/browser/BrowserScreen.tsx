@@ -1,8 +1,9 @@
 import FileQuestionMark from "lucide-react-native/icons/file-question-mark";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState, ErrorState, ListSkeleton, Screen } from "@/components";
+import { Button, EmptyState, ErrorState, ListSkeleton, Screen } from "@/components";
 import { getItem } from "@/database/repositories/items";
+import { openTab } from "@/features/navigation/navigationRef";
 import type { ScreenProps } from "@/features/navigation/routes";
 import { useDatabaseQuery } from "@/services/query/useDatabaseQuery";
 
@@ -27,7 +28,9 @@ export function BrowserScreen({ route }: ScreenProps<"Browser">) {
           icon={FileQuestionMark}
           title={t("browser.missing.title")}
           message={t("browser.missing.message")}
-        />
+        >
+          <Button label={t("article.missing.action")} onPress={() => openTab("Paper")} />
+        </EmptyState>
       )}
     </Screen>
   );

@@ -1,6 +1,6 @@
-import { useState } from "react";
+import { type Ref, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { type TextInput, View } from "react-native";
 
 import { Button, TextField } from "@/components";
 import { createStyles } from "@/theme";
@@ -8,6 +8,7 @@ import { createStyles } from "@/theme";
 const MAX_CODE_LENGTH = 100;
 
 interface CodeFormProps {
+  inputRef?: Ref<TextInput>;
   label: string;
   hint: string;
   submitLabel: string;
@@ -33,6 +34,7 @@ export function CodeForm(props: CodeFormProps) {
   return (
     <View style={styles.form}>
       <TextField
+        ref={props.inputRef}
         label={props.label}
         hint={props.hint}
         error={isCodeMissing ? t("devices.codeRequired") : props.error}

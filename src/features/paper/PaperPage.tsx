@@ -96,7 +96,7 @@ export function PaperPage({ paper, papers }: { paper: Paper; papers: Paper[] }) 
         <>
           {isConnected && <SyncBanner />}
           {!placeholder && error && <Banner icon={TriangleAlert} message={errorMessage} />}
-          {!placeholder && <ConnectionBanner />}
+          {!placeholder && hasStories && <ConnectionBanner />}
         </>
       }
     >

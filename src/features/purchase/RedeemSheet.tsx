@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Sheet } from "@/components";
+import { Sheet, useSheetFieldFocus } from "@/components";
 import { CodeForm } from "@/features/devices/CodeForm";
 import { storeGrant } from "@/services/billing/unlock";
 
@@ -11,12 +11,14 @@ export function RedeemSheet({ isVisible, onClose }: { isVisible: boolean; onClos
   const { t } = useTranslation();
   // The code outlives the sheet, so closing it loses nothing.
   const [code, setCode] = useState("");
+  const inputRef = useSheetFieldFocus(isVisible);
   const redemption = useUnlockAction(async ({ billing, database }, enteredCode: string) =>
     storeGrant(database, await billing.redeemCode(enteredCode)),
   );
   return (
     <Sheet isVisible={isVisible} onClose={onClose} title={t("purchase.redeem.title")}>
       <CodeForm
+        inputRef={inputRef}
         label={t("purchase.redeem.label")}
         hint={t("purchase.redeem.hint")}
         submitLabel={t("purchase.redeem.submit")}

@@ -19,7 +19,9 @@ import { useReadingSettings } from "./useReadingSettings";
 
 /** Every tile has one width, so that the row holds still while faces load. */
 const TILE_WIDTH = 140;
-const TILE_STRIDE = TILE_WIDTH + SPACING.sm;
+/** Leaves part of a third tile in view on a small phone, which shows that the row scrolls. */
+const NARROW_TILE_WIDTH = 124;
+const NARROW_WINDOW_WIDTH = 360;
 const MAX_PICKER_WIDTH = 720;
 
 function TypefaceName({ name, fontFamily }: { name: string; fontFamily?: string }) {
@@ -49,7 +51,9 @@ export function TypefacePicker({ rowCount }: { rowCount: number }) {
   const { settings, isUnlocked, selectTypeface } = useReadingSettings();
   const scrollRef = useRef<ScrollView>(null);
   const columns = chunk(TYPEFACES, rowCount);
-  const visibleCount = Math.ceil(Math.min(width, MAX_PICKER_WIDTH) / TILE_STRIDE);
+  const tileWidth = width < NARROW_WINDOW_WIDTH ? NARROW_TILE_WIDTH : TILE_WIDTH;
+  const tileStride = tileWidth + SPACING.sm;
+  const visibleCount = Math.ceil(Math.min(width, MAX_PICKER_WIDTH) / tileStride);
   const [initialIndex] = useState(() => {
     const index = columns.findIndex((column) => column.some(({ id }) => id === settings.typeface));
     // Scroll offsets of a right-to-left row differ by platform, so that row opens at its start.
@@ -63,7 +67,7 @@ export function TypefacePicker({ rowCount }: { rowCount: number }) {
       isRightToLeft && Platform.OS !== "web"
         ? contentSize.width - layoutMeasurement.width - contentOffset.x
         : Math.abs(contentOffset.x);
-    const index = Math.max(0, Math.floor(distance / TILE_STRIDE));
+    const index = Math.max(0, Math.floor(distance / tileStride));
     const { first, last } = seenRange;
     if (index >= first && index <= last) return;
     setSeenRange({ first: Math.min(first, index), last: Math.max(last, index) });
@@ -80,7 +84,7 @@ export function TypefacePicker({ rowCount }: { rowCount: number }) {
         aria-checked={isSelected}
         aria-label={isLocked ? t("reading.lockedOption", { name }) : name}
         onPress={() => void selectTypeface(id)}
-        style={[styles.tile, isSelected && styles.selectedTile]}
+        style={[styles.tile, { width: tileWidth }, isSelected && styles.selectedTile]}
       >
         {isSeen ? <TypefaceSample typeface={typeface} /> : <TypefaceName name={name} />}
         {isLocked && (
@@ -102,7 +106,7 @@ export function TypefacePicker({ rowCount }: { rowCount: number }) {
       onScroll={(event) => handleScroll(event.nativeEvent)}
       onContentSizeChange={() =>
         initialIndex > 0 &&
-        scrollRef.current?.scrollTo({ x: initialIndex * TILE_STRIDE, animated: false })
+        scrollRef.current?.scrollTo({ x: initialIndex * tileStride, animated: false })
       }
       style={styles.scroller}
       contentContainerStyle={styles.columns}
@@ -124,7 +128,6 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
   columns: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
   column: { gap: spacing.sm },
   tile: {
-    width: TILE_WIDTH,
     height: 48,
     flexDirection: "row",
     alignItems: "center",

@@ -4,6 +4,7 @@ import { screen } from "@testing-library/react-native";
 
 import { Text } from "@/components";
 import { addMemberships, createPaper, getPapers } from "@/database/repositories/papers";
+import { updateRecord } from "@/database/repositories/records";
 import { addSources, getSources } from "@/database/repositories/sources";
 import { saveFetchFailure } from "@/database/repositories/sourceStates";
 import { createMailboxSource } from "@/domain/mail/mailbox";
@@ -34,6 +35,20 @@ async function openSourceInTwoPapers() {
 test("an empty list offers to add sources", async () => {
   renderSources(createTestServices());
   expect(await screen.findByRole("button", { name: "Add sources" })).toBeOnTheScreen();
+});
+
+test("sources are listed in a reader's alphabetical order", async () => {
+  const services = createTestServices();
+  const titles = ["Écho", "Radio 2", "Radio 10", "Zone"];
+  const sources = await followTestSources(services, titles.length);
+  for (const [index, { id }] of sources.entries()) {
+    await updateRecord(services.database, "source", id, { title: titles[index] });
+  }
+  renderSources(services);
+
+  const names = await screen.findAllByText(/^(Écho|Radio \d+|Zone)$/);
+
+  expect(names.map((name) => name.children[0])).toEqual(titles);
 });
 
 test("a retry that fails again says so", async () => {
