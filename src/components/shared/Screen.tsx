@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { NavigationContext } from "@react-navigation/native";
-import { type ReactNode, use, useEffect, useRef } from "react";
+import { type ReactNode, startTransition, use, useEffect, useRef } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -53,7 +53,8 @@ export function Screen(props: ScreenProps) {
   const mainRef = useRef<View>(null);
 
   useScreenFocus(mainRef);
-  useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
+  // The navigator renders again for a new title, which can wait until the screen is drawn.
+  useEffect(() => startTransition(() => navigation?.setOptions({ title })), [navigation, title]);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top + (isWide ? SPACING.md : 0) }]}>
