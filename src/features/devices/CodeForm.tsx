@@ -20,7 +20,7 @@ interface CodeFormProps {
 }
 
 /** The field and button for a pairing code or an offer code. */
-export function CodeForm(props: CodeFormProps) {
+export function CodeForm({ inputRef, ...props }: CodeFormProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isCodeMissing, setIsCodeMissing] = useState(false);
@@ -34,7 +34,7 @@ export function CodeForm(props: CodeFormProps) {
   return (
     <View style={styles.form}>
       <TextField
-        ref={props.inputRef}
+        ref={inputRef}
         label={props.label}
         hint={props.hint}
         error={isCodeMissing ? t("devices.codeRequired") : props.error}
