@@ -8,7 +8,7 @@ import { startSamplePaper } from "./support/sources";
 const CARD_LINK = "[data-card-link]";
 
 /** Returns a locator that stays with the card while the list mounts and unmounts others. */
-async function pinCard(card: Locator): Promise<Locator> {
+async function getStableLocator(card: Locator): Promise<Locator> {
   return card.page().locator(`[id="${await card.getAttribute("id")}"]`);
 }
 
@@ -24,7 +24,7 @@ test.beforeEach(({ page }) => startSamplePaper(page));
 
 test("the paper keeps its position while an article near its end is read", async ({ page }) => {
   await scrollToEnd(page);
-  const card = await pinCard(page.locator(CARD_LINK).nth(-2));
+  const card = await getStableLocator(page.locator(CARD_LINK).nth(-2));
 
   await card.click();
   await expect(page.getByRole("button", { name: "Listen" })).toBeVisible();
@@ -39,7 +39,7 @@ test("after scrolling far from the current story, j continues with one in view",
 }) => {
   await expect(page.locator(CARD_LINK).nth(4)).toBeAttached();
   for (let count = 0; count < 5; count++) await page.keyboard.press("j");
-  const currentCard = await pinCard(page.locator(`${CARD_LINK}:focus`));
+  const currentCard = await getStableLocator(page.locator(`${CARD_LINK}:focus`));
   await scrollToEnd(page);
   await expect(currentCard).not.toBeAttached();
 

@@ -65,8 +65,9 @@ export function Text(props: TextProps) {
   const isLarge = variant === "display" || variant === "masthead" || variant === "leadHeadline";
   const textDirection = contentDirection ?? layoutDirection;
   // A line limit clips at the line box, which would cut off large descenders and Arabic dots.
-  const needsOverhang = rest.numberOfLines !== undefined && (isLarge || textDirection === "rtl");
-  const overhang =
+  const needsDescenderPadding =
+    rest.numberOfLines !== undefined && (isLarge || textDirection === "rtl");
+  const descenderPadding =
     textDirection === "rtl" ? Math.ceil(theme.text[variant ?? "paragraph"].fontSize / 4) : 4;
 
   return (
@@ -85,7 +86,10 @@ export function Text(props: TextProps) {
         variant && theme.text[variant],
         tone && { color: getToneColor(theme, tone) },
         isCentered && CENTERED_STYLE,
-        needsOverhang && { paddingBottom: overhang, marginBottom: -overhang },
+        needsDescenderPadding && {
+          paddingBottom: descenderPadding,
+          marginBottom: -descenderPadding,
+        },
         style,
       ]}
     >

@@ -35,16 +35,16 @@ export function usePaperOpening(paper: Paper, edition: EditionContent | null | u
     opening.mutate(paper.id);
   });
 
-  const handleChange = useEffectEvent(() => {
+  const updateOpening = useEffectEvent(() => {
     const isReading =
       navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === "Article";
     if (hasLateStories || (!navigation.isFocused() && !isReading)) openedKeyRef.current = null;
     openIfDue();
   });
 
-  useEffect(() => handleChange(), [openingKey, hasLateStories]);
+  useEffect(() => updateOpening(), [openingKey, hasLateStories]);
   // A listener, since rendering the paper again on blur would delay the screen that opens.
-  useEffect(() => subscribeToFocus(navigation, () => handleChange()), [navigation]);
+  useEffect(() => subscribeToFocus(navigation, () => updateOpening()), [navigation]);
 
   useEffect(() => {
     let leftAt = Date.now();

@@ -31,7 +31,7 @@ export function Page(props: DocumentProps) {
   const direction = getTextDirection(text.slice(0, DIRECTION_SAMPLE_LENGTH));
   const fontVariables = useReadingFonts(appearance, text + (props.footer.next?.title ?? ""));
   const { scrollerRef, bodyRef, progressRef } = useReadingScroll(props);
-  // The first frame lays out only what is in view, so a long article opens as fast as a short one.
+  // The first frame lays out only what is in view; the other blocks and the footer follow.
   const isFirstFrame = useDeferredValue(false, true) && props.startOffset === 0;
   const shownBlocks = isFirstFrame ? getOpeningBlocks(blocks) : blocks;
   const hidesImages =

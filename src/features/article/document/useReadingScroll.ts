@@ -18,11 +18,12 @@ function redirectScrollKey(event: KeyboardEvent, scroller: HTMLElement): void {
 }
 
 /** A dialog that closes returns the focus and scrolls to it, so none may stay far up the page. */
-function releasePassedFocus(scroller: HTMLElement): void {
+function releaseFocusAboveViewport(scroller: HTMLElement): void {
   const focused = document.activeElement;
   if (!focused || !scroller.contains(focused)) return;
-  const isPassed = focused.getBoundingClientRect().bottom < scroller.getBoundingClientRect().top;
-  if (isPassed) scroller.focus({ preventScroll: true });
+  const isAboveViewport =
+    focused.getBoundingClientRect().bottom < scroller.getBoundingClientRect().top;
+  if (isAboveViewport) scroller.focus({ preventScroll: true });
 }
 
 /** Restores, keeps and reports the reading position, and follows the spoken passage. */
@@ -57,7 +58,7 @@ export function useReadingScroll({
       progress.value = distance > 0 ? scroller.scrollTop / distance : Number(hasText);
     };
     const handleScroll = () => {
-      releasePassedFocus(scroller);
+      releaseFocusAboveViewport(scroller);
       const textOffset = anchor.updateAnchor();
       updateProgress();
       // A finished article opens at its start again.
